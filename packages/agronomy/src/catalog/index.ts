@@ -1,0 +1,3 @@
+export * from './catalog';
+export * from './normalize-search-text';
+export type * from './schema';
