@@ -1,1 +1,3 @@
-export {};
+export * from './candidates';
+export * from './collect-hazards';
+export * from './interpret-candidates';

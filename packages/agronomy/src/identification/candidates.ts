@@ -1,0 +1,18 @@
+import type { Candidate } from '@lawn/contract';
+import { getTaxon, type Taxon } from '../catalog/catalog';
+
+/** The fields of a candidate that the device stores. */
+export type CompactCandidate = Pick<Candidate, 'taxonId' | 'probability'>;
+
+/** Returns the summed probability of each key, highest first. Ids from a newer catalog are skipped. */
+export function sumProbabilitiesBy<Key>(
+  candidates: readonly CompactCandidate[],
+  getKey: (taxon: Taxon) => Key,
+): [key: Key, probability: number][] {
+  const sums = new Map<Key, number>();
+  for (const { taxonId, probability } of candidates) {
+    const taxon = getTaxon(taxonId);
+    if (taxon) sums.set(getKey(taxon), (sums.get(getKey(taxon)) ?? 0) + probability);
+  }
+  return [...sums].sort(([, first], [, second]) => second - first);
+}
