@@ -1,1 +1,4 @@
-export {};
+export * from './build-care-guide';
+export { getCareTargets, type CareTargets } from './care-targets';
+export { formatCardText, type GuideCard, type GuideList, type GuideListItem } from './guide-card';
+export * from './stored-care';

@@ -1,1 +1,6 @@
-export {};
+export type { VerdictCause, VerdictLevel } from './findings';
+export * from './get-herbicide-verdict';
+export { findHerbicides, HERBICIDES } from './herbicide-catalog';
+export * from './lawn-grasses';
+export type { Herbicide } from './schema';
+export * from './select-herbicides';

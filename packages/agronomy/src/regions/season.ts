@@ -5,8 +5,18 @@ export type Season = z.infer<typeof seasonSchema>;
 
 /** A month named by its position in the meteorological season, so that it holds in both hemispheres. */
 export const seasonPeriodSchema = z.enum([
-  'early_spring', 'mid_spring', 'late_spring', 'early_summer', 'mid_summer', 'late_summer',
-  'early_autumn', 'mid_autumn', 'late_autumn', 'early_winter', 'mid_winter', 'late_winter',
+  'early_spring',
+  'mid_spring',
+  'late_spring',
+  'early_summer',
+  'mid_summer',
+  'late_summer',
+  'early_autumn',
+  'mid_autumn',
+  'late_autumn',
+  'early_winter',
+  'mid_winter',
+  'late_winter',
 ]);
 export type SeasonPeriod = z.infer<typeof seasonPeriodSchema>;
 

@@ -1,0 +1,64 @@
+import { sourceSchema } from '@lawn/contract';
+import { z } from 'zod';
+import { catalogTextSchema as textSchema } from '../quantities/format-text';
+import { jurisdictionSchema } from '../regions/jurisdiction';
+
+/** Keys of data/herbicides/sources.json. Empty means that the statement is unsourced. */
+const sourceIdsSchema = z.array(z.string());
+const grassIdsSchema = z.array(z.string()).min(1);
+
+/** A country for which the data records what a homeowner can buy. */
+export const marketSchema = z.enum(['US', 'CA', 'GB', 'IE', 'AU', 'NZ']);
+
+const toleranceSchema = z.strictObject({
+  grassIds: grassIdsSchema,
+  /** Injury to established, unstressed turf at label rates. It says nothing about human safety. */
+  rating: z.enum(['safe', 'caution', 'unsafe']),
+  /** `[grass]` stands for one or more grass names, so no verb may agree with it. */
+  reason: textSchema,
+  sourceIds: sourceIdsSchema,
+});
+
+export const restrictionSchema = z.strictObject({
+  /** Absent means everywhere. */
+  jurisdictions: z.array(jurisdictionSchema).min(1).optional(),
+  rating: z.enum(['caution', 'unsafe']),
+  reason: textSchema,
+  sourceIds: sourceIdsSchema,
+});
+
+export const generalRestrictionSchema = restrictionSchema.extend({ scope: z.enum(['synthetic', 'all']) });
+
+export const precautionSchema = z.strictObject({ text: textSchema, sourceIds: sourceIdsSchema });
+
+export const herbicideSourcesSchema = z.record(z.string(), sourceSchema);
+
+export const herbicideSchema = z.strictObject({
+  name: z.string().min(3),
+  synonyms: z.array(z.string()),
+  /** Recognised in input and never displayed. A brand listed under several actives names their mix. */
+  brandNames: z.array(z.string()),
+  kind: z.enum(['broadleaf', 'grass', 'broad_spectrum', 'sedge', 'moss', 'pre_emergent', 'non_selective']),
+  isSynthetic: z.boolean(),
+  /** Where a homeowner can buy it for use on or in a lawn. */
+  markets: z.array(marketSchema),
+  /** Covers every turf guide once, or is empty for an active that is only recognised by name. */
+  tolerance: z.array(toleranceSchema),
+  /** Applies in addition to `tolerance`, where local products or cultivars differ. */
+  regionalTolerance: z
+    .array(toleranceSchema.extend({ jurisdictions: z.array(jurisdictionSchema).min(1) }))
+    .optional(),
+  restrictions: z.array(restrictionSchema),
+  /** Keys of data/herbicides/precautions.json. */
+  precautionIds: z.array(z.string()),
+  /** Minimum intervals from application to sowing, and from sowing to application. */
+  seeding: z
+    .strictObject({ weeksBefore: z.int().min(0), weeksAfter: z.int().min(1), sourceIds: sourceIdsSchema })
+    .optional(),
+});
+
+export type Herbicide = z.infer<typeof herbicideSchema>;
+export type Market = z.infer<typeof marketSchema>;
+export type Tolerance = z.infer<typeof toleranceSchema>;
+export type GeneralRestriction = z.infer<typeof generalRestrictionSchema>;
+export type Precaution = z.infer<typeof precautionSchema>;

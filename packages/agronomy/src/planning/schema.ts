@@ -1,0 +1,27 @@
+import { climateSchema, sunExposureSchema } from '@lawn/contract';
+import { z } from 'zod';
+import { catalogTextSchema } from '../quantities/format-text';
+import { regionSchema } from '../regions/region';
+import { seasonPeriodSchema } from '../regions/season';
+
+const monthTaskSchema = z.strictObject({
+  /** Unique within a month, and the same in every month that has the task. */
+  id: z.string(),
+  kind: z.enum(['mow', 'water', 'feed', 'seed', 'aerate', 'weed', 'other']),
+  title: z.string(),
+  text: catalogTextSchema,
+});
+
+/** A task with fixed text. It is due when the lawn meets every condition that is present. */
+export const seasonalTaskSchema = monthTaskSchema.extend({
+  periods: z.array(seasonPeriodSchema).min(1),
+  growthSeason: z.enum(['cool', 'warm']).optional(),
+  climates: z.array(climateSchema).optional(),
+  regions: z.array(regionSchema).optional(),
+  sunExposures: z.array(sunExposureSchema).optional(),
+  grassIds: z.array(z.string()).optional(),
+});
+
+export type MonthTask = z.infer<typeof monthTaskSchema>;
+export type TaskKind = MonthTask['kind'];
+export type SeasonalTask = z.infer<typeof seasonalTaskSchema>;

@@ -1,0 +1,6 @@
+export const MILLIMETRES_PER_INCH = 25.4;
+export const METRES_PER_FOOT = 0.3048;
+export const SQUARE_METRES_PER_SQUARE_FOOT = METRES_PER_FOOT ** 2;
+export const GRAMS_PER_POUND = 453.59237;
+/** The rate of 1 lb per 1,000 sq ft. */
+export const POUND_RATE_GRAMS_PER_M2 = GRAMS_PER_POUND / (1000 * SQUARE_METRES_PER_SQUARE_FOOT);
