@@ -20,7 +20,7 @@ export const passageSchema = z.strictObject({
   id: slugSchema,
   topic: slugSchema,
   title: z.string().min(3),
-  questions: z.array(z.string().min(3)).min(6).max(8),
+  questions: z.array(z.string().min(3)).min(6).max(10),
   /** Distinctive words and phrases in lower case, regional synonyms included. */
   keywords: z.array(z.string().min(2).lowercase()).min(1),
   /** True for any lawn. The first sentence is the verdict. */
