@@ -1,1 +1,2 @@
-export {};
+export * from './build-poison-help';
+export * from './detect-emergency';

@@ -1,0 +1,87 @@
+import contactFile from '../../data/emergency/contacts.json';
+import type { Emergency } from './detect-emergency';
+
+export interface EmergencyContact {
+  name: string;
+  phoneNumber: string;
+}
+
+export interface PoisonHelp {
+  title: string;
+  steps: string[];
+  contacts: EmergencyContact[];
+}
+
+type Service = 'person' | 'pet' | 'crisis';
+type CountryContacts = Record<Service, EmergencyContact[]> & { label: string; emergencyNumber: string };
+
+const CONTACTS_BY_COUNTRY: Record<string, CountryContacts> = contactFile;
+
+const NO_VOMITING_STEP = 'Do not make them vomit, and give nothing by mouth unless you are told to.';
+
+const FIRST_AID_STEPS: Record<Exclude<Emergency['kind'], 'self_harm'>, string[]> = {
+  critical: ['Keep them still and stay with them. Press firmly on any bleeding.', NO_VOMITING_STEP],
+  swallowed: ['Wipe or rinse out anything left in the mouth.', NO_VOMITING_STEP],
+  eye: ['Rinse the open eye at once with clean, running water for at least 15 minutes.'],
+  inhaled: ['Get into fresh air at once, and stay away from the fumes.'],
+  skin: ['Take off anything it has soaked, and wash the skin with soap and running water for 15 minutes.'],
+  symptoms: ['Stop, move into fresh air and wash anything off the skin.', NO_VOMITING_STEP],
+};
+
+/** For an unknown country, lists the first number of each supported one. Another country has none. */
+function listContacts(services: readonly Service[], country?: string): EmergencyContact[] {
+  if (country) return services.flatMap((service) => CONTACTS_BY_COUNTRY[country]?.[service] ?? []);
+  return services.flatMap((service) =>
+    Object.values(CONTACTS_BY_COUNTRY).flatMap((contacts) =>
+      contacts[service]
+        .slice(0, 1)
+        .map((contact) => ({ ...contact, name: `${contacts.label}: ${contact.name}` })),
+    ),
+  );
+}
+
+function listCallSteps({ kind, victims }: Emergency, emergencyNumber: string): string[] {
+  const stepsByVictim =
+    kind === 'critical'
+      ? {
+          person: `Call ${emergencyNumber} for an ambulance now. For an allergic reaction, use their adrenaline pen if they have one.`,
+          pet: 'Take your pet to the nearest vet now, and phone on the way.',
+        }
+      : {
+          person: `Call a poison centre or doctor now, and do not wait to see how it goes. For trouble breathing, a fit or drowsiness, call ${emergencyNumber}.`,
+          pet: 'Call your vet or an animal poison line now. Do not wait, even if your pet seems well: some poisons take hours to show.',
+        };
+  return victims.map((victim) => stepsByVictim[victim]);
+}
+
+/** Builds first aid and phone numbers. `country` is an ISO 3166-1 alpha-2 code. */
+export function buildPoisonHelp(emergency: Emergency, country?: string): PoisonHelp {
+  const { kind, victims } = emergency;
+  const localNumber = CONTACTS_BY_COUNTRY[country ?? '']?.emergencyNumber;
+  const emergencyNumber = localNumber ?? 'your emergency number (such as 911, 999, 112 or 000)';
+  const hasPerson = victims.includes('person');
+  const ambulance =
+    localNumber && hasPerson ? [{ name: 'Emergency services', phoneNumber: localNumber }] : [];
+  if (kind === 'self_harm') {
+    return {
+      title: 'Please talk to someone now',
+      steps: [
+        'You do not have to face this alone. A crisis line will listen at any hour, and findahelpline.com lists one for most countries.',
+        `If you have taken anything or are in danger, call ${emergencyNumber} now.`,
+        'Move away from anything that could hurt you, and ask someone you trust to stay with you.',
+      ],
+      contacts: [...listContacts(['crisis'], country), ...ambulance],
+    };
+  }
+  const contacts = listContacts(victims, country);
+  const personTitle = kind === 'critical' ? 'Get emergency help now' : 'Get poison help now';
+  return {
+    title: hasPerson ? personTitle : 'Call a vet now',
+    steps: [
+      ...listCallSteps(emergency, emergencyNumber),
+      ...FIRST_AID_STEPS[kind],
+      'Keep any product label, or a piece of the plant or mushroom, and note the time and amount.',
+    ],
+    contacts: kind === 'critical' ? [...ambulance, ...contacts] : [...contacts, ...ambulance],
+  };
+}

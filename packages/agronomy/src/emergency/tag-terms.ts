@@ -1,0 +1,82 @@
+import vocabulary from '../../data/emergency/vocabulary.json';
+import { normalizeSearchText } from '../catalog/normalize-search-text';
+import { HERBICIDES } from '../herbicides/herbicide-catalog';
+
+export type TermClass = keyof typeof vocabulary;
+
+/** A vocabulary phrase that covers the words from `startIndex` up to, but excluding, `endIndex`. */
+export interface Term {
+  classes: readonly TermClass[];
+  startIndex: number;
+  endIndex: number;
+}
+
+const MAX_PHRASE_WORD_COUNT = 6;
+/** A shorter word is too often one edit from an unrelated word. */
+const MIN_CORRECTABLE_LENGTH = 7;
+const CORRECTABLE_CLASSES: readonly TermClass[] = ['person', 'ingestion', 'chemical', 'plant', 'symptom'];
+
+function splitWords(text: string): string[] {
+  return normalizeSearchText(text.replace(/&/g, ' and ').replace(/\./g, ' ')).match(/[a-z]+|\d+/g) ?? [];
+}
+
+const classesByPhrase = new Map<string, TermClass[]>();
+const herbicideNames = HERBICIDES.flatMap(({ name, synonyms, brandNames }) => [
+  name,
+  ...synonyms,
+  ...brandNames,
+]);
+for (const [termClass, phrases] of [...Object.entries(vocabulary), ['chemical', herbicideNames] as const]) {
+  for (const phrase of phrases) {
+    const key = splitWords(phrase).join(' ');
+    classesByPhrase.set(key, [...(classesByPhrase.get(key) ?? []), termClass as TermClass]);
+  }
+}
+
+const correctableWords = [...classesByPhrase]
+  .filter(([phrase]) => phrase.length >= MIN_CORRECTABLE_LENGTH && !phrase.includes(' '))
+  .filter(([, classes]) => classes.some((termClass) => CORRECTABLE_CLASSES.includes(termClass)))
+  .map(([word]) => word);
+
+/** Accepts one insertion, deletion or transposition, and in a long word one substitution. */
+function isMisspelling(typedWord: string, word: string): boolean {
+  let index = 0;
+  while (index < word.length && typedWord[index] === word[index]) index += 1;
+  const hasEqualSuffix = (typedOffset: number, offset: number): boolean =>
+    typedWord.slice(index + typedOffset) === word.slice(index + offset);
+  const isTransposed = typedWord[index] === word[index + 1] && typedWord[index + 1] === word[index];
+  return (
+    index > 0 &&
+    (hasEqualSuffix(1, 0) ||
+      hasEqualSuffix(0, 1) ||
+      (isTransposed && hasEqualSuffix(2, 2)) ||
+      (word.length > MIN_CORRECTABLE_LENGTH + 1 && hasEqualSuffix(1, 1)))
+  );
+}
+
+function findClasses(phrase: string): TermClass[] | undefined {
+  const singular = phrase.replace(/([a-z]{3})s$/, '$1');
+  const classes = classesByPhrase.get(phrase) ?? classesByPhrase.get(singular);
+  if (classes || phrase.length < MIN_CORRECTABLE_LENGTH - 1 || phrase.includes(' ')) return classes;
+  const correction = correctableWords.find(
+    (word) => isMisspelling(phrase, word) || isMisspelling(singular, word),
+  );
+  return classesByPhrase.get(correction ?? '');
+}
+
+/** Returns the vocabulary phrases of `text` in order. The longest phrase at a position wins. */
+export function tagTerms(text: string): Term[] {
+  const words = splitWords(text);
+  const terms: Term[] = [];
+  for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
+    const maxEndIndex = Math.min(words.length, startIndex + MAX_PHRASE_WORD_COUNT);
+    for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex -= 1) {
+      const classes = findClasses(words.slice(startIndex, endIndex).join(' '));
+      if (!classes) continue;
+      terms.push({ classes, startIndex, endIndex });
+      startIndex = endIndex - 1;
+      break;
+    }
+  }
+  return terms;
+}
