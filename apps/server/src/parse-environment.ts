@@ -1,14 +1,24 @@
 import { z } from 'zod';
 
-export class ConfigurationError extends Error {}
+export class ConfigurationError extends Error {
+  constructor(problems: string[]) {
+    super(['Invalid configuration:', ...problems].join('\n  '));
+  }
+}
 
 export const httpUrlSchema = z.url({ protocol: /^https?$/, error: 'Expected an http:// or https:// URL' });
 
 /** Validates environment variables against `schema`. Values are trimmed, and empty ones count as unset. */
 export function parseEnvironment<Output>(schema: z.ZodType<Output>, environment: NodeJS.ProcessEnv): Output {
-  const entries = Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]);
-  const result = schema.safeParse(Object.fromEntries(entries));
+  const values = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  );
+  const result = schema.safeParse(values);
   if (result.success) return result.data;
-  const lines = result.error.issues.map(({ path, message }) => `  ${String(path[0])}: ${message}`);
-  throw new ConfigurationError(['Invalid configuration:', ...lines].join('\n'));
+  throw new ConfigurationError(
+    result.error.issues.map(({ path, message }) => {
+      const name = String(path[0]);
+      return `${name}: ${values[name] ? message : 'Required when a related variable is set'}`;
+    }),
+  );
 }
