@@ -19,10 +19,25 @@ export const GENERAL_CARE: Record<CareTopic, string> = {
   watering:
     'Water when the grass turns blue-grey or footprints stay visible. Soak it once or twice a week, early in the morning, rather than a little every day.',
   fertilizing:
-    'Feed lightly, with no more than {2.5 g/m2} of nitrogen at a time, and only while the grass is growing strongly. Never feed a dormant or drought-stressed lawn, and skip weed-and-feed until you are sure of the grass.',
+    'Feed lightly, only while the grass is growing strongly, keeping the nitrogen in each feed to {2.45 g/m2}. Never feed a dormant or drought-stressed lawn, and skip weed-and-feed until you are sure of the grass.',
   mowing:
     'Keep the blade sharp and never cut off more than a third of the height at once. If in doubt, mow higher: cutting too low does far more harm.',
 };
+
+const FEEDING_SEASON_TEXTS: Record<GrassGuide['growthSeason'], string> = {
+  cool: 'Give most of it in autumn, and none in summer heat.',
+  warm: 'Start in late spring, once the lawn is fully green, and stop by the end of summer.',
+};
+
+/** Adds the feeding season when `grasses` agree on it. */
+function getSharedCare(grasses: readonly GrassGuide[]): Record<CareTopic, string> {
+  const [growthSeason, ...otherSeasons] = new Set(grasses.map((grass) => grass.growthSeason));
+  if (!growthSeason || otherSeasons.length > 0) return GENERAL_CARE;
+  return {
+    ...GENERAL_CARE,
+    fertilizing: `${FEEDING_SEASON_TEXTS[growthSeason]} ${GENERAL_CARE.fertilizing}`,
+  };
+}
 
 interface GrassResult {
   /** Undefined for turf that has no species name. */
@@ -39,7 +54,9 @@ function buildAboutCards(
   const grassNames = formatGrassNames(plausibleGrasses, country, 'or');
   const paragraphs = [
     ...(confidence === 'low' && plausibleGrasses.length > 1
-      ? [`This could be ${grassNames}, so the care above is what is safe for all of them.`]
+      ? [
+          `This could be ${grassNames}, so the care above is what is safe for all of them.${guide ? ` The rest of this card describes ${formatGrassNames([guide], country)}.` : ''}`,
+        ]
       : []),
     ...(guide ? [guide.summary] : []),
   ];
@@ -85,7 +102,7 @@ export function buildGrassContent(result: GrassResult, lawnContext: LawnContext)
       {
         id,
         figure: figures?.[id],
-        paragraphs: [(trustedGuide?.care ?? GENERAL_CARE)[id]],
+        paragraphs: [(trustedGuide?.care ?? getSharedCare(grasses))[id]],
         lists: id === 'fertilizing' ? [{ title: 'Local rules', tone: 'caution', items: ruleItems }] : [],
       },
       lawnContext,

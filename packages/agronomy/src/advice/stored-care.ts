@@ -3,7 +3,7 @@ import { normalizeSearchText } from '../catalog/normalize-search-text';
 import { HERBICIDES } from '../herbicides/herbicide-catalog';
 import { CARE_TOPICS, CONTROL_TOPICS, createCard, type GuideCard } from './guide-card';
 import { formatMowingFigure } from './care-targets';
-import { READ_LABEL_TEXT } from './treat-card';
+import { READ_LABEL_TEXT } from './herbicide-lists';
 
 /** Builds cards from a guide as the server sent it, for a taxon that this catalog does not know. */
 export function buildCardsFromCare(care: CareGuide, category: Category, units?: Units): GuideCard[] {

@@ -11,8 +11,9 @@ import {
   type GuideCard,
   type GuideContent,
 } from './guide-card';
+import { READ_LABEL_TEXT } from './herbicide-lists';
 import { buildRecognitionLists } from './recognition-lists';
-import { buildTreatment, LOW_CONFIDENCE_TEXT, READ_LABEL_TEXT } from './treat-card';
+import { buildTreatment, LOW_CONFIDENCE_TEXT } from './treat-card';
 
 const UNNAMED_WEED_PARAGRAPHS = {
   identify: [

@@ -20,6 +20,8 @@ export interface Finding {
   sourceIds?: string[];
 }
 
+export const UNSOURCED_REASON = 'We have no source that confirms its effect on [grass].';
+
 const MARKET_NAMES: Record<Market, string> = {
   US: 'the US',
   CA: 'Canada',
@@ -45,8 +47,7 @@ function assessGrass(herbicide: Herbicide, grass: GrassGuide, lawnContext: LawnC
     .filter(({ grassIds }) => grassIds.includes(grass.id))
     .filter(({ rating, sourceIds }) => rating !== 'safe' || sourceIds.length > 0);
   if (rows.length === 0) {
-    const reason = 'We have no source that confirms it is safe on [grass].';
-    return [{ verdict: 'check_label', cause: 'tolerance', reason, grass }];
+    return [{ verdict: 'check_label', cause: 'tolerance', reason: UNSOURCED_REASON, grass }];
   }
   return rows.map((row) => ({ ...row, verdict: getVerdictLevel(row), cause: 'tolerance', grass }));
 }
@@ -72,7 +73,9 @@ function assessRestrictions(herbicide: Herbicide, lawnContext: LawnContext): Fin
   if (lawnContext.country) return findings;
   // With no country, a national ban on this active cannot be ruled out.
   const possibleBans = herbicide.restrictions
-    .filter(({ rating }) => rating === 'unsafe')
+    .filter(
+      ({ rating, jurisdictions }) => rating === 'unsafe' && jurisdictions?.every((code) => code.length === 2),
+    )
     .map((row): Finding => ({ ...row, verdict: 'check_label', cause: 'restriction' }));
   return [...findings, ...possibleBans];
 }

@@ -6,6 +6,7 @@ import {
   formatWeeks,
   getDaysSinceSeeding,
   listFindings,
+  UNSOURCED_REASON,
   type Finding,
   type VerdictCause,
   type VerdictLevel,
@@ -21,6 +22,8 @@ export interface HerbicideVerdict {
   /** The rules that decided `verdict`. "restriction" alone under check_label means that the grass tolerates it. */
   causes: VerdictCause[];
   reasons: string[];
+  /** The subset of `reasons` that comes from local law or a seeding date. */
+  conditions: string[];
   precautions: string[];
   sources: Source[];
 }
@@ -36,6 +39,18 @@ function assessProductName(name: string): Finding[] {
       ? 'We have no data on this ingredient. Use it only if its label lists home lawns and your grass.'
       : 'Products sold under this name differ, so check the active ingredients on yours.';
   return [{ verdict: 'check_label', cause: 'unknown_product', reason }];
+}
+
+/** True for a finding that adds nothing to, or would soften, another of the same verdict. */
+function isRedundant(finding: Finding, findings: readonly Finding[]): boolean {
+  const { verdict, cause, reason, grass } = finding;
+  if (cause === 'availability')
+    return findings.some((other) => other.cause === 'restriction' || other.cause === 'tolerance');
+  // "Wait 8 weeks" would imply that a harmful active is safe afterwards.
+  if (cause === 'seeding') return verdict === 'avoid' && findings.some((other) => other.cause !== 'seeding');
+  return (
+    reason === UNSOURCED_REASON && findings.some((other) => other.grass === grass && other.reason !== reason)
+  );
 }
 
 /** States each reason once, naming all the grasses that share it. */
@@ -71,15 +86,16 @@ export function getHerbicideVerdict(activeIngredient: string, lawnContext?: Lawn
   )!;
   const decisiveFindings = findings.filter((finding) => finding.verdict === verdict);
   const causes = [...new Set(decisiveFindings.map(({ cause }) => cause))];
+  const statedFindings = decisiveFindings.filter((finding) => !isRedundant(finding, decisiveFindings));
   const usableHerbicides = verdict === 'avoid' ? [] : herbicides;
   const precautions = getPrecautions(usableHerbicides);
   return {
     activeIngredient: [...herbicides.map(({ name }) => name), ...unknownNames].join(' + '),
     verdict,
     causes,
-    // A ban already explains why the active is not on sale.
-    reasons: formatReasons(
-      decisiveFindings.filter(({ cause }) => cause !== 'availability' || !causes.includes('restriction')),
+    reasons: formatReasons(statedFindings, context),
+    conditions: formatReasons(
+      statedFindings.filter(({ cause }) => cause === 'restriction' || cause === 'seeding'),
       context,
     ),
     precautions: [

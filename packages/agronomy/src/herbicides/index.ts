@@ -3,4 +3,5 @@ export * from './get-herbicide-verdict';
 export { findHerbicides, HERBICIDES } from './herbicide-catalog';
 export * from './lawn-grasses';
 export type { Herbicide } from './schema';
-export * from './select-herbicides';
+export { selectHerbicides, type HerbicideOption, type HerbicideSelection } from './select-herbicides';
+export * from './timing';

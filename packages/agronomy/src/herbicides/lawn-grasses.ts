@@ -1,5 +1,5 @@
 import type { Candidate, Confidence, LawnContext } from '@lawn/contract';
-import { findSpeciesByScientificName, getCommonName, getTaxon } from '../catalog/catalog';
+import { findSpeciesByScientificName, getTaxon } from '../catalog/catalog';
 import type { GrassGuide } from '../catalog/schema';
 import { formatList } from '../quantities/format-list';
 import { formatPlantNames } from '../regions/format-plant-names';

@@ -3,12 +3,10 @@ import { getTaxon } from '../catalog/catalog';
 import type { Control } from '../catalog/schema';
 import { listFindings, type VerdictLevel } from './findings';
 import { getHerbicideVerdict, type HerbicideVerdict } from './get-herbicide-verdict';
-import { findHerbicides } from './herbicide-catalog';
+import { HERBICIDES } from './herbicide-catalog';
 import { isLawnKnown, resolveLawnGrasses } from './lawn-grasses';
 import type { Herbicide } from './schema';
-
-export const HERBICIDE_TIMINGS = ['preEmergent', 'postEmergent'] as const;
-export type HerbicideTiming = (typeof HERBICIDE_TIMINGS)[number];
+import { HERBICIDE_TIMINGS, type HerbicideTiming } from './timing';
 
 export interface HerbicideOption extends HerbicideVerdict {
   timings: HerbicideTiming[];
@@ -37,19 +35,27 @@ function getControl({ taxonId, lawnContext }: HerbicideQuery): Control | undefin
     : guide.control;
 }
 
-function hasToleranceData(activeIngredient: string): boolean {
-  return activeIngredient
-    .split('+')
-    .every((name) => findHerbicides(name).some(({ tolerance }) => tolerance.length > 0));
+const ratedHerbicidesByName = new Map(
+  HERBICIDES.filter(({ tolerance }) => tolerance.length > 0).map((herbicide) => [herbicide.name, herbicide]),
+);
+
+/** `activeIngredient` is spelled as in a guide. Undefined if any part of the mix has no tolerance table. */
+function getRatedComponents(activeIngredient: string): Herbicide[] | undefined {
+  const components = activeIngredient.split(' + ').map((name) => ratedHerbicidesByName.get(name));
+  return components.every((component) => component !== undefined) ? components : undefined;
 }
 
-/** True when no rule excludes at least one of a guide's actives. It formats no text, so it is cheap. */
-export function hasUsableHerbicide(activeIngredients: readonly string[], lawnContext: LawnContext): boolean {
-  const isUsable = (herbicide: Herbicide): boolean =>
-    listFindings(herbicide, lawnContext).every(({ verdict }) => verdict !== 'avoid');
-  return activeIngredients.some(
-    (name) => hasToleranceData(name) && name.split('+').flatMap(findHerbicides).every(isUsable),
-  );
+/** Returns a memoised predicate: true when no rule excludes a guide's active. It formats no text. */
+export function createUsabilityCheck(lawnContext: LawnContext): (activeIngredient: string) => boolean {
+  const resultCache = new Map<Herbicide, boolean>();
+  const isUsable = (herbicide: Herbicide): boolean => {
+    const result =
+      resultCache.get(herbicide) ??
+      listFindings(herbicide, lawnContext).every(({ verdict }) => verdict !== 'avoid');
+    resultCache.set(herbicide, result);
+    return result;
+  };
+  return (activeIngredient) => getRatedComponents(activeIngredient)?.every(isUsable) ?? false;
 }
 
 /** Sorts the actives that kill a plant by their verdict for the lawn, keeping the guide's best-first order. */
@@ -57,7 +63,7 @@ export function selectHerbicides(query: HerbicideQuery): HerbicideSelection {
   const control = getControl(query);
   const listActives = (timing: HerbicideTiming): string[] => control?.[timing]?.activeIngredients ?? [];
   const options = [...new Set(HERBICIDE_TIMINGS.flatMap(listActives))]
-    .filter(hasToleranceData)
+    .filter(getRatedComponents)
     .map((name) => ({
       ...getHerbicideVerdict(name, query.lawnContext),
       timings: HERBICIDE_TIMINGS.filter((timing) => listActives(timing).includes(name)),

@@ -18,6 +18,13 @@ export interface MonthTaskQuery {
 
 const SEASONAL_TASKS = seasonalTaskFile as readonly SeasonalTask[];
 
+const DORMANCY_TASK: MonthTask = {
+  id: 'dormancy',
+  kind: 'other',
+  title: 'Let the lawn rest',
+  text: 'Dormant grass needs no mowing or feeding. Keep it clear of leaves and heavy traffic until it greens up.',
+};
+
 function meetsCondition<Value>(
   allowedValues: readonly Value[] | undefined,
   value: Value | undefined,
@@ -45,12 +52,18 @@ export function listMonthTasks({ lawnContext, month, weedTaxonIds = [] }: MonthT
     throw new RangeError(`month must be an integer from 1 to 12, received ${month}`);
   }
   const lawnMonth = createLawnMonth(lawnContext, month);
-  return [
+  const tasks = [
     ...listWeedTasks(lawnMonth, weedTaxonIds),
     ...listFeedingTasks(lawnMonth),
     ...listSeedingTasks(lawnMonth),
     ...listMowingTasks(lawnMonth),
     ...listWateringTasks(lawnMonth),
     ...SEASONAL_TASKS.filter((task) => isTaskDue(task, lawnMonth)),
-  ].map(({ id, kind, title, text }) => ({ id, kind, title, text: formatText(text, lawnMonth.lawnContext) }));
+  ];
+  return (tasks.length > 0 ? tasks : [DORMANCY_TASK]).map(({ id, kind, title, text }) => ({
+    id,
+    kind,
+    title,
+    text: formatText(text, lawnMonth.lawnContext),
+  }));
 }

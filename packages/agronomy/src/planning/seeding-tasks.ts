@@ -54,6 +54,6 @@ export function listSeedingTasks(lawnMonth: LawnMonth): MonthTask[] {
   const method =
     primaryGrass?.establishment.text ??
     'This is the best month to sow or turf them. Scan your grass first, so that the repair matches.';
-  const text = `${method} Keep weedkillers off those patches.`;
+  const text = `${method} Keep weedkillers off the patches, and skip this within four months of a weed preventer.`;
   return [{ id: 'repair', kind: 'seed', title: 'Repair any bare patches', text }];
 }

@@ -1,6 +1,7 @@
 import { getTaxon } from '../catalog/catalog';
 import type { WeedGuide } from '../catalog/schema';
-import { hasUsableHerbicide, type HerbicideTiming } from '../herbicides/select-herbicides';
+import { createUsabilityCheck } from '../herbicides/select-herbicides';
+import { listHerbicidePeriods, type HerbicideTiming } from '../herbicides/timing';
 import { formatPlantNames } from '../regions/format-plant-names';
 import { isNearSeeding, type LawnMonth } from './lawn-month';
 import type { MonthTask } from './schema';
@@ -30,23 +31,30 @@ const SEEDING_MARGINS: Record<HerbicideTiming, [before: number, after: number]> 
   postEmergent: [1, 2],
 };
 
-function isHerbicideDue({ control }: WeedGuide, timing: HerbicideTiming, lawnMonth: LawnMonth): boolean {
-  const use = control[timing];
-  if (!use?.periods.includes(lawnMonth.period) || isNearSeeding(lawnMonth, ...SEEDING_MARGINS[timing]))
-    return false;
-  // Warm-season turf is most easily injured as it leaves dormancy.
-  if (timing === 'postEmergent' && lawnMonth.stage === 'green_up' && lawnMonth.growthSeason === 'warm')
-    return false;
-  // The verdict's seeding rule concerns today, whereas the margins above concern the planned month.
-  return hasUsableHerbicide(use.activeIngredients, { ...lawnMonth.lawnContext, seedingDate: undefined });
+function listDueActives(weed: WeedGuide, timing: HerbicideTiming, lawnMonth: LawnMonth): string[] {
+  const { lawnContext, period, stage, growthSeason } = lawnMonth;
+  const isDue =
+    listHerbicidePeriods(weed, timing, lawnContext).includes(period) &&
+    !isNearSeeding(lawnMonth, ...SEEDING_MARGINS[timing]) &&
+    // Warm-season turf is most easily injured as it leaves dormancy.
+    !(timing === 'postEmergent' && stage === 'green_up' && growthSeason === 'warm');
+  return isDue ? weed.control[timing]!.activeIngredients : [];
 }
 
-function getWeedAction(weed: WeedGuide, lawnMonth: LawnMonth): WeedAction | undefined {
-  // A guide's winter periods are meant for climates where weeds grow through the winter.
-  if (lawnMonth.climate === 'cool' && lawnMonth.period.endsWith('winter')) return undefined;
-  if (isHerbicideDue(weed, 'preEmergent', lawnMonth) && weed.lifeCycle !== 'perennial') return 'prevent';
-  if (isHerbicideDue(weed, 'postEmergent', lawnMonth)) return 'treat';
-  return weed.control.removalPeriods.includes(lawnMonth.period) ? 'remove' : undefined;
+function getWeedAction(
+  weed: WeedGuide,
+  lawnMonth: LawnMonth,
+  isUsable: (activeIngredient: string) => boolean,
+): WeedAction | undefined {
+  const { climate, stage, period } = lawnMonth;
+  if (climate === 'cool' && period.endsWith('winter')) return undefined;
+  if (weed.lifeCycle !== 'perennial' && listDueActives(weed, 'preEmergent', lawnMonth).some(isUsable))
+    return 'prevent';
+  if (climate === 'cool' && stage === 'dormant') return undefined;
+  if (listDueActives(weed, 'postEmergent', lawnMonth).some(isUsable)) return 'treat';
+  return weed.control.removalPeriods.includes(period) && !isNearSeeding(lawnMonth, 0, 1)
+    ? 'remove'
+    : undefined;
 }
 
 /** Returns one task for each action that is due, however many weeds share it. */
@@ -55,7 +63,9 @@ export function listWeedTasks(lawnMonth: LawnMonth, weedTaxonIds: readonly strin
   const weeds = [...new Set(weedTaxonIds.map((id) => getTaxon(id)?.guide))].filter(
     (guide) => guide?.category === 'weed',
   );
-  const actions = weeds.map((weed) => getWeedAction(weed, lawnMonth));
+  // The verdict's seeding rule concerns today, whereas SEEDING_MARGINS concerns the planned month.
+  const isUsable = createUsabilityCheck({ ...lawnMonth.lawnContext, seedingDate: undefined });
+  const actions = weeds.map((weed) => getWeedAction(weed, lawnMonth, isUsable));
   return Object.entries(WEED_ACTIONS).flatMap(([action, { verb, formatAdvice }]): MonthTask[] => {
     const dueWeeds = weeds.filter((_, index) => actions[index] === action);
     if (dueWeeds.length === 0) return [];

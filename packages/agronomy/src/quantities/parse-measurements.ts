@@ -90,6 +90,9 @@ export function parseNitrogenPercent(text: string): ParseResult {
     (unit) => (/^(?:%|percent)?n?$/.test(unit) ? 1 : undefined),
     'Enter the numbers on the bag, such as 24-0-6.',
   );
+  // A fraction taken for a percentage would multiply the dose by 100.
+  if (result.success && result.value < 1)
+    return createFailure('Enter the nitrogen as a percentage of at least 1, such as 24.');
   return result.success && result.value > MAX_NITROGEN_PERCENT
     ? createFailure(
         `No lawn fertiliser has more than ${MAX_NITROGEN_PERCENT}% nitrogen. Use the first of the three numbers on the bag.`,

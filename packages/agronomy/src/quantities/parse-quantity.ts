@@ -9,7 +9,7 @@ const AMBIGUOUS_NUMBER = /^[1-9]\d{0,2}\.\d{3}$/;
 const GROUPED_NUMBER = /^([1-9]\d{0,2}([,. '’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d+))?$/;
 const DECIMAL_NUMBER = /^(?:\d+\.?|\d*[.,]\d+)$/;
 /** Captures the number, a "k" multiplier and the unit. */
-const MEASUREMENT = /^([\d.,][\d.,'’/ -]*)(k\b)? ?(.*)$/;
+const MEASUREMENT = /^([\d.,](?:[\d.,/ -]|['’]\d)*)(k\b)? ?(.*)$/;
 
 export function createFailure(message: string): ParseResult {
   return { success: false, message };

@@ -32,7 +32,7 @@ export function listSubdivisions(country?: string): Subdivision[] {
   return SUBDIVISIONS.filter(({ code }) => code.startsWith(`${country}-`));
 }
 
-/** Undefined when the location does not decide it, as for the US or Australia without a state. */
+/** Undefined when the location does not decide it, as for the US without a state. */
 export function getDefaultClimate(
   location: Pick<LawnContext, 'country' | 'subdivision'>,
 ): Climate | undefined {

@@ -1,7 +1,5 @@
 import { formatList } from '../quantities/format-list';
-import { seasonPeriodSchema, type SeasonPeriod } from './season';
-
-const PERIODS = seasonPeriodSchema.options;
+import { seasonPeriodSchema, shiftPeriod, type SeasonPeriod } from './season';
 
 function formatPeriodRange(first: SeasonPeriod, last: SeasonPeriod): string {
   const [firstPart, firstSeason] = first.split('_');
@@ -18,12 +16,11 @@ function formatPeriodRange(first: SeasonPeriod, last: SeasonPeriod): string {
 
 /** Formats a phrase that follows "in", merging consecutive periods: "mid to late spring or early autumn". */
 export function formatPeriods(periods: readonly SeasonPeriod[], conjunction: 'and' | 'or' = 'or'): string {
-  const getPeriod = (index: number): SeasonPeriod => PERIODS[(index + PERIODS.length) % PERIODS.length]!;
-  const ranges = PERIODS.flatMap((period, startIndex) => {
-    if (!periods.includes(period) || periods.includes(getPeriod(startIndex - 1))) return [];
-    let endIndex = startIndex;
-    while (periods.includes(getPeriod(endIndex + 1))) endIndex += 1;
-    return formatPeriodRange(period, getPeriod(endIndex));
+  const ranges = seasonPeriodSchema.options.flatMap((firstPeriod) => {
+    if (!periods.includes(firstPeriod) || periods.includes(shiftPeriod(firstPeriod, -1))) return [];
+    let lastPeriod = firstPeriod;
+    while (periods.includes(shiftPeriod(lastPeriod, 1))) lastPeriod = shiftPeriod(lastPeriod, 1);
+    return formatPeriodRange(firstPeriod, lastPeriod);
   });
   return formatList(ranges, conjunction) || 'any season';
 }

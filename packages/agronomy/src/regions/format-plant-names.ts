@@ -2,7 +2,7 @@ import { getCommonName, type Taxon } from '../catalog/catalog';
 import { formatList } from '../quantities/format-list';
 
 const PROPER_NOUN_PREFIX =
-  /^(?:African|American|Asiatic|Bahia|Bermuda|Canada|Canadian|Carolina|English|Florida|Guildford|Indian|Italian|Japanese|Kentucky|Mullumbimby|Parramatta|Paterson|Pennsylvania|Persian|Queen|Queensland|Singapore|St|Virginia|Yorkshire)\b/;
+  /^(?:African|American|Asiatic|Bahia|Bermuda|Californian|Canada|Canadian|Carolina|English|Florida|Guildford|Hungarian|Indian|Italian|Japanese|Johnson|Kentucky|Mullumbimby|Parramatta|Paterson|Pennsylvania|Persian|Queen|Queensland|Singapore|St|Virginian?|Yorkshire)\b/;
 
 /** Formats regional names for the middle of a sentence: "tall fescue and Kentucky bluegrass". */
 export function formatPlantNames(

@@ -27,7 +27,12 @@ const SOUTHERN_HEMISPHERE_COUNTRIES = new Set(
 /** `month` is 1 for January. An undefined `country` counts as northern. */
 export function getSeasonPeriod(month: number, country?: string): SeasonPeriod {
   const firstSpringMonth = country && SOUTHERN_HEMISPHERE_COUNTRIES.has(country) ? 9 : 3;
-  return seasonPeriodSchema.options[(month - firstSpringMonth + 12) % 12]!;
+  return shiftPeriod('early_spring', month - firstSpringMonth);
+}
+
+export function shiftPeriod(period: SeasonPeriod, monthOffset: number): SeasonPeriod {
+  const periods = seasonPeriodSchema.options;
+  return periods[(periods.indexOf(period) + monthOffset + 12) % 12]!;
 }
 
 /** `localDate` is YYYY-MM-DD. */
