@@ -1,0 +1,53 @@
+import type { CompactCandidate } from '../identification/candidates';
+import { computeLikelihood, listObservations, type Observation } from './answer-model';
+import { buildKeyPrior, getUnassignedProbability } from './key-prior';
+import type { TraitAnswers } from './questions';
+import { sumBy } from './sum-by';
+import { isKeySpecies, sumKeyProbability } from './trait-catalog';
+
+function scaleCandidates(
+  candidates: readonly CompactCandidate[],
+  getFactor: (taxonId: string) => number,
+): CompactCandidate[] {
+  return candidates.map(({ taxonId, probability }) => ({
+    taxonId,
+    probability: probability * getFactor(taxonId),
+  }));
+}
+
+function computePosterior(
+  candidates: readonly CompactCandidate[],
+  observations: readonly Observation[],
+): CompactCandidate[] {
+  const keyPrior = buildKeyPrior(candidates);
+  const nonKeyPrior = candidates.filter(({ taxonId }) => !isKeySpecies(taxonId));
+  const keyJoint = scaleCandidates(keyPrior, (taxonId) => computeLikelihood(observations, taxonId));
+  const keyLikelihood = sumKeyProbability(keyJoint) / sumKeyProbability(keyPrior);
+  const baselineLikelihood = computeLikelihood(observations);
+
+  // Answers about grass traits are never evidence for a broadleaf plant.
+  const joint = [
+    ...keyJoint,
+    ...scaleCandidates(nonKeyPrior, () => Math.min(keyLikelihood, baselineLikelihood)),
+  ];
+  // A plant outside the catalog may share every trait with a key species, so answers never count against it.
+  const outOfCatalogJoint =
+    getUnassignedProbability([...keyPrior, ...nonKeyPrior]) * Math.max(keyLikelihood, baselineLikelihood);
+  const evidence = sumBy(joint, ({ probability }) => probability) + outOfCatalogJoint;
+  return scaleCandidates(joint, () => 1 / evidence);
+}
+
+/**
+ * Returns the posterior probabilities, highest first, including key species that `candidates` omit.
+ * What they leave unassigned belongs to plants outside the catalog. `candidates` must be the photo's
+ * own: passing an earlier result would count its answers twice.
+ */
+export function applyTraitAnswers(
+  candidates: readonly CompactCandidate[],
+  answers: TraitAnswers,
+): CompactCandidate[] {
+  const observations = listObservations(answers);
+  const hasEvidence = observations.length > 0 && sumKeyProbability(candidates) > 0;
+  const posterior = hasEvidence ? computePosterior(candidates, observations) : [...candidates];
+  return posterior.sort((first, second) => second.probability - first.probability);
+}
