@@ -100,7 +100,7 @@ export function getHerbicideVerdict(activeIngredient: string, lawnContext?: Lawn
     ),
     precautions: [
       ...precautions.map(({ text }) => formatText(text, context)),
-      ...listSeedingPrecautions(usableHerbicides, context),
+      ...(causes.includes('seeding') ? [] : listSeedingPrecautions(usableHerbicides, context)),
     ],
     sources: getSources([...decisiveFindings, ...precautions].flatMap(({ sourceIds = [] }) => sourceIds)),
   };
