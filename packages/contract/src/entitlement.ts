@@ -4,7 +4,11 @@ export const PREMIUM_PRODUCT_IDS = { monthly: 'premium_monthly', annual: 'premiu
 
 export const entitlementRequestSchema = z.object({
   platform: z.enum(['ios', 'android']),
-  purchaseToken: z.string().min(1).max(20_000).describe('A StoreKit transaction JWS or a Play purchase token.'),
+  purchaseToken: z
+    .string()
+    .min(1)
+    .max(20_000)
+    .describe('A StoreKit transaction JWS or a Play purchase token.'),
 });
 export type EntitlementRequest = z.infer<typeof entitlementRequestSchema>;
 

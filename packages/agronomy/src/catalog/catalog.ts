@@ -4,7 +4,10 @@ import { normalizeSearchText } from './normalize-search-text';
 import type { GrassGuide, Guide, Species } from './schema';
 
 /** A name that a scan can carry: one species, or all the species of a guide (`species` undefined). */
-export interface Taxon extends Pick<Species, 'id' | 'scientificName' | 'commonName' | 'regionalNames' | 'aliases'> {
+export interface Taxon extends Pick<
+  Species,
+  'id' | 'scientificName' | 'commonName' | 'regionalNames' | 'aliases'
+> {
   guide: Guide;
   species?: Species;
 }
@@ -16,7 +19,10 @@ export const GUIDES = guideFiles as readonly Guide[];
 
 export const GRASS_GUIDES: readonly GrassGuide[] = GUIDES.filter((guide) => guide.category === 'grass');
 
-function createTaxon(guide: Guide, { id, scientificName, commonName, regionalNames, aliases }: Guide | Species): Taxon {
+function createTaxon(
+  guide: Guide,
+  { id, scientificName, commonName, regionalNames, aliases }: Guide | Species,
+): Taxon {
   return { id, scientificName, commonName, regionalNames, aliases, guide };
 }
 
@@ -42,8 +48,14 @@ function indexSpeciesByScientificName(): Map<string, SpeciesTaxon[]> {
   const index = new Map<string, SpeciesTaxon[]>();
   for (const taxon of SPECIES_TAXA) {
     const genus = taxon.scientificName.split(' ')[0]!;
-    const names = [taxon.scientificName, genus, taxon.guide.scientificName, ...(taxon.species.synonyms ?? [])];
-    for (const key of new Set(names.map(normalizeSearchText))) index.set(key, [...(index.get(key) ?? []), taxon]);
+    const names = [
+      taxon.scientificName,
+      genus,
+      taxon.guide.scientificName,
+      ...(taxon.species.synonyms ?? []),
+    ];
+    for (const key of new Set(names.map(normalizeSearchText)))
+      index.set(key, [...(index.get(key) ?? []), taxon]);
   }
   return index;
 }

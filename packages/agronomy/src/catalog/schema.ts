@@ -112,7 +112,11 @@ const otherGuideSchema = z.strictObject({
  * Advice shared by relatives that are treated alike. A guide of several species has their genus or
  * higher taxon as `scientificName`.
  */
-export const guideSchema = z.discriminatedUnion('category', [grassGuideSchema, weedGuideSchema, otherGuideSchema]);
+export const guideSchema = z.discriminatedUnion('category', [
+  grassGuideSchema,
+  weedGuideSchema,
+  otherGuideSchema,
+]);
 
 export type Range = z.infer<typeof rangeSchema>;
 export type Species = z.infer<typeof speciesSchema>;

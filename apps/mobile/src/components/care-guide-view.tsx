@@ -1,0 +1,56 @@
+import type { BuiltCareGuide, GuideCard } from '@lawn/agronomy';
+import Leaf from 'lucide-react-native/icons/leaf';
+import Shovel from 'lucide-react-native/icons/shovel';
+import { useState, type ReactNode } from 'react';
+import { Button, Card, Heading } from '@/ui';
+import { BulletList } from './bullet-list';
+import { GuideCardView } from './guide-card-view';
+import { SourceList } from './source-list';
+
+interface CareGuideViewProps {
+  guide: Pick<BuiltCareGuide, 'features' | 'cards' | 'sources'>;
+  /** Shown in the Treat card: the control that sets the lawn's grass. */
+  grassQuestion?: ReactNode;
+}
+
+/** The features, cards and sources of a guide. Its hazards go in HazardCards, at the top of the screen. */
+export function CareGuideView({
+  guide: { features, cards, sources },
+  grassQuestion,
+}: CareGuideViewProps): ReactNode {
+  const [isRemovalShown, setIsRemovalShown] = useState(false);
+  const renderCards = (section: GuideCard['section']): ReactNode[] =>
+    cards
+      .filter((card) => card.section === section)
+      .map((card) => (
+        <GuideCardView key={card.id} card={card}>
+          {card.id === 'treat' && grassQuestion}
+        </GuideCardView>
+      ));
+  const preventionCards = renderCards('prevention');
+  const removalCards = renderCards('removal');
+  return (
+    <>
+      {features.length > 0 && (
+        <Card title="Distinguishing features" icon={Leaf}>
+          <BulletList items={features} />
+        </Card>
+      )}
+      {renderCards('main')}
+      {preventionCards.length > 0 && <Heading>Stop it coming back</Heading>}
+      {preventionCards}
+      {removalCards.length > 0 && <Heading>Not the grass you want?</Heading>}
+      {removalCards.length > 0 && !isRemovalShown ? (
+        <Button
+          label="How to remove it"
+          variant="secondary"
+          icon={Shovel}
+          onPress={() => setIsRemovalShown(true)}
+        />
+      ) : (
+        removalCards
+      )}
+      <SourceList sources={sources} />
+    </>
+  );
+}

@@ -1,0 +1,55 @@
+import type { Database } from '@nozbe/watermelondb';
+import { toByteArray } from 'base64-js';
+import type { PhotoStore } from '@/platform/photo-store';
+import { queryTable } from './read';
+
+/** Everything that the app keeps on the device. */
+export interface LocalStore {
+  database: Database;
+  photoStore: PhotoStore;
+}
+
+/** Upright JPEG images without metadata, in base64. */
+export interface PreparedPhoto {
+  image: string;
+  thumbnail: string;
+}
+
+export function getPhotoPaths(recordId: string): { imagePath: string; thumbPath: string } {
+  return { imagePath: `${recordId}.jpg`, thumbPath: `${recordId}.thumb.jpg` };
+}
+
+/** `viewIndex` is 1 for the first additional view. */
+export function getAdditionalImagePath(recordId: string, viewIndex: number): string {
+  return `${recordId}.view-${viewIndex}.jpg`;
+}
+
+export function getPhotoOwnerId(photoPath: string): string {
+  return photoPath.split('.', 1)[0]!;
+}
+
+/** Writes the files before the rows, so that no row names a missing file, and removes them after a failure. */
+export async function saveWithPhotos<Result>(
+  photoStore: PhotoStore,
+  base64ByPath: Record<string, string>,
+  saveRecords: () => Promise<Result>,
+): Promise<Result> {
+  try {
+    for (const [path, base64] of Object.entries(base64ByPath))
+      await photoStore.writePhoto(path, toByteArray(base64));
+    return await saveRecords();
+  } catch (error) {
+    await photoStore.deletePhotos(Object.keys(base64ByPath));
+    throw error;
+  }
+}
+
+/** Removes the files of an interrupted save or deletion. No save may be in progress when it starts. */
+export async function deleteOrphanedPhotos({ database, photoStore }: LocalStore): Promise<void> {
+  const paths = await photoStore.listPhotoPaths();
+  const ownerIds = new Set([
+    ...(await queryTable(database, 'pending_scans').fetchIds()),
+    ...(await queryTable(database, 'scans').fetchIds()),
+  ]);
+  await photoStore.deletePhotos(paths.filter((path) => !ownerIds.has(getPhotoOwnerId(path))));
+}

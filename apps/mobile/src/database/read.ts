@@ -1,0 +1,69 @@
+import { Q, type Database, type Query } from '@nozbe/watermelondb';
+import { distinctUntilChanged, switchMap, type Observable } from 'rxjs';
+import type { BaseModel } from './models';
+import { RECORD_SCHEMAS, type RecordOf, type TableName } from './records';
+
+/** An unchanged row yields the same object, so that memoised components skip it. */
+const recordByModel = new WeakMap<BaseModel, object>();
+
+export function convertModelToRecord<Table extends TableName>(
+  table: Table,
+  model: BaseModel,
+): RecordOf<Table> {
+  if (!recordByModel.has(model)) {
+    const fieldNames = Object.keys(RECORD_SCHEMAS[table].shape) as (keyof BaseModel)[];
+    recordByModel.set(model, Object.fromEntries(fieldNames.map((name) => [name, model[name]])));
+  }
+  return recordByModel.get(model) as RecordOf<Table>;
+}
+
+export function invalidateRecord(model: BaseModel): void {
+  recordByModel.delete(model);
+}
+
+export function queryTable(database: Database, table: TableName, clauses: Q.Clause[] = []): Query<BaseModel> {
+  return database.get<BaseModel>(table).query(clauses);
+}
+
+export async function getRecords<Table extends TableName>(
+  database: Database,
+  table: Table,
+  clauses?: Q.Clause[],
+): Promise<RecordOf<Table>[]> {
+  const models = await queryTable(database, table, clauses).fetch();
+  return models.map((model) => convertModelToRecord(table, model));
+}
+
+export async function getRecord<Table extends TableName>(
+  database: Database,
+  table: Table,
+  id: string | null,
+): Promise<RecordOf<Table> | null> {
+  const [record] = id ? await getRecords(database, table, [Q.where('id', id)]) : [];
+  return record ?? null;
+}
+
+/** Emits the result of `getValue` at once, and again after each write to one of `tables`. */
+export function observeTables<Value>(
+  database: Database,
+  tables: TableName[],
+  getValue: () => Promise<Value>,
+): Observable<Value> {
+  return database.withChangesForTables(tables).pipe(switchMap(getValue), distinctUntilChanged());
+}
+
+export function observeRecords<Table extends TableName>(
+  database: Database,
+  table: Table,
+  clauses?: Q.Clause[],
+): Observable<RecordOf<Table>[]> {
+  return observeTables(database, [table], () => getRecords(database, table, clauses));
+}
+
+export function observeRecord<Table extends TableName>(
+  database: Database,
+  table: Table,
+  id: string | null,
+): Observable<RecordOf<Table> | null> {
+  return observeTables(database, [table], () => getRecord(database, table, id));
+}

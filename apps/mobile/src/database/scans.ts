@@ -1,0 +1,117 @@
+import { normalizeSearchText, omitHerbicides } from '@lawn/agronomy';
+import type { Category, IdentifyResponse } from '@lawn/contract';
+import { Q, type Database } from '@nozbe/watermelondb';
+import type { Observable } from 'rxjs';
+import { getPhotoPaths, saveWithPhotos, type LocalStore, type PreparedPhoto } from './photos';
+import { getRecord, getRecords, observeRecord, observeRecords } from './read';
+import type { Scan } from './records';
+import { runTransaction } from './transaction';
+import { incrementUsage } from './usage';
+
+export interface ScanFilter {
+  ids?: string[];
+  category?: Category;
+  favorite?: true;
+  lawnId?: string;
+  searchText?: string;
+  limit?: number;
+}
+
+function buildClauses({ ids, category, favorite, lawnId, searchText = '', limit }: ScanFilter): Q.Clause[] {
+  const searchTerms = normalizeSearchText(searchText).split(' ').filter(Boolean);
+  const clauses: Q.Clause[] = searchTerms.map((term) => Q.where('search_text', Q.includes(term)));
+  if (ids) clauses.push(Q.where('id', Q.oneOf(ids)));
+  if (category) clauses.push(Q.where('category', category));
+  if (favorite) clauses.push(Q.where('favorite', true));
+  if (lawnId) clauses.push(Q.where('lawn_id', lawnId));
+  clauses.push(Q.sortBy('created_at', Q.desc));
+  if (limit) clauses.push(Q.take(limit));
+  return clauses;
+}
+
+/** Newest first. */
+export function getScans(database: Database, filter: ScanFilter = {}): Promise<Scan[]> {
+  return getRecords(database, 'scans', buildClauses(filter));
+}
+
+export function observeScans(database: Database, filter: ScanFilter): Observable<Scan[]> {
+  return observeRecords(database, 'scans', buildClauses(filter));
+}
+
+export function getScan(database: Database, scanId: string | null): Promise<Scan | null> {
+  return getRecord(database, 'scans', scanId);
+}
+
+export function observeScan(database: Database, scanId: string | null): Observable<Scan | null> {
+  return observeRecord(database, 'scans', scanId);
+}
+
+type ResultFields = Pick<Scan, keyof IdentifyResponse & keyof Scan>;
+
+/** Drops the herbicide advice, which goes stale when the lawn or the catalog changes. */
+export function convertResultToFields(result: IdentifyResponse): ResultFields {
+  const { recommendedActiveIngredients, care, candidates, ...fields } = result;
+  return {
+    ...fields,
+    care: omitHerbicides(care),
+    candidates: candidates.map(({ taxonId, probability }) => ({ taxonId, probability })),
+  };
+}
+
+/** Returns a scan that is not yet saved. */
+export function buildScan(result: IdentifyResponse, origin: Pick<Scan, 'id' | 'createdAt' | 'lawnId'>): Scan {
+  const { id, createdAt, lawnId } = origin;
+  return {
+    ...convertResultToFields(result),
+    ...getPhotoPaths(id),
+    id,
+    createdAt,
+    updatedAt: createdAt,
+    lawnId,
+    additionalImagePaths: [],
+    traitAnswers: {},
+    isUserChosen: false,
+    note: '',
+    favorite: false,
+  };
+}
+
+/** Saves `scan` with its photo and counts it against the quota of the day that holds `time`. */
+export function saveScan(
+  { database, photoStore }: LocalStore,
+  scan: Scan,
+  photo: PreparedPhoto,
+  time: number,
+): Promise<void> {
+  return saveWithPhotos(
+    photoStore,
+    { [scan.imagePath]: photo.image, [scan.thumbPath]: photo.thumbnail },
+    () =>
+      runTransaction(database, async (transaction) => {
+        transaction.createRecord('scans', scan);
+        await incrementUsage(transaction, 'scansUsed', time);
+      }),
+  );
+}
+
+export function updateScan(
+  database: Database,
+  scanId: string,
+  changes: Partial<Omit<Scan, 'id'>>,
+): Promise<void> {
+  return runTransaction(database, (transaction) => transaction.updateRecords('scans', scanId, changes));
+}
+
+/** Linked conversations keep their messages. */
+export async function deleteScans({ database, photoStore }: LocalStore, scanIds: string[]): Promise<void> {
+  const scans = await runTransaction(database, async (transaction) => {
+    await transaction.updateRecords('conversations', [Q.where('scan_id', Q.oneOf(scanIds))], {
+      scanId: null,
+    });
+    await transaction.deleteRecords('scans', [Q.where('id', Q.oneOf(scanIds))]);
+    return getScans(database, { ids: scanIds });
+  });
+  await photoStore.deletePhotos(
+    scans.flatMap((scan) => [scan.imagePath, scan.thumbPath, ...scan.additionalImagePaths]),
+  );
+}

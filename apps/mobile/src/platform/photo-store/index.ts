@@ -1,0 +1,2 @@
+export { createPhotoStore } from './create-photo-store';
+export type * from './types';

@@ -1,0 +1,6 @@
+import { reloadAppAsync } from 'expo';
+
+/** Reloads the app at Home. */
+export function restartApp(): Promise<void> {
+  return reloadAppAsync();
+}

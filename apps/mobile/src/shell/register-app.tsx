@@ -1,0 +1,19 @@
+import { registerRootComponent } from 'expo';
+import { ExpoRoot } from 'expo-router';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import type { ReactNode } from 'react';
+import { AppLoader, type ServiceFactory } from './app-loader';
+
+const routeContext = require.context('../app', true, /\.tsx$/);
+
+/** Starts the app with the services that an entry point hands in. */
+export function registerApp(createServices: ServiceFactory): void {
+  void preventAutoHideAsync();
+  registerRootComponent(function App(): ReactNode {
+    return (
+      <AppLoader createServices={createServices}>
+        <ExpoRoot context={routeContext} />
+      </AppLoader>
+    );
+  });
+}

@@ -1,0 +1,29 @@
+import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
+import { hide as hideSplashScreen } from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { useEffect, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
+import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
+import { useSettings } from '@/state/use-settings';
+import { ConfirmationHost, ToastHost, useColors } from '@/ui';
+
+export function RootLayout(): ReactNode {
+  const { onboardingDone } = useSettings();
+  const { primary, background, surface, text, hairline } = useColors();
+  const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
+  useEffect(() => hideSplashScreen(), []);
+  return (
+    <ThemeProvider
+      value={{
+        ...baseTheme,
+        colors: { ...baseTheme.colors, primary, background, text, card: surface, border: hairline },
+      }}
+    >
+      <StatusBar style="light" />
+      {/* Onboarding replaces every route, so that no link reaches the backend before consent. */}
+      {onboardingDone ? <Stack screenOptions={{ headerShown: false }} /> : <OnboardingScreen />}
+      <ConfirmationHost />
+      <ToastHost />
+    </ThemeProvider>
+  );
+}

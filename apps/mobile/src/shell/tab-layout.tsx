@@ -1,0 +1,45 @@
+import { Tabs } from 'expo-router/js-tabs';
+import Clock from 'lucide-react-native/icons/clock';
+import House from 'lucide-react-native/icons/house';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import Settings from 'lucide-react-native/icons/settings';
+import type { ReactNode } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Icon, TYPOGRAPHY, useColors } from '@/ui';
+
+const TAB_BAR_HEIGHT = 58;
+const TABS = [
+  { name: 'index', title: 'Home', icon: House },
+  { name: 'history', title: 'History', icon: Clock },
+  { name: 'chats', title: 'Chat', icon: MessageCircle },
+  { name: 'settings', title: 'Settings', icon: Settings },
+];
+
+export function TabLayout(): ReactNode {
+  const colors = useColors();
+  return (
+    <Tabs
+      screenOptions={{
+        headerShown: false,
+        tabBarActiveTintColor: colors.primary,
+        tabBarInactiveTintColor: colors.textMuted,
+        tabBarActiveBackgroundColor: colors.primarySoft,
+        tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
+        tabBarLabelStyle: { ...TYPOGRAPHY.label, fontSize: 12 },
+      }}
+    >
+      {TABS.map(({ name, title, icon }) => (
+        <Tabs.Screen
+          key={name}
+          name={name}
+          options={{
+            title,
+            tabBarIcon: ({ focused }) => (
+              <Icon glyph={icon} color={focused ? 'primary' : 'textMuted'} size={24} />
+            ),
+          }}
+        />
+      ))}
+    </Tabs>
+  );
+}

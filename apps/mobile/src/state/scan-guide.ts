@@ -1,0 +1,49 @@
+import {
+  applyTraitAnswers,
+  buildCardsFromCare,
+  buildCareGuide,
+  collectHazards,
+  getCommonName,
+  getTaxon,
+  type BuiltCareGuide,
+} from '@lawn/agronomy';
+import type { LawnContext } from '@lawn/contract';
+import type { Scan } from '@/database/records';
+
+/** Returns the name that `country` uses for the scan's plant. */
+export function getScanName(
+  { taxonId, commonName }: Pick<Scan, 'taxonId' | 'commonName'>,
+  country?: string | null,
+): string {
+  const taxon = getTaxon(taxonId);
+  return taxon ? getCommonName(taxon, country ?? undefined) : commonName;
+}
+
+/** Returns the candidates of the photos, re-ranked by the user's answers. */
+export function listScanCandidates({
+  candidates,
+  traitAnswers,
+}: Pick<Scan, 'candidates' | 'traitAnswers'>): Scan['candidates'] {
+  return Object.keys(traitAnswers).length > 0 ? applyTraitAnswers(candidates, traitAnswers) : candidates;
+}
+
+/** Builds today's advice for a scan. The result screen, the chat and the PDF all call it, so they agree. */
+export function buildScanGuide(scan: Scan, lawnContext: LawnContext): BuiltCareGuide {
+  const { taxonId, category, confidence, features, care } = scan;
+  const photoHazards = collectHazards(taxonId, scan.candidates, lawnContext);
+  const isInCatalog = taxonId ? getTaxon(taxonId) : category !== 'other' && scan.candidates.length > 0;
+  if (!isInCatalog) {
+    const cards = buildCardsFromCare(care, category, lawnContext.units);
+    const hazards = scan.hazards.length > 0 ? scan.hazards : photoHazards;
+    return { features, hazards, cards, care, recommendedActiveIngredients: [], sources: [] };
+  }
+  const guide = buildCareGuide({
+    taxonId,
+    category,
+    confidence,
+    candidates: listScanCandidates(scan),
+    lawnContext,
+  });
+  // The hazards follow the photos, so that neither an answer nor a correction hides a danger.
+  return { ...guide, hazards: photoHazards };
+}

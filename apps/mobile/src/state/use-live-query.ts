@@ -1,0 +1,27 @@
+import { useEffect, useState } from 'react';
+import type { Observable } from 'rxjs';
+import type { Database } from '@/database/create-database';
+import { useServices } from '@/services/services';
+
+/**
+ * Subscribes to an `observe…` function of the database layer. `parameters` must survive JSON serialisation, so
+ * pass null for an absent one. Returns undefined until the first value, and the previous value while a query
+ * with new `parameters` runs. A failed query throws to the error boundary.
+ */
+export function useLiveQuery<Parameters extends unknown[], Value>(
+  observeValue: (database: Database, ...parameters: Parameters) => Observable<Value>,
+  ...parameters: Parameters
+): Value | undefined {
+  const { database } = useServices();
+  const [state, setState] = useState<{ value?: Value; error?: unknown }>({});
+  const parametersJson = JSON.stringify(parameters);
+  useEffect(() => {
+    const subscription = observeValue(database, ...(JSON.parse(parametersJson) as Parameters)).subscribe({
+      next: (value) => setState({ value }),
+      error: (error: unknown) => setState({ error }),
+    });
+    return () => subscription.unsubscribe();
+  }, [database, observeValue, parametersJson]);
+  if (state.error) throw state.error;
+  return state.value;
+}

@@ -1,0 +1,23 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { getQuota, observeQuota, type Quota } from '@/database/usage';
+import { useServices, type Services } from '@/services/services';
+import { useLiveQuery } from './use-live-query';
+
+/** Returns today's quota for display. An action calls `ensureQuota` instead. */
+export function useQuota(): Quota | undefined {
+  const { clock } = useServices();
+  const [time, setTime] = useState(clock.getTime);
+  useEffect(() => clock.subscribe(() => setTime(clock.getTime())), [clock]);
+  return useLiveQuery(observeQuota, time);
+}
+
+export type QuotaKind = 'scan' | 'chat';
+
+/** Resolves to whether one more request of `kind` is allowed now, and opens the Paywall when it is not. */
+export async function ensureQuota({ database, clock }: Services, kind: QuotaKind): Promise<boolean> {
+  const { remainingScans, remainingChatMessages } = await getQuota(database, clock.getTime());
+  const isAllowed = (kind === 'scan' ? remainingScans : remainingChatMessages) > 0;
+  if (!isAllowed) router.navigate({ pathname: '/paywall', params: { limit: kind } });
+  return isAllowed;
+}

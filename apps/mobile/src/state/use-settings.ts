@@ -1,0 +1,10 @@
+import { createContext, use } from 'react';
+import type { Settings } from '@/database/settings';
+
+export const SettingsContext = createContext<Settings | null>(null);
+
+export function useSettings(): Settings {
+  const settings = use(SettingsContext);
+  if (!settings) throw new Error('useSettings requires a SettingsContext provider');
+  return settings;
+}

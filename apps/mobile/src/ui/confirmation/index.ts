@@ -1,0 +1,1 @@
+export { confirmAction, ConfirmationHost } from './confirm-action';

@@ -1,0 +1,73 @@
+import { getRegion } from '../regions/region';
+import { getCommonName, getTaxon, GUIDES, SPECIES_TAXA, type Taxon } from './catalog';
+import { normalizeSearchText } from './normalize-search-text';
+
+/** Spaces are dropped because users write both "crab grass" and "crabgrass". */
+function compactName(name: string): string {
+  return normalizeSearchText(name).replaceAll(' ', '');
+}
+
+export function listTaxonNames({
+  commonName,
+  scientificName,
+  regionalNames = {},
+  aliases = [],
+  species,
+}: Taxon): string[] {
+  return [
+    commonName,
+    ...Object.values(regionalNames),
+    ...aliases,
+    scientificName,
+    ...(species?.synonyms ?? []),
+  ];
+}
+
+function buildSearchIndex(): { taxon: Taxon; names: string[] }[] {
+  const groupTaxa = GUIDES.filter(({ species }) => species.length > 1).map(({ id }) => getTaxon(id)!);
+  return [...groupTaxa, ...SPECIES_TAXA].map((taxon) => {
+    // The only species of a guide also answers to the guide's names.
+    const namedTaxa = taxon.guide.species.length === 1 ? [taxon, getTaxon(taxon.guide.id)!] : [taxon];
+    return { taxon, names: [...new Set(namedTaxa.flatMap(listTaxonNames).map(compactName))] };
+  });
+}
+
+let searchIndex: ReturnType<typeof buildSearchIndex> | undefined;
+
+/** Returns how common a taxon is in the lawns of `country`, from 0 to 4, or in any region without one. */
+export function getPrevalence(
+  { guide, species }: Pick<Taxon, 'guide' | 'species'>,
+  country?: string,
+): number {
+  const region = getRegion(country);
+  const prevalences = (species ? [species] : guide.species).map(({ prevalence }) => prevalence);
+  return Math.max(
+    ...prevalences.flatMap((prevalence) => (region ? prevalence[region] : Object.values(prevalence))),
+  );
+}
+
+function scoreName(name: string, terms: string[]): number {
+  const query = terms.join('');
+  if (name === query) return 3;
+  if (name.startsWith(query)) return 2;
+  return terms.every((term) => name.includes(term)) ? 1 : 0;
+}
+
+/**
+ * Returns the species and groups of species that have a matching common, regional or scientific name. Closer
+ * matches come first, then the plants that are commoner in `country`. An empty `query` matches everything.
+ */
+export function searchCatalog(query: string, country?: string): Taxon[] {
+  const terms = normalizeSearchText(query).split(' ');
+  searchIndex ??= buildSearchIndex();
+  return searchIndex
+    .map(({ taxon, names }) => ({ taxon, score: Math.max(...names.map((name) => scoreName(name, terms))) }))
+    .filter(({ score }) => score > 0)
+    .map(({ taxon, score }) => ({
+      taxon,
+      score: score + scoreName(compactName(getCommonName(taxon, country)), terms),
+      prevalence: getPrevalence(taxon, country),
+    }))
+    .sort((first, second) => second.score - first.score || second.prevalence - first.prevalence)
+    .map(({ taxon }) => taxon);
+}
