@@ -5,7 +5,7 @@ import {
   type TraitQuestion,
   type TraitQuestionId,
 } from './questions';
-import { getTraitProbabilities, MEAN_TRAITS } from './trait-catalog';
+import { estimateTraitProbabilities } from './trait-catalog';
 
 interface AnswerRates {
   /** The probability of an answer other than "Not sure" on mown turf. */
@@ -47,11 +47,17 @@ export function listObservations(answers: TraitAnswers): Observation[] {
   });
 }
 
-/** Returns P(`observations` | `taxonId`). An undefined `taxonId` is a plant outside the key. */
-export function computeLikelihood(observations: readonly Observation[], taxonId?: string): number {
-  return observations.reduce((likelihood, { question, optionId }) => {
-    const trait = (taxonId && getTraitProbabilities(taxonId, question.id)) || MEAN_TRAITS[question.id];
-    const { noiseRate } = ANSWER_RATES[question.id];
-    return likelihood * ((1 - noiseRate) * (trait[optionId] ?? 0) + noiseRate / question.options.length);
-  }, 1);
+/** Returns P(`observation` | `speciesId`). An undefined `speciesId` is a plant outside the key. */
+export function getAnswerProbability({ question, optionId }: Observation, speciesId?: string): number {
+  const traitProbability = estimateTraitProbabilities(question.id, speciesId)[optionId] ?? 0;
+  const { noiseRate } = ANSWER_RATES[question.id];
+  return (1 - noiseRate) * traitProbability + noiseRate / question.options.length;
+}
+
+/** Treats `observations` as independent given the species. */
+export function computeLikelihood(observations: readonly Observation[], speciesId?: string): number {
+  return observations.reduce(
+    (likelihood, observation) => likelihood * getAnswerProbability(observation, speciesId),
+    1,
+  );
 }

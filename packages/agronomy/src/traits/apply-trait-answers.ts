@@ -2,18 +2,8 @@ import type { CompactCandidate } from '../identification/candidates';
 import { computeLikelihood, listObservations, type Observation } from './answer-model';
 import { buildKeyPrior, getUnassignedProbability } from './key-prior';
 import type { TraitAnswers } from './questions';
-import { sumBy } from './sum-by';
+import { scaleProbabilities, sumProbabilities } from './arithmetic';
 import { isKeySpecies, sumKeyProbability } from './trait-catalog';
-
-function scaleCandidates(
-  candidates: readonly CompactCandidate[],
-  getFactor: (taxonId: string) => number,
-): CompactCandidate[] {
-  return candidates.map(({ taxonId, probability }) => ({
-    taxonId,
-    probability: probability * getFactor(taxonId),
-  }));
-}
 
 function computePosterior(
   candidates: readonly CompactCandidate[],
@@ -21,20 +11,20 @@ function computePosterior(
 ): CompactCandidate[] {
   const keyPrior = buildKeyPrior(candidates);
   const nonKeyPrior = candidates.filter(({ taxonId }) => !isKeySpecies(taxonId));
-  const keyJoint = scaleCandidates(keyPrior, (taxonId) => computeLikelihood(observations, taxonId));
-  const keyLikelihood = sumKeyProbability(keyJoint) / sumKeyProbability(keyPrior);
+  const keyJoint = scaleProbabilities(keyPrior, (taxonId) => computeLikelihood(observations, taxonId));
+  const keyLikelihood = sumProbabilities(keyJoint) / sumProbabilities(keyPrior);
   const baselineLikelihood = computeLikelihood(observations);
 
   // Answers about grass traits are never evidence for a broadleaf plant.
   const joint = [
     ...keyJoint,
-    ...scaleCandidates(nonKeyPrior, () => Math.min(keyLikelihood, baselineLikelihood)),
+    ...scaleProbabilities(nonKeyPrior, () => Math.min(keyLikelihood, baselineLikelihood)),
   ];
   // A plant outside the catalog may share every trait with a key species, so answers never count against it.
   const outOfCatalogJoint =
     getUnassignedProbability([...keyPrior, ...nonKeyPrior]) * Math.max(keyLikelihood, baselineLikelihood);
-  const evidence = sumBy(joint, ({ probability }) => probability) + outOfCatalogJoint;
-  return scaleCandidates(joint, () => 1 / evidence);
+  const evidence = sumProbabilities(joint) + outOfCatalogJoint;
+  return scaleProbabilities(joint, () => 1 / evidence);
 }
 
 /**

@@ -1,6 +1,6 @@
 import type { SpeciesTaxon } from '../catalog/catalog';
 import type { CompactCandidate } from '../identification/candidates';
-import { sumBy } from './sum-by';
+import { sumBy, sumProbabilities } from './arithmetic';
 import { KEY_SPECIES, sumKeyProbability } from './trait-catalog';
 
 /** The share of the key's probability spread over all its species, so that answers can overrule the photo. */
@@ -29,7 +29,7 @@ function estimateUnlistedCandidates(candidates: readonly CompactCandidate[]): Co
 }
 
 export function getUnassignedProbability(candidates: readonly CompactCandidate[]): number {
-  return Math.max(0, 1 - sumBy(candidates, ({ probability }) => probability));
+  return Math.max(0, 1 - sumProbabilities(candidates));
 }
 
 /** Returns the probability of every key species before any answer, whether or not `candidates` list it. */

@@ -1,7 +1,7 @@
 import { sourceSchema } from '@lawn/contract';
 import { z } from 'zod';
 import { TRAIT_QUESTIONS, type TraitQuestion } from './questions';
-import { sumBy } from './sum-by';
+import { sumBy } from './arithmetic';
 
 function createProbabilitiesSchema({ options }: TraitQuestion): z.ZodType {
   return z

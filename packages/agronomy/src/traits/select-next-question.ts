@@ -1,35 +1,58 @@
-import { sumProbabilitiesBy, type CompactCandidate } from '../identification/candidates';
-import { ANSWER_RATES, computeLikelihood, listObservations, type Observation } from './answer-model';
+import { getTaxon } from '../catalog/catalog';
+import type { CompactCandidate } from '../identification/candidates';
+import { ANSWER_RATES, computeLikelihood, getAnswerProbability, listObservations } from './answer-model';
 import { buildKeyPrior } from './key-prior';
 import { MAX_TRAIT_QUESTIONS, TRAIT_QUESTIONS, type TraitAnswers, type TraitQuestion } from './questions';
-import { sumBy } from './sum-by';
+import { scaleProbabilities, sumBy, sumProbabilities } from './arithmetic';
 import { sumKeyProbability } from './trait-catalog';
 
 /** Below this expected gain, a further question rarely changes the name or its band. */
-const MIN_INFORMATION_GAIN_BITS = 0.04;
+const MIN_INFORMATION_GAIN_BITS = 0.015;
 
 function isApplicable({ id }: TraitQuestion, { runners }: TraitAnswers): boolean {
   const requiresSurfaceRunners = id === 'runner_thickness' || id === 'runner_leaves';
   return !requiresSurfaceRunners || runners === 'surface' || runners === 'both';
 }
 
-/**
- * Returns the probability of `observations` and the posterior entropy in bits. The entropy is over
- * guides, because separating species that share their advice is not worth a question.
- */
-function evaluateObservations(
-  prior: readonly CompactCandidate[],
-  observations: readonly Observation[],
-): { evidence: number; entropy: number } {
-  const joint = prior.map(({ taxonId, probability }) => ({
-    taxonId,
-    probability: probability * computeLikelihood(observations, taxonId),
-  }));
-  const evidence = sumKeyProbability(joint);
-  const posterior = sumProbabilitiesBy(joint, ({ guide }) => guide).map(
-    ([, probability]) => probability / evidence,
+/** Returns the entropy in bits of the distribution proportional to `weights`, which must be positive. */
+function computeEntropy(weights: readonly number[]): number {
+  const totalWeight = sumBy(weights, Number);
+  return -sumBy(weights, (weight) => (weight / totalWeight) * Math.log2(weight / totalWeight));
+}
+
+function computeAnswerEntropy(question: TraitQuestion, joint: readonly CompactCandidate[]): number {
+  return computeEntropy(
+    question.options.map(({ id: optionId }) =>
+      sumBy(
+        joint,
+        ({ taxonId, probability }) => probability * getAnswerProbability({ question, optionId }, taxonId),
+      ),
+    ),
   );
-  return { evidence, entropy: -sumBy(posterior, (probability) => probability * Math.log2(probability)) };
+}
+
+function groupByGuide(candidates: readonly CompactCandidate[]): CompactCandidate[][] {
+  const groups = new Map<string, CompactCandidate[]>();
+  for (const candidate of candidates) {
+    const guideId = getTaxon(candidate.taxonId)!.guide.id;
+    groups.set(guideId, [...(groups.get(guideId) ?? []), candidate]);
+  }
+  return [...groups.values()];
+}
+
+/**
+ * Returns the mutual information of the answer and the guide. Species of one guide share their
+ * advice, so separating them is not worth a question.
+ */
+function computeInformationGain(
+  question: TraitQuestion,
+  jointByGuide: readonly CompactCandidate[][],
+): number {
+  const joint = jointByGuide.flat();
+  const conditionalEntropy =
+    sumBy(jointByGuide, (group) => sumProbabilities(group) * computeAnswerEntropy(question, group)) /
+    sumProbabilities(joint);
+  return computeAnswerEntropy(question, joint) - conditionalEntropy;
 }
 
 /**
@@ -44,22 +67,16 @@ export function selectNextQuestion(
   const askedCount = TRAIT_QUESTIONS.length - unaskedQuestions.length;
   if (askedCount >= MAX_TRAIT_QUESTIONS || sumKeyProbability(candidates) === 0) return undefined;
 
-  const prior = buildKeyPrior(candidates);
   const observations = listObservations(answers);
-  const current = evaluateObservations(prior, observations);
-  const computeGain = (question: TraitQuestion): number => {
-    const outcomes = question.options.map(({ id }) =>
-      evaluateObservations(prior, [...observations, { question, optionId: id }]),
-    );
-    const expectedEntropy = sumBy(
-      outcomes,
-      ({ evidence, entropy }) => (evidence / current.evidence) * entropy,
-    );
-    return ANSWER_RATES[question.id].responseRate * (current.entropy - expectedEntropy);
-  };
+  const jointByGuide = groupByGuide(
+    scaleProbabilities(buildKeyPrior(candidates), (taxonId) => computeLikelihood(observations, taxonId)),
+  );
   return unaskedQuestions
     .filter((question) => isApplicable(question, answers))
-    .map((question) => ({ question, gain: computeGain(question) }))
+    .map((question) => ({
+      question,
+      gain: ANSWER_RATES[question.id].responseRate * computeInformationGain(question, jointByGuide),
+    }))
     .filter(({ gain }) => gain >= MIN_INFORMATION_GAIN_BITS)
     .sort((first, second) => second.gain - first.gain)[0]?.question;
 }

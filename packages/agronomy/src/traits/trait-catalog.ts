@@ -9,7 +9,7 @@ import {
   type TraitProbabilities,
   type TraitQuestionId,
 } from './questions';
-import { sumBy } from './sum-by';
+import { sumBy, sumProbabilities } from './arithmetic';
 
 // The tests validate each file against traitFileSchema, which keeps validation out of app start-up.
 const traitsBySpeciesId = new Map<string, Partial<Record<TraitQuestionId, TraitProbabilities>>>(
@@ -29,7 +29,7 @@ export function sumKeyProbability(candidates: readonly CompactCandidate[]): numb
 
 /** True when key species hold most of the probability that `candidates` assign. */
 export function isProbablyGrassLike(candidates: readonly CompactCandidate[]): boolean {
-  return sumKeyProbability(candidates) > sumBy(candidates, ({ probability }) => probability) / 2;
+  return sumKeyProbability(candidates) > sumProbabilities(candidates) / 2;
 }
 
 function averageTrait(
@@ -59,7 +59,14 @@ export function getTraitProbabilities(
   return taxon && averageTrait(taxon.species ? [taxon.species] : taxon.guide.species, questionId);
 }
 
-/** The mean of each trait over `KEY_SPECIES`, which models a plant that has no data for the trait. */
-export const MEAN_TRAITS = Object.fromEntries(
+const MEAN_TRAITS = Object.fromEntries(
   TRAIT_QUESTIONS.map(({ id }) => [id, averageTrait(KEY_SPECIES, id)]),
 ) as Record<TraitQuestionId, TraitProbabilities>;
+
+/** Without data for `speciesId`, returns the mean of the trait over `KEY_SPECIES`. */
+export function estimateTraitProbabilities(
+  questionId: TraitQuestionId,
+  speciesId?: string,
+): TraitProbabilities {
+  return (speciesId && traitsBySpeciesId.get(speciesId)?.[questionId]) || MEAN_TRAITS[questionId];
+}
