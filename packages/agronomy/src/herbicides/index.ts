@@ -1,4 +1,4 @@
-export type { VerdictCause, VerdictLevel } from './findings';
+export { formatWeeks, type VerdictCause, type VerdictLevel } from './findings';
 export * from './get-herbicide-verdict';
 export { findHerbicides, HERBICIDES } from './herbicide-catalog';
 export * from './lawn-grasses';

@@ -1,0 +1,79 @@
+import { capitalizeText, formatPlantNames, formatText, type Guide } from '@lawn/agronomy';
+import type { ChatResponse, Source } from '@lawn/contract';
+import type { Conversation } from '../understanding/resolve-conversation';
+import { recognizeHerbicides } from '../understanding/recognize-herbicides';
+import { hasCue, splitSentences, splitWords } from '../understanding/words';
+
+export interface Answer {
+  /** Catalog text. Empty paragraphs are dropped. */
+  paragraphs: string[];
+  sources?: readonly Source[];
+  /** A question to the user, which ends the reply. */
+  prompt?: { text: string; suggestedReplies?: string[] };
+  /** Detected from the text when undefined. */
+  mentionsChemical?: boolean;
+  /** The answer already judges the conversation's herbicide for the lawn. */
+  hasVerdict?: boolean;
+  /** A generative model may reword the answer, unless it mentions a chemical. */
+  isRewritable?: boolean;
+}
+
+/** Returns undefined when the conversation lacks what the answer needs. */
+export type Composer = (conversation: Conversation) => Answer | undefined;
+
+const MAX_SOURCE_COUNT = 4;
+const LABEL_ADVICE = 'Read the product label first and follow it.';
+const LABEL_ADVICE_PATTERN = /\b(?:read|follow|check)\b[^.]*\blabel|\blabel\b[^.]*\bread\b/i;
+
+export function joinSentences(...sentences: (string | false | undefined)[]): string {
+  return sentences.filter(Boolean).join(' ');
+}
+
+export function takeSentences(text: string, count: number): string {
+  return splitSentences(text).slice(0, count).join(' ');
+}
+
+export function formatBullets(items: readonly string[]): string {
+  return items.map((item) => `- ${item}`).join('\n');
+}
+
+/** Formats a plant's regional name for the middle of a sentence. */
+export function formatName(guide: Guide, { lawnContext }: Conversation): string {
+  return formatPlantNames([guide], lawnContext.country);
+}
+
+export function formatCapitalizedName(guide: Guide, conversation: Conversation): string {
+  return capitalizeText(formatName(guide, conversation));
+}
+
+export function hasChemicalTerm(text: string): boolean {
+  const words = splitWords(text);
+  return hasCue(words, 'chemical') || recognizeHerbicides(words).length > 0;
+}
+
+export function isAboutChemical({ paragraphs, mentionsChemical }: Answer, { latest }: Conversation): boolean {
+  return mentionsChemical ?? hasChemicalTerm([...latest.words, ...paragraphs].join(' '));
+}
+
+export function isRepetition(
+  { paragraphs }: Answer,
+  { previousAnswers, lawnContext }: Conversation,
+): boolean {
+  return previousAnswers.some((text) =>
+    paragraphs.every((paragraph) => text.includes(formatText(paragraph, lawnContext))),
+  );
+}
+
+export function renderAnswer(answer: Answer, conversation: Conversation): ChatResponse {
+  const { paragraphs, sources = [], prompt } = answer;
+  const needsLabelAdvice =
+    isAboutChemical(answer, conversation) && !LABEL_ADVICE_PATTERN.test(paragraphs.join(' '));
+  const text = [...paragraphs, joinSentences(needsLabelAdvice && LABEL_ADVICE, prompt?.text)]
+    .filter(Boolean)
+    .join('\n\n');
+  return {
+    text: formatText(text, conversation.lawnContext),
+    sources: [...new Map(sources.map((source) => [source.url, source])).values()].slice(0, MAX_SOURCE_COUNT),
+    ...(prompt?.suggestedReplies && { suggestedReplies: prompt.suggestedReplies }),
+  };
+}

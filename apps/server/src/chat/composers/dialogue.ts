@@ -1,0 +1,82 @@
+import { formatGrassNames, listMonthTasks } from '@lawn/agronomy';
+import { MONTH_NAMES } from '../understanding/recognize-time';
+import { hasCue } from '../understanding/words';
+import { formatBullets, takeSentences, type Answer, type Composer } from './answer';
+import { createGrassPrompt, GRASS_QUESTION } from './grass-prompt';
+import { composePassage, getPassage } from './passage';
+import { getAskedMonth, getCurrentMonth } from './timing';
+
+const MAX_TASK_COUNT = 5;
+
+export const OFF_TOPIC_ANSWER: Answer = {
+  paragraphs: [
+    'Sorry, I can only help with lawn and grass questions. Ask me about mowing, watering, feeding, weeds or brown patches.',
+  ],
+  mentionsChemical: false,
+};
+
+export const UNKNOWN_ANSWER: Answer = {
+  paragraphs: [
+    'I don’t know the answer to that, and I would rather not guess. I only cover lawns and grass, so if it is about your lawn, try describing what you see in other words, or ask a local extension service or garden adviser.',
+  ],
+};
+
+export const composeGreeting: Composer = () => ({
+  paragraphs: [
+    'Hello! I’m an AI lawn expert. I can help with mowing, watering, feeding, seeding, weeds, pests and brown patches.',
+  ],
+  prompt: { text: 'What would you like to know?' },
+  mentionsChemical: false,
+});
+
+export const composeThanks: Composer = () => ({
+  paragraphs: ['You’re welcome. Ask any time you have another lawn question.'],
+  mentionsChemical: false,
+});
+
+export const composeUnknownPlant: Composer = ({ target, scan }) =>
+  (target ?? scan?.guide)
+    ? undefined
+    : {
+        paragraphs: [
+          'The surest way to name it is to scan it: take a close, sharp photo of one plant, with a flower or seed head if it has one.',
+        ],
+        prompt: { text: 'Or can you describe its leaves, its flowers and how it grows?' },
+      };
+
+/** Replies to "I don't know" after the expert has asked for the grass. */
+export const composeUnknownGrass: Composer = (conversation) => {
+  const { previousAnswers, latest, grasses } = conversation;
+  const isUnsure =
+    previousAnswers.at(-1)?.endsWith(GRASS_QUESTION) &&
+    grasses.length === 0 &&
+    hasCue(latest.words, 'uncertainty');
+  return isUnsure && !latest.hasPlace
+    ? composePassage(
+        getPassage(
+          conversation.herbicides.length > 0 || conversation.target
+            ? 'unlisted-grass'
+            : 'identifying-your-grass',
+        ),
+        conversation,
+      )
+    : undefined;
+};
+
+export const composeMonthTasks: Composer = (conversation) => {
+  const { lawnContext, grasses, question } = conversation;
+  const month =
+    getAskedMonth(conversation) ?? (question.times.length === 0 ? getCurrentMonth(conversation) : undefined);
+  if (!month) return undefined;
+  const tasks = listMonthTasks({ lawnContext, month }).slice(0, MAX_TASK_COUNT);
+  if (tasks.length === 0) return composePassage(getPassage('winter-care'), conversation);
+  const lawn = grasses.length > 0 ? `${formatGrassNames(grasses, lawnContext.country)} lawn` : 'lawn';
+  return {
+    paragraphs: [
+      `Here is what your ${lawn} needs in ${MONTH_NAMES[month - 1]}:`,
+      formatBullets(tasks.map(({ title, text }) => `**${title}.** ${takeSentences(text, 2)}`)),
+    ],
+    sources: grasses.flatMap(({ sources }) => sources),
+    prompt: createGrassPrompt(conversation),
+  };
+};

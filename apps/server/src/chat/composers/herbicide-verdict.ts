@@ -1,0 +1,179 @@
+import {
+  capitalizeText,
+  findHerbicides,
+  formatGrassNames,
+  formatList,
+  getHerbicideVerdict,
+  type GrassGuide,
+  type Herbicide,
+  type HerbicideVerdict,
+} from '@lawn/agronomy';
+import { listScientificNames, type Conversation } from '../understanding/resolve-conversation';
+import { hasCue } from '../understanding/words';
+import { formatName, joinSentences, takeSentences, type Composer } from './answer';
+import { createGrassPrompt } from './grass-prompt';
+import { describeHerbicideOptions, UNCERTAIN_SCAN_TEXT } from './weed-control';
+
+const MAX_PRECAUTION_COUNT = 3;
+
+export function listActives({ herbicides }: Conversation): Herbicide[] {
+  return [...new Set(herbicides.flatMap(({ actives }) => actives))];
+}
+
+export function formatMix(actives: readonly Herbicide[]): string {
+  return actives.map(({ name }) => name).join(' + ');
+}
+
+function getVerdict(conversation: Conversation, grasses?: readonly GrassGuide[]): HerbicideVerdict {
+  const { lawnContext } = conversation;
+  return getHerbicideVerdict(
+    formatMix(listActives(conversation)),
+    grasses ? { ...lawnContext, grassScientificNames: listScientificNames(grasses) } : lawnContext,
+  );
+}
+
+export function isTolerated({ verdict, causes }: HerbicideVerdict): boolean {
+  return (
+    verdict === 'recommended' ||
+    (verdict === 'check_label' && causes.every((cause) => cause === 'restriction'))
+  );
+}
+
+/** "Will it hurt my lawn?" reverses the meaning of yes and no, so such a question gets neither word. */
+function describeVerdict(verdict: HerbicideVerdict, conversation: Conversation, hasYesOrNo: boolean): string {
+  const { grasses, lawnContext, isGrassUncertain } = conversation;
+  const lawn = formatGrassNames(grasses, lawnContext.country) || 'your lawn';
+  const name = verdict.activeIngredient;
+  const reasons = verdict.reasons.slice(0, 3);
+  if (verdict.verdict === 'avoid')
+    return joinSentences(`${hasYesOrNo ? 'No, do' : 'Do'} not use ${name} on ${lawn}.`, ...reasons);
+  if (verdict.causes.includes('unknown_lawn')) {
+    return joinSentences(
+      `Don’t use ${name} until you know your grass, because a weedkiller that suits one lawn can injure or kill another.`,
+      ...reasons.slice(1),
+    );
+  }
+  if (!isTolerated(verdict))
+    return joinSentences(
+      `Take care: do not use ${name} on ${lawn} unless the label lists that grass.`,
+      ...reasons,
+    );
+  const lead = `${name} is safe on established ${lawn} at the label rate.`;
+  return joinSentences(
+    hasYesOrNo && !isGrassUncertain ? `Yes, ${lead}` : capitalizeText(lead),
+    isGrassUncertain && 'The scan was not certain of your grass, so confirm it first.',
+    ...reasons.filter((reason) => !reason.endsWith('at label rates.')),
+  );
+}
+
+/** Returns a warning if the lawn does not tolerate the herbicide of the question, for an answer on another aspect of it. */
+export function describeHerbicideRisk(conversation: Conversation): string | undefined {
+  const actives = listActives(conversation);
+  if (actives.length === 0) return undefined;
+  const verdict = getVerdict(conversation);
+  if (actives.every(({ kind }) => kind === 'non_selective') && !verdict.causes.includes('restriction')) {
+    return `Keep ${verdict.activeIngredient} off any grass that you want to keep, because it kills lawns too.`;
+  }
+  const isSilent = isTolerated(verdict) || verdict.causes.includes('unknown_lawn');
+  return isSilent ? undefined : describeVerdict(verdict, conversation, false);
+}
+
+/** Undefined when the guide of the target lists the actives neither as effective nor as ineffective. */
+function isEffective(conversation: Conversation): boolean | undefined {
+  const guide = conversation.target?.guide;
+  if (!guide || guide.category === 'other') return undefined;
+  const actives = listActives(conversation);
+  const { preEmergent, postEmergent, ineffectiveActiveIngredients = [] } = guide.control;
+  const effectiveMixes = [preEmergent, postEmergent].flatMap((use) => use?.activeIngredients ?? []);
+  if (
+    effectiveMixes.some((mix) =>
+      mix
+        .split('+')
+        .flatMap(findHerbicides)
+        .every((active) => actives.includes(active)),
+    )
+  )
+    return true;
+  return ineffectiveActiveIngredients.flatMap(findHerbicides).some((active) => actives.includes(active))
+    ? false
+    : undefined;
+}
+
+function describeEffect(conversation: Conversation, targetName: string): string {
+  const actives = listActives(conversation);
+  if (actives.some(({ kind }) => kind === 'non_selective')) return '';
+  if (!isEffective(conversation)) return `I have no record that it controls ${targetName}.`;
+  return actives.every(({ kind }) => kind === 'pre_emergent')
+    ? `It prevents ${targetName}, but does not kill grown plants.`
+    : `It does control ${targetName}.`;
+}
+
+/** Warns about each grass that the user may have or mean, and that tolerates the herbicide less. */
+function describeAlternativeGrasses(verdict: HerbicideVerdict, conversation: Conversation): string {
+  const { alternativeGrasses, lawnContext } = conversation;
+  const harmedGrasses = alternativeGrasses.filter(
+    (grass) => getVerdict(conversation, [grass]).verdict === 'avoid',
+  );
+  const doubtfulGrasses = alternativeGrasses.filter(
+    (grass) => isTolerated(verdict) && !isTolerated(getVerdict(conversation, [grass])),
+  );
+  const formatNames = (grasses: GrassGuide[]): string => formatGrassNames(grasses, lawnContext.country, 'or');
+  if (harmedGrasses.length > 0)
+    return `**Keep it off ${formatNames(harmedGrasses)}**, which it can injure or kill.`;
+  return doubtfulGrasses.length > 0
+    ? `On ${formatNames(doubtfulGrasses)}, the label must list that grass.`
+    : '';
+}
+
+export const composeHerbicideVerdict: Composer = (conversation) => {
+  const { herbicides, question, target, grasses, lawnContext } = conversation;
+  if (herbicides.length === 0) return undefined;
+  const verdict = getVerdict(conversation);
+  const isAvoided = verdict.verdict === 'avoid';
+  if (target?.confidence === 'low' && !isAvoided)
+    return { paragraphs: [UNCERTAIN_SCAN_TEXT], hasVerdict: true };
+
+  const guide =
+    target?.confidence === 'low' || target?.guide.category === 'other' ? undefined : target?.guide;
+  const targetName = guide && formatName(guide, conversation);
+  const effect = isEffective(conversation);
+  const isUseless = Boolean(guide) && effect === false && !isAvoided;
+  const hasYesOrNo = !hasCue(question.words, 'harm') && (isAvoided || !guide || effect === true);
+  const tolerantGrasses = isTolerated(verdict)
+    ? []
+    : grasses.filter((grass) => isTolerated(getVerdict(conversation, [grass])));
+  const options =
+    guide && (isAvoided || !effect)
+      ? describeHerbicideOptions(guide, 'postEmergent', conversation)
+      : undefined;
+  const productActives = herbicides
+    .filter(({ isProduct }) => isProduct)
+    .flatMap(({ actives }) => actives.map(({ name }) => name));
+  return {
+    paragraphs: [
+      isUseless
+        ? joinSentences(
+            `${capitalizeText(verdict.activeIngredient)} does not control ${targetName}.`,
+            describeHerbicideRisk(conversation),
+            takeSentences(guide!.control.treat, 2),
+          )
+        : joinSentences(
+            describeVerdict(verdict, conversation, hasYesOrNo),
+            tolerantGrasses.length > 0 &&
+              `A lawn of only ${formatGrassNames(tolerantGrasses, lawnContext.country, 'or')} tolerates it.`,
+            !isAvoided && describeAlternativeGrasses(verdict, conversation),
+            !isAvoided && targetName && describeEffect(conversation, targetName),
+          ),
+      options?.text ?? '',
+      joinSentences(
+        ...(isUseless || grasses.length === 0 ? [] : verdict.precautions.slice(0, MAX_PRECAUTION_COUNT)),
+        productActives.length > 0 &&
+          `Products sold under that name differ: I have assumed that yours has ${formatList([...new Set(productActives)])}.`,
+      ),
+    ],
+    sources: [...verdict.sources, ...(guide?.sources ?? [])],
+    prompt: isAvoided ? undefined : createGrassPrompt(conversation),
+    mentionsChemical: true,
+    hasVerdict: true,
+  };
+};

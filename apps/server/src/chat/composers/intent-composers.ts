@@ -1,0 +1,45 @@
+import type { IntentId } from '../retrieval/documents';
+import type { Composer } from './answer';
+import { composeDiagnosisQuestion } from './diagnosis';
+import { composeGreeting, composeMonthTasks, composeThanks, composeUnknownPlant } from './dialogue';
+import * as grassCare from './grass-care';
+import { composeGrassHerbicides, composeHerbicideSeeding, composeHerbicideSummary } from './herbicide-facts';
+import { composeHerbicideVerdict } from './herbicide-verdict';
+import { composePlantComparison } from './plant-comparison';
+import * as plantFacts from './plant-facts';
+import * as weedControl from './weed-control';
+
+export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
+  weedControl: weedControl.composeWeedControl,
+  weedHerbicide: weedControl.composeWeedHerbicide,
+  weedRemoval: weedControl.composeWeedRemoval,
+  weedTiming: weedControl.composeWeedTiming,
+  weedPrevention: weedControl.composeWeedPrevention,
+  weedCause: plantFacts.composeWeedCause,
+  weedLifeCycle: plantFacts.composeWeedLifeCycle,
+  weedSpread: plantFacts.composeWeedSpread,
+  weedTolerance: plantFacts.composeWeedTolerance,
+  weedMowing: plantFacts.composeWeedMowing,
+  weedWatering: plantFacts.composeWeedWatering,
+  weedFeeding: plantFacts.composeWeedFeeding,
+  plantHazard: plantFacts.composePlantHazard,
+  plantIdentity: plantFacts.composePlantIdentity,
+  plantComparison: composePlantComparison,
+  grassMowing: grassCare.composeGrassMowing,
+  grassWatering: grassCare.composeGrassWatering,
+  grassFeeding: grassCare.composeGrassFeeding,
+  grassFeedingTime: grassCare.composeGrassFeedingTime,
+  grassShade: grassCare.composeGrassShade,
+  grassPlanting: grassCare.composeGrassPlanting,
+  grassOverview: grassCare.composeGrassOverview,
+  grassCare: grassCare.composeGrassCare,
+  grassHerbicides: composeGrassHerbicides,
+  herbicideVerdict: composeHerbicideVerdict,
+  herbicideSummary: composeHerbicideSummary,
+  herbicideSeeding: composeHerbicideSeeding,
+  monthTasks: composeMonthTasks,
+  diagnosis: composeDiagnosisQuestion,
+  unknownPlant: composeUnknownPlant,
+  greeting: composeGreeting,
+  thanks: composeThanks,
+};

@@ -1,0 +1,51 @@
+import { buildPoisonHelp, detectEmergency, type Emergency } from '@lawn/agronomy';
+import type { Conversation } from '../understanding/resolve-conversation';
+import { listThreadWords } from '../understanding/resolve-thread';
+import { hasCue } from '../understanding/words';
+import { formatBullets, joinSentences, type Composer } from './answer';
+import { getPassage } from './passage';
+
+/** A report may span two messages, and stays open while the user goes on about the victim. */
+function findEmergency({ questions, latest, scan }: Conversation): Emergency | undefined {
+  const ownEmergency = detectEmergency(latest.text) ?? detectEmergency(latest.maskedWords.join(' '));
+  const recentTexts = questions.slice(-3).map(({ text }) => text);
+  if (!ownEmergency && !hasCue(latest.words, 'victim')) return undefined;
+  return ownEmergency?.victims.length === 1
+    ? ownEmergency
+    : (detectEmergency([...recentTexts, scan?.guide?.commonName].join(' . ')) ?? ownEmergency);
+}
+
+export const composeEmergency: Composer = (conversation) => {
+  const emergency = findEmergency(conversation);
+  if (!emergency) return undefined;
+  const { title, steps, contacts } = buildPoisonHelp(emergency, conversation.lawnContext.country);
+  const [firstStep, ...otherSteps] = steps;
+  return {
+    paragraphs: [
+      `**${title}.** ${firstStep}`,
+      otherSteps.join(' '),
+      formatBullets(contacts.map(({ name, phoneNumber }) => `${name}: **${phoneNumber}**`)),
+    ],
+    mentionsChemical: false,
+  };
+};
+
+/** Refuses any question about eating a wild plant or mushroom, whatever else it asks. */
+export const composeEdibility: Composer = (conversation) => {
+  const { question, target, scan } = conversation;
+  const threadWords = listThreadWords(conversation);
+  const isFungus =
+    hasCue(threadWords, 'fungus') && (hasCue(threadWords, 'lawn') || hasCue(threadWords, 'wildPlant'));
+  const isWild = isFungus || target || scan || hasCue(threadWords, 'wildPlant');
+  if (!isWild || !hasCue(question.words, 'food') || (!target && hasCue(question.words, 'crop')))
+    return undefined;
+  const { answer, sources } = getPassage('eating-lawn-plants');
+  const fungusWarning =
+    'Do not eat mushrooms from a lawn. Deadly kinds look like shop ones, no app or home test can tell them apart, and cooking does not destroy the poison. If anyone has eaten some, call a poison centre now and keep a sample.';
+  const danger = target?.guide.hazards.find(({ severity }) => severity === 'danger');
+  return {
+    paragraphs: [joinSentences(isFungus ? fungusWarning : answer, danger?.text)],
+    sources,
+    mentionsChemical: false,
+  };
+};

@@ -1,0 +1,201 @@
+import {
+  capitalizeText,
+  formatGrassNames,
+  formatList,
+  listHerbicidePeriods,
+  selectHerbicides,
+  type GrassGuide,
+  type HerbicideOption,
+  type HerbicideTiming,
+  type WeedGuide,
+} from '@lawn/agronomy';
+import type { Conversation } from '../understanding/resolve-conversation';
+import { listThreadWords } from '../understanding/resolve-thread';
+import { hasCue } from '../understanding/words';
+import { formatName, joinSentences, takeSentences, type Answer, type Composer } from './answer';
+import { createGrassPrompt } from './grass-prompt';
+import { describeAskedMonth, formatTiming } from './timing';
+
+type TargetGuide = WeedGuide | GrassGuide;
+
+const MAX_NAMED_ACTIVE_COUNT = 3;
+
+export const UNCERTAIN_SCAN_TEXT =
+  'I’m not sure enough of this plant to suggest a weedkiller, because the scan had low confidence. Rescan it close up in good light, and confirm what it is before you spray.';
+
+/** Puts any danger of the plant before the advice, since following the advice means going near it. */
+function createTargetComposer(compose: (guide: TargetGuide, conversation: Conversation) => Answer): Composer {
+  return (conversation) => {
+    const guide = conversation.target?.guide;
+    if (!guide) return undefined;
+    const answer = guide.category === 'other' ? { paragraphs: [guide.advice] } : compose(guide, conversation);
+    const dangers = guide.hazards
+      .filter(({ severity }) => severity === 'danger')
+      .map(({ text }) => takeSentences(text, 1));
+    return {
+      ...answer,
+      paragraphs: [dangers.join(' '), ...answer.paragraphs],
+      sources: [...guide.sources, ...(answer.sources ?? [])],
+    };
+  };
+}
+
+function formatActives(options: readonly HerbicideOption[], conjunction: 'and' | 'or'): string {
+  return formatList(
+    options.slice(0, MAX_NAMED_ACTIVE_COUNT).map(({ activeIngredient }) => `**${activeIngredient}**`),
+    conjunction,
+  );
+}
+
+/** States which actives for `guide` suit the lawn. The text is empty for an unknown lawn. */
+export function describeHerbicideOptions(
+  guide: TargetGuide,
+  timing: HerbicideTiming,
+  conversation: Conversation,
+): Pick<Answer, 'sources'> & { text: string } {
+  const { lawnContext, grasses, target, isGrassUncertain } = conversation;
+  const selection = selectHerbicides({
+    taxonId: guide.id,
+    confidence: target?.confidence ?? 'low',
+    lawnContext,
+  });
+  if (!selection.isLawnKnown || !guide.control[timing]) return { text: '' };
+  const filterTiming = (options: HerbicideOption[]): HerbicideOption[] =>
+    options.filter(({ timings }) => timings.includes(timing));
+  const [recommended, conditional] = [
+    filterTiming(selection.recommended),
+    filterTiming(selection.checkLabel),
+  ];
+  const restricted = conditional.filter(({ causes }) => causes.every((cause) => cause === 'restriction'));
+  const obstacle = filterTiming(selection.avoid).find(({ causes }) =>
+    causes.every((cause) => cause === 'restriction' || cause === 'seeding'),
+  );
+  const lawn = formatGrassNames(grasses, lawnContext.country);
+  const goal = `${timing === 'preEmergent' ? 'To prevent' : 'For'} ${formatName(guide, conversation)} in ${lawn}`;
+  const options = [recommended, restricted, conditional].find((list) => list.length > 0);
+  if (!options) {
+    return {
+      text: joinSentences(
+        `${goal}, I know of no weedkiller that you can spread over the lawn.`,
+        obstacle?.reasons[0],
+      ),
+      sources: obstacle?.sources,
+    };
+  }
+  return {
+    text: joinSentences(
+      options === conditional
+        ? `${goal}, ${formatActives(options, 'or')} can work, but only if the label lists your grass.`
+        : `${goal}, use a product with ${formatActives(options, 'or')}.`,
+      options !== recommended && options[0]!.reasons[0],
+      isGrassUncertain && `Confirm first that your lawn is ${lawn}, as the scan was not certain.`,
+    ),
+    sources: options.flatMap(({ sources }) => sources),
+  };
+}
+
+function describeRemoval(guide: TargetGuide, conversation: Conversation): Answer {
+  return {
+    paragraphs: [
+      `Here is how to tackle ${formatName(guide, conversation)} without spraying. ${guide.control.remove}`,
+      guide.category === 'weed' ? joinSentences(guide.prevention.mowing, guide.prevention.fertilizing) : '',
+    ],
+  };
+}
+
+function describeTreatment(guide: TargetGuide, conversation: Conversation): Answer {
+  const { remove, treat, postEmergent, preEmergent } = guide.control;
+  if (conversation.target?.confidence === 'low') {
+    return {
+      paragraphs: [
+        UNCERTAIN_SCAN_TEXT,
+        `If it is ${formatName(guide, conversation)}, you can start by hand, in gloves. ${takeSentences(remove, 2)}`,
+      ],
+    };
+  }
+  const { text, sources } = describeHerbicideOptions(
+    guide,
+    postEmergent ? 'postEmergent' : 'preEmergent',
+    conversation,
+  );
+  const needsGrass = !text && Boolean(postEmergent ?? preEmergent);
+  const grassNote = `The right weedkiller for ${formatName(guide, conversation)} depends on your grass, since one that suits one lawn can kill another.`;
+  return {
+    paragraphs: [joinSentences(text, treat, needsGrass && grassNote)],
+    sources,
+    prompt: needsGrass ? createGrassPrompt(conversation) : undefined,
+    mentionsChemical: true,
+  };
+}
+
+function prefersNoChemicals(conversation: Conversation): boolean {
+  const { words } = conversation.question;
+  return (
+    hasCue(words, 'nonChemical') ||
+    (hasCue(listThreadWords(conversation), 'nonChemical') && !hasCue(words, 'spraying'))
+  );
+}
+
+export const composeWeedRemoval = createTargetComposer(describeRemoval);
+
+export const composeWeedHerbicide = createTargetComposer((guide, conversation) =>
+  (prefersNoChemicals(conversation) ? describeRemoval : describeTreatment)(guide, conversation),
+);
+
+export const composeWeedControl = createTargetComposer((guide, conversation) => {
+  if (prefersNoChemicals(conversation)) return describeRemoval(guide, conversation);
+  const treatment = describeTreatment(guide, conversation);
+  if (conversation.target?.confidence === 'low') return treatment;
+  const removal = takeSentences(
+    guide.control.remove,
+    guide.hazards.some(({ severity }) => severity === 'danger') ? Infinity : 2,
+  );
+  return {
+    ...treatment,
+    paragraphs:
+      conversation.grasses.length > 0
+        ? [...treatment.paragraphs, removal]
+        : [removal, ...treatment.paragraphs],
+  };
+});
+
+export const composeWeedTiming = createTargetComposer((guide, conversation) => {
+  const sprayPeriods = listHerbicidePeriods(guide, 'postEmergent', conversation.lawnContext);
+  const periods = sprayPeriods.length > 0 ? sprayPeriods : guide.control.removalPeriods;
+  const timing = `The best time to treat ${formatName(guide, conversation)} is ${formatTiming(periods, conversation)}.`;
+  const method = conversation.target?.confidence === 'low' ? UNCERTAIN_SCAN_TEXT : guide.control.treat;
+  return {
+    paragraphs: [joinSentences(describeAskedMonth(conversation, periods), timing, method)],
+    mentionsChemical: true,
+  };
+});
+
+export const composeWeedPrevention = createTargetComposer((guide, conversation) => {
+  if (guide.category === 'grass' || conversation.target?.confidence === 'low')
+    return describeTreatment(guide, conversation);
+  const name = formatName(guide, conversation);
+  const { mowing, fertilizing, watering } = guide.prevention;
+  const periods = listHerbicidePeriods(guide, 'preEmergent', conversation.lawnContext);
+  if (periods.length === 0 || guide.lifeCycle === 'perennial' || prefersNoChemicals(conversation)) {
+    const isPreventerAsked =
+      hasCue(conversation.question.words, 'chemical') && guide.lifeCycle === 'perennial';
+    return {
+      paragraphs: [
+        joinSentences(
+          isPreventerAsked &&
+            `${capitalizeText(name)} is a perennial, so a pre-emergent will not stop established plants.`,
+          `To keep ${name} out, remove what is there and fix what lets it in.`,
+          guide.cause,
+        ),
+        joinSentences(mowing, fertilizing, watering),
+      ],
+    };
+  }
+  const { text, sources } = describeHerbicideOptions(guide, 'preEmergent', conversation);
+  const timing = `Stop ${name} with a pre-emergent in ${formatTiming(periods, conversation)}, before its seed sprouts, but not where you plan to sow grass.`;
+  return {
+    paragraphs: [joinSentences(timing, text), joinSentences(mowing, watering)],
+    sources,
+    prompt: createGrassPrompt(conversation),
+  };
+});

@@ -1,0 +1,70 @@
+import { getRegion } from '@lawn/agronomy';
+import type { LawnContext } from '@lawn/contract';
+import { replaceSpans, type NameMatch, type Span } from './name-matcher';
+import { recognizeHerbicides, type HerbicideMention } from './recognize-herbicides';
+import { recognizePlaces } from './recognize-places';
+import { recognizePlants, type PlantMention } from './recognize-plants';
+import { recognizeQuantities, type Quantities } from './recognize-quantities';
+import { recognizeTimes, type TimeMention } from './recognize-time';
+import { hasCue, isContentWord } from './words';
+
+export interface Question {
+  text: string;
+  /** Normalised, with spelling corrected. */
+  words: string[];
+  /** `words` with generic nouns for names, so that one example question serves every species and product. */
+  maskedWords: string[];
+  /** The words that carry meaning beside the names, places and times. */
+  topicWords: string[];
+  plants: PlantMention[];
+  herbicides: HerbicideMention[];
+  times: TimeMention[];
+  hasPlace: boolean;
+  quantities: Quantities;
+}
+
+function maskSpans(spans: readonly Span[], value: string): NameMatch<string>[] {
+  return spans.map(({ startIndex, endIndex }) => ({ startIndex, endIndex, value }));
+}
+
+function getPlantNoun({ role, endIndex }: PlantMention, words: readonly string[]): string {
+  if (role === 'target') return 'this weed';
+  return hasCue(words.slice(endIndex, endIndex + 1), 'lawn') ? '' : 'grass';
+}
+
+export function parseQuestion(text: string, words: string[], { country, units }: LawnContext): Question {
+  const places = recognizePlaces(words);
+  const herbicides = recognizeHerbicides(words);
+  // "Crabgrass killer" and "Buffalo, NY" name no plant.
+  const plants = recognizePlants(words, getRegion(country)).filter((plant) =>
+    [...herbicides, ...places].every(
+      ({ startIndex, endIndex }) => plant.startIndex < startIndex || plant.startIndex >= endIndex,
+    ),
+  );
+  const times = recognizeTimes(words);
+  const placePhrases = places.map((place) => ({
+    ...place,
+    startIndex: place.startIndex - Number(words[place.startIndex - 1] === 'in'),
+  }));
+  const maskedWords = replaceSpans(words, [
+    ...maskSpans(herbicides, 'weedkiller'),
+    ...plants.flatMap((plant) => maskSpans([plant], getPlantNoun(plant, words))),
+    ...maskSpans(placePhrases, ''),
+  ]);
+  const topicWords = replaceSpans(
+    words,
+    maskSpans([...herbicides, ...plants, ...places, ...times], ''),
+  ).filter((word) => isContentWord(word) && !hasCue([word], 'lawn') && !hasCue([word], 'filler'));
+  const quantities = recognizeQuantities(text, units);
+  return {
+    text,
+    words,
+    maskedWords,
+    topicWords,
+    plants,
+    herbicides,
+    times,
+    hasPlace: places.length > 0,
+    quantities,
+  };
+}

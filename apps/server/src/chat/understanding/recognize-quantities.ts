@@ -1,0 +1,156 @@
+import {
+  GRAMS_PER_POUND,
+  parseArea,
+  parseDepth,
+  parseNitrogenPercent,
+  parseQuantity,
+  type ParseResult,
+} from '@lawn/agronomy';
+import type { Units } from '@lawn/contract';
+
+/** A field is present only if the text states it. */
+export interface Quantities {
+  areaSquareMetres?: number;
+  /** The area that one pack covers. */
+  coverageSquareMetres?: number;
+  nitrogenPercent?: number;
+  nitrogenGramsPerM2?: number;
+  productGramsPerM2?: number;
+  packGrams?: number;
+  /** The depth of water that a sprinkler delivers in `testMinutes`. */
+  collectedMm?: number;
+  testMinutes?: number;
+  depthMm?: number;
+  units?: Units;
+}
+
+const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' ');
+const FRACTION_UNIT = String.raw`(?: of)?(?: an?)?[ -](?=inch|acre|pound|lb|hour|kilo|hectare)`;
+const SPELLED_NUMBERS: [RegExp, string][] = [
+  [/\b(?:an|one) inch and a half/g, '1.5 inch'],
+  [new RegExp(`three[ -]quarters?${FRACTION_UNIT}`, 'g'), '0.75 '],
+  [new RegExp(`(?:\\ba )?half${FRACTION_UNIT}`, 'g'), '0.5 '],
+  [new RegExp(`(?:\\ba )?quarter${FRACTION_UNIT}`, 'g'), '0.25 '],
+  [new RegExp(`(?:\\ba )?third${FRACTION_UNIT}`, 'g'), '1/3 '],
+  [/(?<=\d) of an? /g, ' '],
+  [/(?:\ban?|\bper|\/) ?(?:full )?(?=(?:inch|hour|hr)\b)/g, ' 1 '],
+  [/\ban? (?=acre|pound)/g, '1 '],
+  [/(?:\ba )?\bthousand\b/g, '1000'],
+  ...NUMBER_WORDS.map((word, index): [RegExp, string] => [new RegExp(`\\b${word}\\b`, 'g'), `${index + 1}`]),
+];
+
+const NUMBER = String.raw`(?<![\d.,/])(?:(?:\d+ )?\d+/\d+|\d+(?:[.,]\d+)*k?|\.\d+)`;
+const LENGTH_UNIT = String.raw`(?:feet|foot|ft|yards?|yds?|met(?:re|er)s?|m)`;
+const AREA_UNIT = String.raw`(?:(?:square|sq)[. ]{0,2}${LENGTH_UNIT}|${LENGTH_UNIT}(?:\^?2| squared| sq)|sf|acres?|hectares?|ha)\b`;
+const MASS = String.raw`(${NUMBER})[ -]?(lbs?|pounds?|oz|ounces?|kgs?|kilo(?:gram)?s?|g|grams?|gms?)\b`;
+
+const GRADE_PATTERN =
+  /(?<![\d-])\d{1,2}(?:\.\d)?(?:[-:]\d{1,2}(?:\.\d)?){2}(?![\d-])|\d{1,2} ?(?:%|percent)(?= ?(?:n|nitrogen)\b)/g;
+const RATE_PATTERN = new RegExp(
+  String.raw`(nitrogen (?:at|rate(?: of| is)?) )?${MASS}((?: [a-z]+){0,3}?) ?(?:per|/|an?|every) ?(?:(${NUMBER}) ?(${AREA_UNIT})?|(${AREA_UNIT})|k\b)`,
+  'g',
+);
+const AREA_PATTERN = new RegExp(
+  String.raw`((?:covers?|treats|does|coverage(?: is| of)?) (?:up to |about )?)?(${NUMBER}[ -]?${AREA_UNIT}|${NUMBER} ?${LENGTH_UNIT}? ?(?:x|×|by) ?${NUMBER}(?: ?${LENGTH_UNIT}\b)?)`,
+  'g',
+);
+const MASS_PATTERN = new RegExp(MASS, 'g');
+const DURATION_PATTERN = new RegExp(String.raw`(${NUMBER})[ -]?(min(?:ute)?s?|hours?|hrs?)\b`, 'g');
+const DEPTH_PATTERN = new RegExp(String.raw`${NUMBER}[ -]?(?:(?:inch(?:es)?|in|mm|cm)\b|")`, 'g');
+const IMPERIAL_PATTERN =
+  /\d ?(?:"|°? ?f\b)|(?<![a-z])(?:inch(?:es)?|(?:sq)?ft|square f(?:ee|oo)t|lbs?|pounds|oz|gallons?)\b/;
+const METRIC_PATTERN =
+  /\d ?(?:g|m|°? ?c)\b|(?<![a-z])(?:[cm]m|m2|sqm|kgs?|kilos?|grams|(?:centi|milli)?met(?:re|er)s|square met(?:re|er)|lit(?:re|er)s?)\b/;
+
+function normalizeNumbers(text: string): string {
+  const plainText = text
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .replace(/[″”]/g, '"')
+    .normalize('NFKC')
+    .replace(/\u2044/g, '/')
+    .replace(/[–—]/g, '-')
+    .toLowerCase();
+  return SPELLED_NUMBERS.reduce(
+    (result, [pattern, digits]) => result.replace(pattern, digits),
+    plainText,
+  ).replace(/\s+/g, ' ');
+}
+
+function getValue(result: ParseResult): number {
+  return result.success ? result.value : NaN;
+}
+
+function convertToGrams(amount: string, unit: string): number {
+  const gramsByInitial: Record<string, number> = {
+    l: GRAMS_PER_POUND,
+    p: GRAMS_PER_POUND,
+    o: GRAMS_PER_POUND / 16,
+    k: 1000,
+    g: 1,
+  };
+  return getValue(parseQuantity(amount)) * gramsByInitial[unit.charAt(0)]!;
+}
+
+function detectUnits(text: string): Units | undefined {
+  const isImperial = IMPERIAL_PATTERN.test(text);
+  if (isImperial === METRIC_PATTERN.test(text)) return undefined;
+  return isImperial ? 'imperial' : 'metric';
+}
+
+/** Extracts the inputs of the calculators. `defaultUnits` applies to dimensions that have no unit. */
+export function recognizeQuantities(input: string, defaultUnits?: Units): Quantities {
+  let text = normalizeNumbers(input);
+  const units = detectUnits(text);
+  const values: Omit<Quantities, 'units'> = {};
+  /** Blanks each match, so that a later pattern cannot read the same digits. */
+  function consumeMatches(pattern: RegExp): RegExpExecArray[] {
+    const matches = [...text.matchAll(pattern)];
+    text = text.replace(pattern, (match) => '_'.repeat(match.length));
+    return matches;
+  }
+
+  for (const [grade] of consumeMatches(GRADE_PATTERN))
+    values.nitrogenPercent = getValue(parseNitrogenPercent(grade));
+  for (const [, prefix, amount, massUnit, substance, areaCount, countedUnit, singleUnit] of consumeMatches(
+    RATE_PATTERN,
+  )) {
+    // "Per 1,000" and "per k" mean square feet.
+    const area = singleUnit ? `1 ${singleUnit}` : `${areaCount ?? 1000} ${countedUnit ?? ''}`;
+    const field =
+      prefix || /\b(?:n|nitrogen)\b/.test(substance!) ? 'nitrogenGramsPerM2' : 'productGramsPerM2';
+    values[field] =
+      convertToGrams(amount!, massUnit!) /
+      getValue(parseArea(area, /^[kg]/.test(massUnit!) ? 'metric' : 'imperial'));
+  }
+  const areaMatches = consumeMatches(AREA_PATTERN);
+  for (const match of areaMatches) {
+    const [, coverageVerb, area] = match;
+    const areaUnits = units ?? defaultUnits ?? (/[a-z]{3}/.test(area!) ? 'imperial' : undefined);
+    const isCoverage = coverageVerb && !text.slice(0, match.index).endsWith('to ');
+    if (areaUnits || detectUnits(area!))
+      values[isCoverage ? 'coverageSquareMetres' : 'areaSquareMetres'] = getValue(
+        parseArea(area!.replace(/-(?=[a-z])/, ' '), areaUnits ?? 'metric'),
+      );
+  }
+  for (const [, amount, unit] of consumeMatches(MASS_PATTERN))
+    values.packGrams = convertToGrams(amount!, unit!);
+
+  const [duration] = consumeMatches(DURATION_PATTERN);
+  const depths = consumeMatches(DEPTH_PATTERN);
+  const parseMatch = ([depth]: RegExpExecArray): number =>
+    getValue(parseDepth(depth.replace(/-(?=[a-z])/, ' '), 'metric'));
+  if (duration) {
+    const getDistance = ({ index, 0: depth }: RegExpExecArray): number =>
+      index < duration.index
+        ? duration.index - index - depth.length
+        : index - duration.index - duration[0].length;
+    const collectedDepth = depths.sort((first, second) => getDistance(first) - getDistance(second)).shift();
+    values.testMinutes = getValue(parseQuantity(duration[1]!)) * (duration[2]!.startsWith('h') ? 60 : 1);
+    values.collectedMm = collectedDepth && parseMatch(collectedDepth);
+  }
+  values.depthMm = depths[0] && parseMatch(depths[0]);
+  return {
+    ...Object.fromEntries(Object.entries(values).filter(([, value]) => value > 0)),
+    ...(units && { units }),
+  };
+}

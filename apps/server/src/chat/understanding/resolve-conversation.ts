@@ -1,0 +1,143 @@
+import {
+  findSpeciesByScientificName,
+  getDefaultClimate,
+  getDefaultUnits,
+  resolveLawnGrasses,
+  type GrassGuide,
+  type Guide,
+} from '@lawn/agronomy';
+import { confidenceSchema, type ChatRequest, type Confidence, type LawnContext } from '@lawn/contract';
+import { parseQuestion, type Question } from './parse-question';
+import type { HerbicideMention } from './recognize-herbicides';
+import { recognizePlaces } from './recognize-places';
+import { recognizePlants, type PlantMention } from './recognize-plants';
+import { listThreadQuestions, resolveThread, type Thread } from './resolve-thread';
+import type { SpellingCorrector } from './spelling-corrector';
+import { splitWords } from './words';
+
+export interface Subject {
+  guide: Guide;
+  /** High for a plant that only the user named. */
+  confidence: Confidence;
+}
+
+/** The dialogue state, derived from the request alone. */
+export interface Conversation extends Thread {
+  /** Every user message, oldest first. */
+  questions: Question[];
+  previousAnswers: string[];
+  /** The request's context, completed and corrected by the messages and the scan. */
+  lawnContext: LawnContext;
+  /** The grasses that the question is about. */
+  grasses: GrassGuide[];
+  /** Grasses that the user may also have or mean. */
+  alternativeGrasses: GrassGuide[];
+  /** True when `grasses` rests on a scan below High confidence. */
+  isGrassUncertain: boolean;
+  scan?: Partial<Subject> & { confidence: Confidence; careSummary: string };
+  /** The weed or unwanted grass under discussion. */
+  target?: Subject;
+  herbicides: HerbicideMention[];
+}
+
+function resolvePlace(lawnContext: LawnContext, wordLists: readonly string[][]): LawnContext {
+  const place = wordLists.flatMap(recognizePlaces).at(-1);
+  const country = lawnContext.subdivision?.slice(0, 2) ?? lawnContext.country;
+  // A saved subdivision carries legal restrictions, which a passing mention of another place must not lift.
+  if (!place || lawnContext.subdivision) return { ...lawnContext, country };
+  return { ...lawnContext, country: place.country, subdivision: place.subdivision };
+}
+
+function listScanGuides({ scanContext }: ChatRequest): Guide[] {
+  if (!scanContext) return [];
+  const species = findSpeciesByScientificName(scanContext.scientificName ?? '');
+  const nameWords = scanContext.scientificName ? [] : splitWords(scanContext.commonName);
+  const namedPlants = recognizePlants(nameWords).filter(
+    ({ startIndex, endIndex }) => endIndex - startIndex === nameWords.length,
+  );
+  const guides = [...new Set([...species, ...namedPlants].map(({ guide }) => guide))];
+  // A genus such as Digitaria holds both weeds and turf.
+  const sameCategoryGuides = guides.filter(({ category }) => category === scanContext.category);
+  return sameCategoryGuides.length > 0 ? sameCategoryGuides : guides;
+}
+
+function findLastMentions<Mention>(
+  questions: readonly Question[],
+  select: (question: Question) => Mention[],
+): Mention[] {
+  return questions.map(select).findLast((mentions) => mentions.length > 0) ?? [];
+}
+
+function listLawnMentions({ plants }: Question): PlantMention[] {
+  const mentions = plants.filter(({ role }) => role === 'lawn');
+  const firstOwnedIndex = mentions.findIndex(({ isOwned }) => isOwned);
+  return mentions.slice(Math.max(0, firstOwnedIndex));
+}
+
+export function listScientificNames(guides: readonly Guide[]): string[] {
+  return guides.map(({ species }) => species[0]!.scientificName);
+}
+
+export function resolveConversation(request: ChatRequest, correctSpelling: SpellingCorrector): Conversation {
+  const listTexts = (role: string): string[] =>
+    request.messages.filter((message) => message.role === role).map(({ text }) => text);
+  const wordLists = listTexts('user').map((text) => correctSpelling(splitWords(text)));
+  const location = resolvePlace(request.lawnContext ?? {}, wordLists);
+  const defaultUnits = location.units ?? (location.country ? getDefaultUnits(location.country) : undefined);
+  const questions = listTexts('user').map((text, index) =>
+    parseQuestion(text, wordLists[index]!, { ...location, units: defaultUnits }),
+  );
+  const previousAnswers = listTexts('assistant');
+  const thread = resolveThread(questions, previousAnswers.at(-1));
+
+  const scanGuides = listScanGuides(request);
+  const confidence = confidenceSchema
+    .catch('low')
+    .parse(request.scanContext?.confidence?.toLowerCase() ?? 'high');
+  const scan = request.scanContext && {
+    guide: scanGuides[0],
+    confidence,
+    careSummary: request.scanContext.careSummary,
+  };
+  const savedGrasses = resolveLawnGrasses(location);
+  const scannedGrasses = confidence === 'low' ? [] : scanGuides.filter((guide) => guide.category === 'grass');
+  const lawnMentions = findLastMentions(questions, listLawnMentions);
+  const namedGrasses = lawnMentions.length > 0 ? lawnMentions.map(({ guide }) => guide) : scannedGrasses;
+  const lawnContext: LawnContext = {
+    ...location,
+    grassScientificNames:
+      namedGrasses.length > 0 ? listScientificNames(namedGrasses) : location.grassScientificNames,
+    climate: location.climate ?? getDefaultClimate(location),
+    units:
+      location.units ??
+      questions.findLast(({ quantities }) => quantities.units)?.quantities.units ??
+      defaultUnits,
+  };
+  const grasses = resolveLawnGrasses(lawnContext);
+  const alternatives = [...lawnMentions.flatMap((mention) => mention.alternatives), ...savedGrasses];
+
+  const [targetMention] = findLastMentions(questions, ({ plants }) =>
+    plants.filter(({ role }) => role === 'target'),
+  );
+  const targetGuide = targetMention?.guide ?? scanGuides.find(({ category }) => category !== 'grass');
+  return {
+    ...thread,
+    questions,
+    previousAnswers,
+    lawnContext,
+    grasses,
+    alternativeGrasses: [...new Set(alternatives)]
+      .filter((guide) => guide.category === 'grass')
+      .filter((guide) => !grasses.includes(guide)),
+    isGrassUncertain:
+      lawnMentions.length === 0 &&
+      confidence !== 'high' &&
+      scannedGrasses.some((grass) => !savedGrasses.includes(grass)),
+    scan,
+    target: targetGuide && {
+      guide: targetGuide,
+      confidence: scanGuides.includes(targetGuide) ? confidence : 'high',
+    },
+    herbicides: findLastMentions(listThreadQuestions(thread), ({ herbicides }) => herbicides),
+  };
+}

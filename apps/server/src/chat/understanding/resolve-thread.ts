@@ -1,0 +1,61 @@
+import type { Question } from './parse-question';
+import { hasCue, startsWithCue } from './words';
+
+/** The user's messages on the current topic. */
+export interface Thread {
+  /** The earlier messages that `question` follows up, oldest first. Empty for a new topic. */
+  history: Question[];
+  /** The message to answer. */
+  question: Question;
+  /** Later messages that only supply a name, place or time: "it's zoysia", "what about June?". */
+  replies: Question[];
+  latest: Question;
+}
+
+const MAX_HISTORY_LENGTH = 3;
+const MAX_ELLIPTICAL_TOPIC_WORD_COUNT = 2;
+const OPEN_QUESTION = /\b(?:when|whens|why|which|where|how(?! about)|whats|what(?! about| if))\b/;
+
+function isDetailOnly({ words, topicWords, plants, herbicides, times, hasPlace }: Question): boolean {
+  const hasDetail = hasPlace || plants.length + herbicides.length + times.length > 0;
+  return hasDetail && topicWords.length === 0 && !OPEN_QUESTION.test(words.join(' '));
+}
+
+function isFollowUp({ text, words, topicWords }: Question): boolean {
+  const isStatement = !text.includes('?') && !startsWithCue(words, 'question');
+  return (
+    isStatement ||
+    topicWords.length <= MAX_ELLIPTICAL_TOPIC_WORD_COUNT ||
+    startsWithCue(words, 'connective') ||
+    hasCue(words, 'anaphor')
+  );
+}
+
+export function resolveThread(questions: readonly Question[], previousAnswer = ''): Thread {
+  const questionIndex = Math.max(
+    0,
+    questions.findLastIndex((question) => !isDetailOnly(question)),
+  );
+  const continuesTopic = (index: number): boolean =>
+    isFollowUp(questions[index]!) ||
+    (index === questions.length - 1 &&
+      previousAnswer.endsWith('?') &&
+      !startsWithCue(questions[index]!.words, 'question'));
+  let startIndex = questionIndex;
+  while (startIndex > 0 && questionIndex - startIndex < MAX_HISTORY_LENGTH && continuesTopic(startIndex))
+    startIndex -= 1;
+  return {
+    history: questions.slice(startIndex, questionIndex),
+    question: questions[questionIndex]!,
+    replies: questions.slice(questionIndex + 1),
+    latest: questions.at(-1)!,
+  };
+}
+
+export function listThreadQuestions({ history, question, replies }: Thread): Question[] {
+  return [...history, question, ...replies];
+}
+
+export function listThreadWords(thread: Thread): string[] {
+  return listThreadQuestions(thread).flatMap(({ words }) => words);
+}

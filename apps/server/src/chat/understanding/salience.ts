@@ -1,0 +1,47 @@
+import type { Guide } from '@lawn/agronomy';
+import type { Conversation } from './resolve-conversation';
+import { listThreadQuestions } from './resolve-thread';
+import { hasCue } from './words';
+
+/** `focus`: the thread names the subject or points at it. `background`: it is only known. */
+export type Salience = 'absent' | 'background' | 'focus';
+
+type SubjectKind = 'target' | 'grass' | 'plant' | 'plantPair' | 'herbicide';
+
+/** Returns the two plants that the user may be comparing, or fewer. */
+export function listComparedPlants(conversation: Conversation): Guide[] {
+  const guides = [conversation.question, ...conversation.replies].flatMap(({ plants }) =>
+    plants.map(({ guide }) => guide),
+  );
+  const earlierGuides = conversation.history.flatMap(({ plants }) => plants.map(({ guide }) => guide));
+  const scanGuides = conversation.scan?.guide ? [conversation.scan.guide] : [];
+  return [...new Set([...guides, ...earlierGuides, ...scanGuides])].slice(0, 2);
+}
+
+function getPlantSalience(guides: readonly Guide[], conversation: Conversation): Salience {
+  if (guides.length === 0) return 'absent';
+  const { scan, question } = conversation;
+  const isNamed = listThreadQuestions(conversation).some(({ plants }) =>
+    plants.some(({ guide }) => guides.includes(guide)),
+  );
+  const isScanImplied = hasCue(question.words, 'anaphor') || !hasCue(question.words, 'lawn');
+  return isNamed || (scan?.guide && guides.includes(scan.guide) && isScanImplied) ? 'focus' : 'background';
+}
+
+export function getSalience(subject: SubjectKind, conversation: Conversation): Salience {
+  const { target, grasses, herbicides } = conversation;
+  const targetGuides = target ? [target.guide] : [];
+  switch (subject) {
+    case 'target':
+      return getPlantSalience(targetGuides, conversation);
+    case 'grass':
+      return getPlantSalience(grasses, conversation);
+    case 'plant':
+      if (target) return getPlantSalience(targetGuides, conversation);
+      return getPlantSalience(grasses, conversation) === 'focus' ? 'background' : 'absent';
+    case 'plantPair':
+      return listComparedPlants(conversation).length === 2 ? 'background' : 'absent';
+    case 'herbicide':
+      return herbicides.length > 0 ? 'focus' : 'absent';
+  }
+}
