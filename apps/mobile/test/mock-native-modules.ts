@@ -25,3 +25,4 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
   };
 });
+jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
