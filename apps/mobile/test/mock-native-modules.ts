@@ -9,6 +9,7 @@ jest.mock('expo-localization', () => ({
   getLocales: jest.fn(() => [{ languageTag: 'en-US', regionCode: 'US' }]),
 }));
 jest.mock('expo-network', () => jest.requireActual('./fake-network'));
+jest.mock('expo-notifications', () => jest.requireActual('./fake-notifications'));
 jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
