@@ -22,8 +22,8 @@ export function createFakeEntitlementService({
 
   return {
     listProducts: async () => [
-      { productId: PREMIUM_PRODUCT_IDS.monthly, period: 'monthly', displayPrice: '$3.99' },
-      { productId: PREMIUM_PRODUCT_IDS.annual, period: 'annual', displayPrice: '$24.99' },
+      { productId: PREMIUM_PRODUCT_IDS.monthly, period: 'monthly', displayPrice: '$3.99', price: 3.99 },
+      { productId: PREMIUM_PRODUCT_IDS.annual, period: 'annual', displayPrice: '$24.99', price: 24.99 },
     ],
     async purchaseProduct(productId) {
       await setOwnedProduct(productId);
@@ -32,7 +32,7 @@ export function createFakeEntitlementService({
     async restorePurchases() {
       const { ownedProductId } = await getPreference(database, DEVELOPER_OPTIONS);
       await setOwnedProduct(ownedProductId);
-      return ownedProductId !== null;
+      return ownedProductId ? 'purchased' : 'not_found';
     },
     async refreshEntitlement() {},
     async openSubscriptionManagement() {
