@@ -1,7 +1,12 @@
 import type { ReactNode } from 'react';
 import { Column, layoutStyles, Row, Text } from '@/ui';
 
-export function BulletList({ items }: { items: readonly ReactNode[] }): ReactNode {
+interface BulletListProps {
+  items: readonly ReactNode[];
+  isSelectable?: boolean;
+}
+
+export function BulletList({ items, isSelectable }: BulletListProps): ReactNode {
   return (
     <Column gap="xs" role="list">
       {items.map((item, index) => (
@@ -9,7 +14,9 @@ export function BulletList({ items }: { items: readonly ReactNode[] }): ReactNod
           <Text aria-hidden variant="strong" color="primary">
             •
           </Text>
-          <Text style={layoutStyles.fill}>{item}</Text>
+          <Text selectable={isSelectable} style={layoutStyles.fill}>
+            {item}
+          </Text>
         </Row>
       ))}
     </Column>

@@ -14,10 +14,17 @@ export function useQuota(): Quota | undefined {
 
 export type QuotaKind = 'scan' | 'chat';
 
-/** Resolves to whether one more request of `kind` is allowed now, and opens the Paywall when it is not. */
-export async function ensureQuota({ database, clock }: Services, kind: QuotaKind): Promise<boolean> {
+/**
+ * Resolves to whether one more request of `kind` is allowed now, and opens the Paywall when it is not.
+ * `pendingCount` is the number of requests in flight, which are counted only when they succeed.
+ */
+export async function ensureQuota(
+  { database, clock }: Services,
+  kind: QuotaKind,
+  pendingCount = 0,
+): Promise<boolean> {
   const { remainingScans, remainingChatMessages } = await getQuota(database, clock.getTime());
-  const isAllowed = (kind === 'scan' ? remainingScans : remainingChatMessages) > 0;
+  const isAllowed = (kind === 'scan' ? remainingScans : remainingChatMessages) > pendingCount;
   if (!isAllowed) router.navigate({ pathname: '/paywall', params: { limit: kind } });
   return isAllowed;
 }
