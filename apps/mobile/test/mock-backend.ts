@@ -1,3 +1,4 @@
+import { HTTP_STATUS_BY_ERROR_CODE } from '@lawn/contract';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/native';
 import { buildFakeResult, FAKE_CHAT_RESPONSE, FAKE_PROBABILITIES } from '../dev/fake-ai-client';
@@ -12,10 +13,30 @@ export const READY_HEALTH = {
   acceptsAnswerReports: false,
 };
 
+const EVENT_STREAM_HEADERS = { 'Content-Type': 'text/event-stream' };
+
+function formatEvent([name, data]) {
+  return `event: ${name}\ndata: ${JSON.stringify(data)}\n\n`;
+}
+
 /** `events` are pairs of an event name and its JSON data. */
 export function createEventStreamResponse(events) {
-  const body = events.map(([name, data]) => `event: ${name}\ndata: ${JSON.stringify(data)}\n\n`).join('');
-  return new HttpResponse(body, { headers: { 'Content-Type': 'text/event-stream' } });
+  return new HttpResponse(events.map(formatEvent).join(''), { headers: EVENT_STREAM_HEADERS });
+}
+
+/** Returns a response whose events the test sends one at a time. */
+export function openEventStream() {
+  let controller;
+  const body = new ReadableStream({ start: (newController) => void (controller = newController) });
+  return {
+    response: new HttpResponse(body, { headers: EVENT_STREAM_HEADERS }),
+    sendEvent: (...event) => controller.enqueue(new TextEncoder().encode(formatEvent(event))),
+    close: () => controller.close(),
+  };
+}
+
+export function createErrorResponse(code) {
+  return HttpResponse.json({ error: { code, message: code } }, { status: HTTP_STATUS_BY_ERROR_CODE[code] });
 }
 
 export const mockBackend = setupServer(

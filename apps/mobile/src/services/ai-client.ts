@@ -23,7 +23,11 @@ export interface AiClient {
   chat(request: ChatRequest, options?: ChatOptions): Promise<ChatResponse>;
 }
 
-async function readChatResponse(response: Response, onDelta: ChatOptions['onDelta']): Promise<ChatResponse> {
+async function readChatResponse(
+  response: Response,
+  signal: AbortSignal,
+  onDelta: ChatOptions['onDelta'],
+): Promise<ChatResponse> {
   if (!response.body || !response.headers.get('Content-Type')?.includes('text/event-stream')) {
     return parseResponseText(chatResponseSchema, await response.text());
   }
@@ -31,7 +35,7 @@ async function readChatResponse(response: Response, onDelta: ChatOptions['onDelt
   const parser = createParser({ onEvent: (event) => events.push(event) });
   const decoder = new TextDecoder();
   const reader = response.body.getReader();
-  for (let chunk = await reader.read(); !chunk.done; chunk = await reader.read()) {
+  for (let chunk = await reader.read(); !chunk.done && !signal.aborted; chunk = await reader.read()) {
     parser.feed(decoder.decode(chunk.value, { stream: true }));
     for (const { event, data } of events.splice(0)) {
       if (event === 'delta') onDelta?.(parseResponseText(chatDeltaSchema, data).text);
@@ -60,7 +64,7 @@ export function createHttpAiClient(apiUrl: string, getToken: () => Promise<strin
         signal,
         getToken,
         accept: 'text/event-stream',
-        readResponse: (response) => readChatResponse(response, onDelta),
+        readResponse: (response, requestSignal) => readChatResponse(response, requestSignal, onDelta),
       }),
   };
 }

@@ -10,7 +10,8 @@ interface RequestOptions<Result> {
   getToken?: () => Promise<string | null>;
   /** A status other than 2xx whose body `readResponse` handles. */
   acceptedStatus?: number;
-  readResponse: (response: Response) => Promise<Result>;
+  /** `signal` aborts on a timeout or cancellation. */
+  readResponse: (response: Response, signal: AbortSignal) => Promise<Result>;
 }
 
 const BUSY_STATUSES = [429, 503, 529];
@@ -51,49 +52,83 @@ async function readError(response: Response): Promise<BackendError> {
   );
 }
 
-async function attemptRequest<Result>(url: string, options: RequestOptions<Result>): Promise<Result> {
-  const { body, accept = 'application/json', signal, getToken, acceptedStatus, readResponse } = options;
-  // Hermes has neither AbortSignal.timeout nor AbortSignal.any.
-  const controller = new AbortController();
-  const abortRequest = (): void => controller.abort();
-  const timer = setTimeout(abortRequest, LIMITS.requestTimeoutMs);
-  signal?.addEventListener('abort', abortRequest);
-  if (signal?.aborted) abortRequest();
-  try {
-    const token = await getToken?.();
-    const headers = { Accept: accept, ...(token && { Authorization: `Bearer ${token}` }) };
-    const response = await fetch(url, {
-      headers,
-      signal: controller.signal,
-      ...(body !== undefined && {
-        method: 'POST',
-        headers: { ...headers, 'Content-Type': 'application/json' },
-        body: JSON.stringify(body),
-      }),
-    });
-    if (!response.ok && response.status !== acceptedStatus) throw await readError(response);
-    return await readResponse(response);
-  } catch (error) {
-    if (signal?.aborted) throw new BackendError('cancelled', `The request to ${url} was cancelled`);
-    if (controller.signal.aborted) {
-      throw new BackendError('timeout', `${url} did not answer within ${LIMITS.requestTimeoutMs} ms`);
-    }
-    throw error instanceof BackendError ? error : new BackendError('network', String(error));
-  } finally {
-    clearTimeout(timer);
-    signal?.removeEventListener('abort', abortRequest);
-  }
+async function fetchResult<Result>(
+  url: string,
+  { body, accept = 'application/json', getToken, acceptedStatus, readResponse }: RequestOptions<Result>,
+  signal: AbortSignal,
+): Promise<Result> {
+  const token = await getToken?.();
+  const headers = { Accept: accept, ...(token && { Authorization: `Bearer ${token}` }) };
+  const response = await fetch(url, {
+    headers,
+    signal,
+    ...(body !== undefined && {
+      method: 'POST',
+      headers: { ...headers, 'Content-Type': 'application/json' },
+      body: JSON.stringify(body),
+    }),
+  });
+  if (!response.ok && response.status !== acceptedStatus) throw await readError(response);
+  return readResponse(response, signal);
 }
 
-/** Rejects with a BackendError. Retries once when the backend is busy, or without a token that it refuses. */
+/** Calls `callback` after `delayMs`, or sooner when `signal` aborts. Returns the function that stops the timer. */
+function startTimer(callback: () => void, delayMs: number, signal?: AbortSignal): () => void {
+  function stopTimer(): void {
+    clearTimeout(timer);
+    signal?.removeEventListener('abort', finishTimer);
+  }
+  function finishTimer(): void {
+    stopTimer();
+    callback();
+  }
+  const timer = setTimeout(finishTimer, delayMs);
+  signal?.addEventListener('abort', finishTimer);
+  return stopTimer;
+}
+
+function createAbortError(url: string, signal?: AbortSignal): BackendError {
+  return signal?.aborted
+    ? new BackendError('cancelled', `The request to ${url} was cancelled`)
+    : new BackendError('timeout', `${url} did not answer within ${LIMITS.requestTimeoutMs} ms`);
+}
+
+async function attemptRequest<Result>(url: string, options: RequestOptions<Result>): Promise<Result> {
+  const { signal } = options;
+  if (signal?.aborted) throw createAbortError(url, signal);
+  return new Promise((resolve, reject) => {
+    // Hermes has neither AbortSignal.timeout nor AbortSignal.any.
+    const controller = new AbortController();
+    function abortRequest(): void {
+      // Aborting the fetch alone would not end a pending `getToken`.
+      reject(createAbortError(url, signal));
+      controller.abort();
+    }
+    fetchResult(url, options, controller.signal)
+      .finally(startTimer(abortRequest, LIMITS.requestTimeoutMs, signal))
+      .then(resolve, (error: unknown) =>
+        reject(error instanceof BackendError ? error : new BackendError('network', String(error))),
+      );
+  });
+}
+
+/** Rejects with a BackendError. Retries once when the backend is busy, and once without a token that it refuses. */
 export async function sendRequest<Result>(url: string, options: RequestOptions<Result>): Promise<Result> {
-  try {
-    return await attemptRequest(url, options);
-  } catch (error) {
-    const { kind, code } = error as BackendError;
-    if (code === 'invalid_token') return attemptRequest(url, { ...options, getToken: undefined });
-    if (kind !== 'busy') throw error;
-    await new Promise((resolve) => setTimeout(resolve, LIMITS.busyRetryDelayMs));
-    return attemptRequest(url, options);
+  let { getToken } = options;
+  let canRetryWhenBusy = true;
+  while (true) {
+    try {
+      return await attemptRequest(url, { ...options, getToken });
+    } catch (error) {
+      const { kind, code } = error as BackendError;
+      if (code === 'invalid_token' && getToken) {
+        getToken = undefined;
+      } else if (kind === 'busy' && canRetryWhenBusy) {
+        canRetryWhenBusy = false;
+        await new Promise<void>((resolve) => startTimer(resolve, LIMITS.busyRetryDelayMs, options.signal));
+      } else {
+        throw error;
+      }
+    }
   }
 }
