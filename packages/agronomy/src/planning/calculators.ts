@@ -44,7 +44,7 @@ function assertPositive(parameters: Record<string, number>): void {
   }
 }
 
-function formatMinutes(minuteCount: number): string {
+export function formatMinutes(minuteCount: number): string {
   return `${formatNumber(minuteCount)} ${minuteCount === 1 ? 'minute' : 'minutes'}`;
 }
 

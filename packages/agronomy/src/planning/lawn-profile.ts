@@ -42,6 +42,11 @@ export function createLawnProfile(context?: LawnContext): LawnProfile {
   };
 }
 
+/** Undefined when the grass of `lawnContext` is unknown. */
+export function getLawnTargets(lawnContext: LawnContext): CareTargets | undefined {
+  return createLawnProfile(lawnContext).targets;
+}
+
 /** Returns g/m² for one feed: 1 lb per 1,000 sq ft, or less where the annual total or the law requires. */
 export function getNitrogenRate({ primaryGrass, targets, lawnContext }: LawnProfile): number {
   const limits = listFertilizerRules(lawnContext).flatMap((rule) => rule.maxNitrogenGramsPerM2 ?? []);

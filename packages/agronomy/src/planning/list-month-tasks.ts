@@ -46,6 +46,11 @@ function isTaskDue(task: SeasonalTask, lawnMonth: LawnMonth): boolean {
   );
 }
 
+function listSeasonalTasks(lawnMonth: LawnMonth): MonthTask[] {
+  const dueTasks = SEASONAL_TASKS.filter((task) => isTaskDue(task, lawnMonth));
+  return dueTasks.map(({ id, kind, title, text }) => ({ id, kind, title, text }));
+}
+
 /** Lists the tasks that are due on a lawn in one month, most time-critical first. */
 export function listMonthTasks({ lawnContext, month, weedTaxonIds = [] }: MonthTaskQuery): MonthTask[] {
   if (!Number.isInteger(month) || month < 1 || month > 12) {
@@ -58,12 +63,10 @@ export function listMonthTasks({ lawnContext, month, weedTaxonIds = [] }: MonthT
     ...listSeedingTasks(lawnMonth),
     ...listMowingTasks(lawnMonth),
     ...listWateringTasks(lawnMonth),
-    ...SEASONAL_TASKS.filter((task) => isTaskDue(task, lawnMonth)),
+    ...listSeasonalTasks(lawnMonth),
   ];
-  return (tasks.length > 0 ? tasks : [DORMANCY_TASK]).map(({ id, kind, title, text }) => ({
-    id,
-    kind,
-    title,
-    text: formatText(text, lawnMonth.lawnContext),
+  return (tasks.length > 0 ? tasks : [DORMANCY_TASK]).map((task) => ({
+    ...task,
+    text: formatText(task.text, lawnMonth.lawnContext),
   }));
 }

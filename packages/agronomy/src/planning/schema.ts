@@ -22,6 +22,9 @@ export const seasonalTaskSchema = monthTaskSchema.extend({
   grassIds: z.array(z.string()).optional(),
 });
 
-export type MonthTask = z.infer<typeof monthTaskSchema>;
+export type MonthTask = z.infer<typeof monthTaskSchema> & {
+  /** The weeds that a task of kind `weed` concerns. */
+  weedGuideIds?: string[];
+};
 export type TaskKind = MonthTask['kind'];
 export type SeasonalTask = z.infer<typeof seasonalTaskSchema>;

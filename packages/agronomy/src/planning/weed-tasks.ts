@@ -78,6 +78,7 @@ export function listWeedTasks(lawnMonth: LawnMonth, weedTaxonIds: readonly strin
         ? ` Read the safety warning before you touch ${formatPlantNames(dangerousWeeds, country, 'or')}.`
         : '';
     const title = `${verb} ${dueWeeds.length > 2 ? `${dueWeeds.length} weeds` : names}`;
-    return [{ id: `${action}-weeds`, kind: 'weed', title, text: formatAdvice(names) + warning }];
+    const text = formatAdvice(names) + warning;
+    return [{ id: `${action}-weeds`, kind: 'weed', title, text, weedGuideIds: dueWeeds.map(({ id }) => id) }];
   });
 }

@@ -1,6 +1,6 @@
 import type { Units } from '@lawn/contract';
 import { formatNumber, roundTo, selectUnitText } from './format-quantity';
-import { GRAMS_PER_POUND, SQUARE_METRES_PER_SQUARE_FOOT } from './unit-factors';
+import { GRAMS_PER_POUND, MILLIMETRES_PER_INCH, SQUARE_METRES_PER_SQUARE_FOOT } from './unit-factors';
 
 const OUNCES_PER_POUND = 16;
 
@@ -12,6 +12,12 @@ function formatAmount(value: number, suffix: string): string {
 export function formatArea(squareMetres: number, units?: Units): string {
   const imperial = formatAmount(squareMetres / SQUARE_METRES_PER_SQUARE_FOOT, 'sq ft');
   return selectUnitText({ imperial, metric: formatAmount(squareMetres, 'm²') }, units);
+}
+
+/** Keeps the quarters of an inch that formatQuantity rounds to one decimal. */
+export function formatDepth(millimetres: number, units?: Units): string {
+  const imperial = `${formatNumber(roundTo(millimetres / MILLIMETRES_PER_INCH, 2))} in`;
+  return selectUnitText({ imperial, metric: formatAmount(millimetres, 'mm') }, units);
 }
 
 export function formatMass(grams: number, units?: Units): string {

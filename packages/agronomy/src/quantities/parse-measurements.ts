@@ -19,6 +19,10 @@ const DEPTH_UNITS: UnitTable = [
   [/^(?:cm|centimet(?:re|er)s?)$/, 10],
   [/^(?:mm|millimet(?:re|er)s?)$/, 1],
 ];
+const DURATION_UNITS: UnitTable = [
+  [/^(?:m|mins?|minutes?)?$/, 1],
+  [/^(?:h|hrs?|hours?)$/, 60],
+];
 
 const SQUARED_UNIT = /^(?:square|sq)(.+)$|^(.+?)(?:2|sq|squared)$/;
 const TRAILING_UNIT = /[a-z'’]+(?=\.?$)/;
@@ -78,6 +82,11 @@ export function parseDepth(text: string, units: Units): ParseResult {
     (unit) => findUnitFactor(DEPTH_UNITS, unit || defaultUnit),
     'Give the depth in inches, mm or cm.',
   );
+}
+
+/** Parses a duration, such as "15 min" or "1/2 hour", to minutes. A bare number is in minutes. */
+export function parseMinutes(text: string): ParseResult {
+  return parseMeasurement(text, (unit) => findUnitFactor(DURATION_UNITS, unit), 'Give the time in minutes.');
 }
 
 /** Parses "24", "24%" or a whole grade such as "24-0-6". */

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { parseArea, parseDepth, parseNitrogenPercent, parseQuantity } from '.';
+import { parseArea, parseDepth, parseMinutes, parseNitrogenPercent, parseQuantity } from '.';
 
 const createSuccess = (value) => ({ success: true, value: expect.closeTo(value, 1) });
 const createFailure = (cause) => ({ success: false, message: expect.stringContaining(cause) });
@@ -117,6 +117,14 @@ it.each([
   ['1,5 cm', 15],
 ])('parseDepth reads %s', (text, value) => {
   expect(parseDepth(text, 'imperial')).toEqual(createSuccess(value));
+});
+
+it.each([
+  ['15', 15],
+  ['20 mins', 20],
+  ['1/2 hour', 30],
+])('parseMinutes reads %s', (text, value) => {
+  expect(parseMinutes(text)).toEqual(createSuccess(value));
 });
 
 describe('parseNitrogenPercent', () => {
