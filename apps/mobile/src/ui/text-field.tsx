@@ -2,7 +2,9 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode, Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
+import { DateInput, type DateInputProps } from '@/platform/date-input';
 import { IconButton } from './button';
+import { formatDate } from './format-date';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
@@ -27,23 +29,21 @@ export function Input({ label, style, ...props }: InputProps): ReactNode {
   );
 }
 
-interface TextFieldProps extends InputProps {
+interface FieldProps {
+  label: string;
   hint?: string;
   /** Replaces `hint`. */
   error?: string;
 }
 
-export function TextField({ hint, error, style, ...props }: TextFieldProps): ReactNode {
-  const styles = useStyles();
+/** Puts a label above an input, and a hint or an error below it. */
+function Field({ label, hint, error, children }: FieldProps & { children: ReactNode }): ReactNode {
   return (
     <Column gap="xs">
       <Text variant="label" color="textMuted">
-        {props.label}
+        {label}
       </Text>
-      <Input
-        {...props}
-        style={[props.multiline && styles.multiline, Boolean(error) && styles.invalid, style]}
-      />
+      {children}
       {error ? (
         <Text role="alert" variant="caption" color="danger">
           {error}
@@ -55,6 +55,36 @@ export function TextField({ hint, error, style, ...props }: TextFieldProps): Rea
         </Text>
       ) : null}
     </Column>
+  );
+}
+
+export function TextField({ hint, error, style, ...props }: InputProps & FieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field label={props.label} hint={hint} error={error}>
+      <Input
+        {...props}
+        style={[props.multiline && styles.multiline, Boolean(error) && styles.invalid, style]}
+      />
+    </Field>
+  );
+}
+
+export function DateField({
+  hint,
+  error,
+  ...props
+}: Omit<DateInputProps, 'text' | 'style' | 'accentColor'> & FieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <Field label={props.label} hint={hint} error={error}>
+      <DateInput
+        {...props}
+        text={props.value ? formatDate(props.value) : 'Choose a date'}
+        accentColor={useColors().primary}
+        style={[styles.input, Boolean(error) && styles.invalid]}
+      />
+    </Field>
   );
 }
 
