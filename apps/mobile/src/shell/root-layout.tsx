@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { ReminderScheduler } from '@/features/lawns/reminders/reminder-scheduler';
 import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
 import { useSettings } from '@/state/use-settings';
 import { ConfirmationHost, ToastHost, useColors } from '@/ui';
@@ -22,6 +23,7 @@ export function RootLayout(): ReactNode {
       <StatusBar style="light" />
       {/* Onboarding replaces every route, so that no link reaches the backend before consent. */}
       {onboardingDone ? <Stack screenOptions={{ headerShown: false }} /> : <OnboardingScreen />}
+      {onboardingDone && <ReminderScheduler />}
       <ConfirmationHost />
       <ToastHost />
     </ThemeProvider>

@@ -1,0 +1,1 @@
+export { EditLawnScreen as default } from '@/features/lawns/form/lawn-form-screen';

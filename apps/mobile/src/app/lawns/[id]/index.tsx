@@ -1,0 +1,1 @@
+export { LawnScreen as default } from '@/features/lawns/lawn-screen';

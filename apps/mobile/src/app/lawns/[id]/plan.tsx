@@ -1,0 +1,1 @@
+export { YearPlanScreen as default } from '@/features/lawns/plan/year-plan-screen';

@@ -1,0 +1,1 @@
+export { LawnListScreen as default } from '@/features/lawns/lawn-list-screen';

@@ -1,0 +1,1 @@
+export { NewLawnScreen as default } from '@/features/lawns/form/lawn-form-screen';

@@ -1,0 +1,137 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import type { ReactNode } from 'react';
+import { Controller, useForm } from 'react-hook-form';
+import { ScrollView } from 'react-native';
+import { JOURNAL_KINDS } from '@/components/journal-entry-row';
+import { createJournalEntry, deleteJournalEntry, updateJournalEntry } from '@/database/journal-entries';
+import type { JournalEntry } from '@/database/records';
+import { formatLocalDate } from '@/platform/clock';
+import { useServices } from '@/services/services';
+import { useToday } from '@/state/use-today';
+import {
+  Button,
+  ChoiceGroup,
+  confirmAction,
+  DateField,
+  describeError,
+  Sheet,
+  SheetBody,
+  showToast,
+  Text,
+  TextField,
+} from '@/ui';
+import { confirmDiscard } from '../discard-prompt';
+import { createEntryFormSchema, ENTRY_KINDS, type EntryFields } from './entry-form-schema';
+
+const KIND_OPTIONS = ENTRY_KINDS.map((value) => ({ value, label: JOURNAL_KINDS[value].label }));
+const NOTE_PLACEHOLDERS: Record<JournalEntry['kind'], string> = {
+  mowing: 'Height, or how the lawn looked',
+  feeding: 'Which fertiliser, and how much',
+  watering: 'How long, or how much',
+  treatment: 'What you used, and where',
+};
+
+/** An entry without an `id` is new. */
+export type EntryDraft = Pick<JournalEntry, 'lawnId' | 'kind'> & Partial<JournalEntry>;
+
+export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () => void }): ReactNode {
+  const { database, clock } = useServices();
+  const today = useToday();
+  const { id, lawnId, kind, note = '', occurredAt } = draft;
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(createEntryFormSchema(clock, occurredAt)),
+    defaultValues: { kind, note, date: occurredAt === undefined ? today : formatLocalDate(occurredAt) },
+  });
+  const { errors, isDirty } = formState;
+
+  async function saveEntry(fields: EntryFields): Promise<void> {
+    if (id) await updateJournalEntry(database, id, fields);
+    else await createJournalEntry(database, { ...fields, lawnId });
+    onClose();
+    showToast('success', `${JOURNAL_KINDS[fields.kind].label} ${id ? 'updated' : 'logged'}`);
+  }
+
+  async function confirmDeletion(entryId: string): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: 'Delete this entry?',
+      message: 'It will be removed from the journal for good.',
+      confirmLabel: 'Delete',
+      isDestructive: true,
+    });
+    if (!isConfirmed) return;
+    await deleteJournalEntry(database, entryId);
+    onClose();
+  }
+
+  async function requestClose(): Promise<void> {
+    if (!isDirty || (await confirmDiscard())) onClose();
+  }
+
+  /** The sheet would cover an error toast. */
+  function showWriteError(error: unknown): void {
+    setError('root', { message: describeError(error) });
+  }
+
+  const footer = (
+    <>
+      {errors.root && (
+        <Text role="alert" color="danger">
+          {errors.root.message}
+        </Text>
+      )}
+      <Button label="Save" onPress={() => handleSubmit(saveEntry)().catch(showWriteError)} />
+    </>
+  );
+  return (
+    <Sheet title={id ? 'Edit entry' : `Log ${kind}`} onClose={requestClose} footer={footer}>
+      <ScrollView keyboardShouldPersistTaps="handled">
+        <SheetBody>
+          {id ? (
+            <Controller
+              control={control}
+              name="kind"
+              render={({ field: { value, onChange } }) => (
+                <ChoiceGroup label="Job" options={KIND_OPTIONS} value={value} onChange={onChange} />
+              )}
+            />
+          ) : null}
+          <Controller
+            control={control}
+            name="note"
+            render={({ field: { ref, value, onChange } }) => (
+              <TextField
+                ref={ref}
+                label="Note (optional)"
+                placeholder={NOTE_PLACEHOLDERS[kind]}
+                multiline
+                value={value}
+                onChangeText={onChange}
+                error={errors.note?.message}
+              />
+            )}
+          />
+          <Controller
+            control={control}
+            name="date"
+            render={({ field: { value, onChange } }) => (
+              <DateField
+                label="Date"
+                maxDate={today}
+                value={value}
+                onChange={onChange}
+                error={errors.date?.message}
+              />
+            )}
+          />
+          {id ? (
+            <Button
+              label="Delete entry"
+              variant="danger"
+              onPress={() => confirmDeletion(id).catch(showWriteError)}
+            />
+          ) : null}
+        </SheetBody>
+      </ScrollView>
+    </Sheet>
+  );
+}
