@@ -27,3 +27,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   };
 });
 jest.mock('react-native-share', () => ({ open: jest.fn(async () => ({ success: true })) }));
+jest.mock('expo-camera', () => jest.requireActual('./fake-camera').fakeCamera);
+jest.mock('react-native-image-picker', () => jest.requireActual('./fake-camera').fakeImagePicker);
+jest.mock('expo-image-manipulator', () => jest.requireActual('./fake-camera').fakeImageManipulator);
+jest.mock('expo-print', () => jest.requireActual('./fake-printer'));
+jest.mock('@/platform/read-asset', () => jest.requireActual('./fake-printer'));

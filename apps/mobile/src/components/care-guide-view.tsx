@@ -7,16 +7,21 @@ import { BulletList } from './bullet-list';
 import { GuideCardView } from './guide-card-view';
 import { SourceList } from './source-list';
 
+export const GUIDE_SECTION_TITLES = { prevention: 'Stop it coming back', removal: 'Not the grass you want?' };
+
 interface CareGuideViewProps {
   guide: Pick<BuiltCareGuide, 'features' | 'cards' | 'sources'>;
   /** Shown in the Treat card: the control that sets the lawn's grass. */
   grassQuestion?: ReactNode;
+  /** Shown after the main cards. */
+  children?: ReactNode;
 }
 
 /** The features, cards and sources of a guide. Its hazards go in HazardCards, at the top of the screen. */
 export function CareGuideView({
   guide: { features, cards, sources },
   grassQuestion,
+  children,
 }: CareGuideViewProps): ReactNode {
   const [isRemovalShown, setIsRemovalShown] = useState(false);
   const renderCards = (section: GuideCard['section']): ReactNode[] =>
@@ -37,9 +42,10 @@ export function CareGuideView({
         </Card>
       )}
       {renderCards('main')}
-      {preventionCards.length > 0 && <Heading>Stop it coming back</Heading>}
+      {children}
+      {preventionCards.length > 0 && <Heading>{GUIDE_SECTION_TITLES.prevention}</Heading>}
       {preventionCards}
-      {removalCards.length > 0 && <Heading>Not the grass you want?</Heading>}
+      {removalCards.length > 0 && <Heading>{GUIDE_SECTION_TITLES.removal}</Heading>}
       {removalCards.length > 0 && !isRemovalShown ? (
         <Button
           label="How to remove it"

@@ -1,4 +1,4 @@
-import { Image } from 'expo-image';
+import { Image, type ImageContentFit } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
@@ -25,11 +25,13 @@ interface StoredPhotoProps {
   path: string;
   /** Omit it when adjacent text names the photo. */
   label?: string;
+  /** Defaults to `cover`, which crops the photo. */
+  contentFit?: ImageContentFit;
   /** Must set the size. */
   style: StyleProp<ViewStyle>;
 }
 
-export function StoredPhoto({ path, label, style }: StoredPhotoProps): ReactNode {
+export function StoredPhoto({ path, label, contentFit, style }: StoredPhotoProps): ReactNode {
   const styles = useStyles();
   const uri = usePhotoUri(path);
   return (
@@ -46,6 +48,7 @@ export function StoredPhoto({ path, label, style }: StoredPhotoProps): ReactNode
         <Image
           source={uri}
           accessibilityLabel=""
+          contentFit={contentFit}
           cachePolicy="memory"
           recyclingKey={path}
           style={StyleSheet.absoluteFill}

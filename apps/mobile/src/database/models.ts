@@ -5,6 +5,7 @@ import type { Conversation, JournalEntry, Lawn, Message, PendingScan, RecordOf, 
 
 const sanitizeArray = (value: unknown): unknown => value ?? [];
 const sanitizeObject = (value: unknown): unknown => value ?? {};
+const sanitizeNullable = (value: unknown): unknown => value ?? null;
 
 export class BaseModel extends Model {
   @field('created_at') createdAt!: number;
@@ -35,6 +36,8 @@ class ScanModel extends BaseModel implements Scan {
   @json('candidates_json', sanitizeArray) candidates!: Scan['candidates'];
   @json('trait_answers_json', sanitizeObject) traitAnswers!: Scan['traitAnswers'];
   @field('is_user_chosen') isUserChosen!: boolean;
+  @json('replaced_identification_json', sanitizeNullable)
+  replacedIdentification!: Scan['replacedIdentification'];
   @field('lawn_id') lawnId!: string | null;
   @field('note') note!: string;
   @field('favorite') favorite!: boolean;

@@ -9,12 +9,6 @@ export interface LocalStore {
   photoStore: PhotoStore;
 }
 
-/** Upright JPEG images without metadata, in base64. */
-export interface PreparedPhoto {
-  image: string;
-  thumbnail: string;
-}
-
 export function getPhotoPaths(recordId: string): { imagePath: string; thumbPath: string } {
   return { imagePath: `${recordId}.jpg`, thumbPath: `${recordId}.thumb.jpg` };
 }

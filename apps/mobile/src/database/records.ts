@@ -28,13 +28,17 @@ const pendingScanSchema = baseSchema.extend({
   lawnId: idSchema.nullable(),
 });
 
-const scanSchema = pendingScanSchema.extend({
-  additionalImagePaths: z.array(photoPathSchema),
+const identificationSchema = z.object({
   taxonId: z.string().nullable(),
   commonName: z.string(),
   scientificName: z.string().nullable(),
   category: categorySchema,
   confidence: confidenceSchema,
+});
+
+const scanSchema = pendingScanSchema.extend({
+  ...identificationSchema.shape,
+  additionalImagePaths: z.array(photoPathSchema),
   unclearPhoto: z.boolean(),
   unclearReason: unclearReasonSchema.nullable(),
   lawnCondition: lawnConditionSchema.nullable(),
@@ -47,6 +51,8 @@ const scanSchema = pendingScanSchema.extend({
   /** Option id by question id; null is "Not sure". */
   traitAnswers: z.record(z.string(), z.string().nullable()),
   isUserChosen: z.boolean(),
+  /** What the user's choice replaced. It is meaningful only while `isUserChosen` is true. */
+  replacedIdentification: identificationSchema.nullable(),
   note: z.string().max(LIMITS.noteLength),
   favorite: z.boolean(),
 });

@@ -1,9 +1,10 @@
-import { normalizeSearchText, omitHerbicides } from '@lawn/agronomy';
+import { normalizeSearchText, omitHerbicides, type Interpretation } from '@lawn/agronomy';
 import type { Category, IdentifyResponse } from '@lawn/contract';
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
-import { getPhotoPaths, saveWithPhotos, type LocalStore, type PreparedPhoto } from './photos';
-import { getRecord, getRecords, observeRecord, observeRecords } from './read';
+import type { PreparedPhoto } from '@/platform/photo-preparation';
+import { getAdditionalImagePath, getPhotoPaths, saveWithPhotos, type LocalStore } from './photos';
+import { getRecord, getRecords, observeRecord, observeRecords, observeTables, queryTable } from './read';
 import type { Scan } from './records';
 import { runTransaction } from './transaction';
 import { incrementUsage } from './usage';
@@ -38,6 +39,21 @@ export function observeScans(database: Database, filter: ScanFilter): Observable
   return observeRecords(database, 'scans', buildClauses(filter));
 }
 
+/** Reads no record, so it suits a filter without a `limit`. */
+export function observeScanIds(database: Database, filter: ScanFilter): Observable<string[]> {
+  return observeTables(database, ['scans'], () =>
+    queryTable(database, 'scans', buildClauses(filter)).fetchIds(),
+  );
+}
+
+export function observeHasScans(database: Database): Observable<boolean> {
+  return observeTables(
+    database,
+    ['scans'],
+    async () => (await queryTable(database, 'scans').fetchCount()) > 0,
+  );
+}
+
 export function getScan(database: Database, scanId: string | null): Promise<Scan | null> {
   return getRecord(database, 'scans', scanId);
 }
@@ -58,8 +74,11 @@ export function convertResultToFields(result: IdentifyResponse): ResultFields {
   };
 }
 
+/** What is fixed when the photo is taken. */
+export type ScanOrigin = Pick<Scan, 'id' | 'createdAt' | 'lawnId'>;
+
 /** Returns a scan that is not yet saved. */
-export function buildScan(result: IdentifyResponse, origin: Pick<Scan, 'id' | 'createdAt' | 'lawnId'>): Scan {
+export function buildScan(result: IdentifyResponse, origin: ScanOrigin): Scan {
   const { id, createdAt, lawnId } = origin;
   return {
     ...convertResultToFields(result),
@@ -71,6 +90,7 @@ export function buildScan(result: IdentifyResponse, origin: Pick<Scan, 'id' | 'c
     additionalImagePaths: [],
     traitAnswers: {},
     isUserChosen: false,
+    replacedIdentification: null,
     note: '',
     favorite: false,
   };
@@ -100,6 +120,51 @@ export function updateScan(
   changes: Partial<Omit<Scan, 'id'>>,
 ): Promise<void> {
   return runTransaction(database, (transaction) => transaction.updateRecords('scans', scanId, changes));
+}
+
+/** Saves a further view, in base64, with the result of all the views. It is not counted against the quota. */
+export function saveAdditionalView(
+  { database, photoStore }: LocalStore,
+  { id, additionalImagePaths }: Scan,
+  image: string,
+  fields: ResultFields,
+): Promise<void> {
+  const path = getAdditionalImagePath(id, additionalImagePaths.length + 1);
+  return saveWithPhotos(photoStore, { [path]: image }, () =>
+    updateScan(database, id, {
+      ...fields,
+      isUserChosen: false,
+      additionalImagePaths: [...additionalImagePaths, path],
+    }),
+  );
+}
+
+/** The user's choice counts as High, so that the guide gives that plant's full advice. */
+export function correctScan(
+  database: Database,
+  scan: Scan,
+  choice: Omit<Interpretation, 'confidence'>,
+): Promise<void> {
+  const { taxonId, commonName, scientificName, category, confidence } = scan;
+  return updateScan(database, scan.id, {
+    ...choice,
+    confidence: 'high',
+    isUserChosen: true,
+    replacedIdentification: scan.isUserChosen
+      ? scan.replacedIdentification
+      : { taxonId, commonName, scientificName, category, confidence },
+  });
+}
+
+export function revertScanCorrection(
+  database: Database,
+  { id, replacedIdentification }: Scan,
+): Promise<void> {
+  return updateScan(database, id, {
+    ...replacedIdentification,
+    isUserChosen: false,
+    replacedIdentification: null,
+  });
 }
 
 /** Linked conversations keep their messages. */

@@ -30,6 +30,7 @@ export const schema = appSchema({
         { name: 'candidates_json', type: 'string' },
         { name: 'trait_answers_json', type: 'string' },
         { name: 'is_user_chosen', type: 'boolean' },
+        { name: 'replaced_identification_json', type: 'string', isOptional: true },
         { name: 'lawn_id', type: 'string', isOptional: true, isIndexed: true },
         { name: 'note', type: 'string' },
         { name: 'favorite', type: 'boolean' },

@@ -7,7 +7,7 @@ import {
   getTaxon,
   type BuiltCareGuide,
 } from '@lawn/agronomy';
-import type { LawnContext } from '@lawn/contract';
+import type { Hazard, LawnContext } from '@lawn/contract';
 import type { Scan } from '@/database/records';
 
 /** Returns the name that `country` uses for the scan's plant. */
@@ -25,6 +25,15 @@ export function listScanCandidates({
   traitAnswers,
 }: Pick<Scan, 'candidates' | 'traitAnswers'>): Scan['candidates'] {
   return Object.keys(traitAnswers).length > 0 ? applyTraitAnswers(candidates, traitAnswers) : candidates;
+}
+
+/** True for an unclear photo or a Low result, until the user names the plant. */
+export function isScanUncertain({ isUserChosen, unclearPhoto, confidence }: Scan): boolean {
+  return !isUserChosen && (unclearPhoto || confidence === 'low');
+}
+
+export function isDanger({ severity }: Hazard): boolean {
+  return severity === 'danger';
 }
 
 /** Builds today's advice for a scan. The result screen, the chat and the PDF all call it, so they agree. */
@@ -45,5 +54,7 @@ export function buildScanGuide(scan: Scan, lawnContext: LawnContext): BuiltCareG
     lawnContext,
   });
   // The hazards follow the photos, so that neither an answer nor a correction hides a danger.
-  return { ...guide, hazards: photoHazards };
+  // Where the catalog finds none, a received danger is about a plant that only the server knows.
+  const receivedDangers = photoHazards.some(isDanger) ? [] : scan.hazards.filter(isDanger);
+  return { ...guide, hazards: [...receivedDangers, ...photoHazards] };
 }

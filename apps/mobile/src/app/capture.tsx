@@ -1,0 +1,1 @@
+export { CaptureScreen as default } from '@/features/scan/capture/capture-screen';

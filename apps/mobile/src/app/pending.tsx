@@ -1,0 +1,1 @@
+export { PendingScansScreen as default } from '@/features/scan/pending/pending-scans-screen';

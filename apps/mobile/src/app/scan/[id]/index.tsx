@@ -1,0 +1,1 @@
+export { ScanDetailScreen as default } from '@/features/scan/result/result-screens';

@@ -1,0 +1,2 @@
+export { configureCamera, useCameraAccess } from './camera';
+export type * from './types';

@@ -1,0 +1,2 @@
+export { preparePhoto, resizePhoto } from './prepare-photo';
+export * from './types';
