@@ -19,6 +19,11 @@ export function isPremiumActive({ isPremium, expiresAt }: Entitlement, time: num
   return isPremium && (expiresAt === null || expiresAt > time);
 }
 
+/** Whether the paid period has ended and the store has not yet said if it was renewed. */
+export function isRenewalDue(entitlement: Entitlement, time: number): boolean {
+  return entitlement.isPremium && !isPremiumActive(entitlement, time);
+}
+
 export function getEntitlement(database: Database): Promise<Entitlement> {
   return getPreference(database, ENTITLEMENT);
 }

@@ -3,6 +3,7 @@ import AppWindow from 'lucide-react-native/icons/app-window';
 import { useEffect, useState, type ReactNode } from 'react';
 import { deleteOrphanedPhotos } from '@/database/photos';
 import { acquireInstanceLock } from '@/platform/instance-lock';
+import { activatePendingUpdate } from '@/platform/service-worker';
 import type { Services } from '@/services/services';
 import { APP_NAME, showErrorToast } from '@/ui';
 import { FONT_ASSETS } from '@/ui/fonts';
@@ -33,6 +34,7 @@ function ServiceLoader({ createServices, children }: AppLoaderProps): ReactNode 
     async function loadServices(): Promise<void> {
       const timer = setTimeout(() => setState({ status: 'locked' }), LOCK_NOTICE_DELAY_MS);
       await acquireInstanceLock().finally(() => clearTimeout(timer));
+      await activatePendingUpdate();
       const services = await createServices();
       deleteOrphanedPhotos(services).catch(showErrorToast);
       setState({ status: 'ready', services });

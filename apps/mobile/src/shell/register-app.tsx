@@ -2,6 +2,7 @@ import { registerRootComponent } from 'expo';
 import { ExpoRoot } from 'expo-router';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import type { ReactNode } from 'react';
+import { registerServiceWorker } from '@/platform/service-worker';
 import { AppLoader, type ServiceFactory } from './app-loader';
 
 const routeContext = require.context('../app', true, /\.tsx$/);
@@ -9,6 +10,7 @@ const routeContext = require.context('../app', true, /\.tsx$/);
 /** Starts the app with the services that an entry point hands in. */
 export function registerApp(createServices: ServiceFactory): void {
   void preventAutoHideAsync();
+  registerServiceWorker();
   registerRootComponent(function App(): ReactNode {
     return (
       <AppLoader createServices={createServices}>

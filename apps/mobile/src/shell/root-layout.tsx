@@ -5,6 +5,8 @@ import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
 import { ReminderScheduler } from '@/features/lawns/reminders/reminder-scheduler';
 import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
+import { useEntitlementRefresh } from '@/features/premium/use-entitlement-refresh';
+import { requestPersistentStorage } from '@/platform/persistent-storage';
 import { useSettings } from '@/state/use-settings';
 import { ConfirmationHost, ToastHost, useColors } from '@/ui';
 
@@ -13,6 +15,10 @@ export function RootLayout(): ReactNode {
   const { primary, background, surface, text, hairline } = useColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   useEffect(() => hideSplashScreen(), []);
+  useEffect(() => {
+    if (onboardingDone) requestPersistentStorage();
+  }, [onboardingDone]);
+  useEntitlementRefresh();
   return (
     <ThemeProvider
       value={{

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
+import { getEntitlement, isRenewalDue } from '@/database/entitlement';
 import { getQuota, observeQuota, type Quota } from '@/database/usage';
 import { useServices, type Services } from '@/services/services';
 import { useLiveQuery } from './use-live-query';
@@ -19,12 +20,20 @@ export type QuotaKind = 'scan' | 'chat';
  * `pendingCount` is the number of requests in flight, which are counted only when they succeed.
  */
 export async function ensureQuota(
-  { database, clock }: Services,
+  { database, clock, entitlementService }: Services,
   kind: QuotaKind,
   pendingCount = 0,
 ): Promise<boolean> {
-  const { remainingScans, remainingChatMessages } = await getQuota(database, clock.getTime());
-  const isAllowed = (kind === 'scan' ? remainingScans : remainingChatMessages) > pendingCount;
-  if (!isAllowed) router.navigate({ pathname: '/paywall', params: { limit: kind } });
-  return isAllowed;
+  async function hasRemainingQuota(): Promise<boolean> {
+    const { remainingScans, remainingChatMessages } = await getQuota(database, clock.getTime());
+    return (kind === 'scan' ? remainingScans : remainingChatMessages) > pendingCount;
+  }
+
+  if (await hasRemainingQuota()) return true;
+  if (isRenewalDue(await getEntitlement(database), clock.getTime())) {
+    await entitlementService?.refreshEntitlement();
+    if (await hasRemainingQuota()) return true;
+  }
+  router.navigate({ pathname: '/paywall', params: { limit: kind } });
+  return false;
 }

@@ -24,6 +24,6 @@ export interface EntitlementService {
   /** Reconciles the saved entitlement with the store. It never rejects, and a failure revokes nothing. */
   refreshEntitlement(): Promise<void>;
   openSubscriptionManagement(): Promise<void>;
-  /** Resolves to null without Premium, and never rejects. */
+  /** Resolves to null without Premium, and when the store or the backend fails. */
   getPremiumToken(): Promise<string | null>;
 }

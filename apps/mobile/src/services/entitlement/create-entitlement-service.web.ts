@@ -1,0 +1,4 @@
+/** A browser has no store. */
+export function createEntitlementService(): null {
+  return null;
+}
