@@ -7,7 +7,9 @@ import { guideSchema } from '../src/catalog/schema';
 const guideDirectory = path.join(import.meta.dirname, '../data/guides');
 
 function validateGuideFile(filePath: string): boolean {
-  const { error } = guideSchema.safeParse(JSON.parse(readFileSync(path.join(guideDirectory, filePath), 'utf8')));
+  const { error } = guideSchema.safeParse(
+    JSON.parse(readFileSync(path.join(guideDirectory, filePath), 'utf8')),
+  );
   if (error) {
     console.error(`${filePath} is invalid and was not indexed:\n${z.prettifyError(error)}`);
     process.exitCode = 1;

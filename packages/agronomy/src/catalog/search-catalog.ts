@@ -46,10 +46,14 @@ export function getPrevalence(
   );
 }
 
+/** Users add "grass" to names such as "Buffalo" and "Kikuyu". */
+function isExactMatch(name: string, terms: string[]): boolean {
+  return [name, `${name}grass`].includes(terms.join(''));
+}
+
 function scoreName(name: string, terms: string[]): number {
-  const query = terms.join('');
-  if (name === query) return 3;
-  if (name.startsWith(query)) return 2;
+  if (isExactMatch(name, terms)) return 3;
+  if (name.startsWith(terms.join(''))) return 2;
   return terms.every((term) => name.includes(term)) ? 1 : 0;
 }
 
@@ -65,7 +69,7 @@ export function searchCatalog(query: string, country?: string): Taxon[] {
     .filter(({ score }) => score > 0)
     .map(({ taxon, score }) => ({
       taxon,
-      score: score + scoreName(compactName(getCommonName(taxon, country)), terms),
+      score: score + Number(isExactMatch(compactName(getCommonName(taxon, country)), terms)),
       prevalence: getPrevalence(taxon, country),
     }))
     .sort((first, second) => second.score - first.score || second.prevalence - first.prevalence)
