@@ -41,7 +41,7 @@ const CARD_ICONS: Record<GuideCard['id'], IconGlyph> = {
   advice: Lightbulb,
 };
 
-const LIST_EMPHASES: Partial<Record<GuideList['tone'], { tone: Tone; icon: IconGlyph }>> = {
+export const LIST_EMPHASES: Partial<Record<GuideList['tone'], { tone: Tone; icon: IconGlyph }>> = {
   positive: { tone: 'primary', icon: CircleCheck },
   caution: { tone: 'caution', icon: TriangleAlert },
   danger: { tone: 'danger', icon: Ban },

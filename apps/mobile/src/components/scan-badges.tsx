@@ -16,7 +16,7 @@ import {
 } from '@/ui';
 
 export const CATEGORY_TONES: Record<Category, Tone> = { grass: 'primary', weed: 'weed', other: 'other' };
-const FILLED_BAR_COUNTS: Record<Confidence, number> = { high: 3, medium: 2, low: 1 };
+export const FILLED_BAR_COUNTS: Record<Confidence, number> = { high: 3, medium: 2, low: 1 };
 const BAR_HEIGHTS = [6, 10, 14];
 
 export function CategoryBadge({ category }: { category: Category }): ReactNode {
