@@ -1,16 +1,1 @@
-import type { ReactNode } from 'react';
-import { ServiceStatusBanner } from '@/components/service-status-banner';
-import { useServices } from '@/services/services';
-import { Screen, ScrollContent } from '@/ui';
-
-export default function Route(): ReactNode {
-  const { SettingsExtension } = useServices();
-  return (
-    <Screen kind="tab" title="History">
-      <ScrollContent>
-        <ServiceStatusBanner />
-        {SettingsExtension && <SettingsExtension />}
-      </ScrollContent>
-    </Screen>
-  );
-}
+export { HistoryScreen as default } from '@/features/history/history-screen';
