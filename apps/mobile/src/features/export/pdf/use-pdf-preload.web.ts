@@ -1,0 +1,17 @@
+import { useEffect } from 'react';
+import { useIsOffline } from '@/platform/network';
+import { loadPdfResources } from './pdf-resources';
+
+/** Lets the first screen render first. Safari has no requestIdleCallback. */
+const PRELOAD_DELAY_MS = 500;
+
+/** Downloads the PDF renderer and its fonts after launch, so that a later export works offline. */
+export function usePdfPreload(): void {
+  const isOffline = useIsOffline();
+  useEffect(() => {
+    if (isOffline) return undefined;
+    // An export repeats a failed download and reports the error.
+    const timer = setTimeout(() => loadPdfResources().catch(() => {}), PRELOAD_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [isOffline]);
+}

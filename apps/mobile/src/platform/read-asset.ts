@@ -1,0 +1,8 @@
+import { Asset } from 'expo-asset';
+import { File } from 'expo-file-system';
+
+/** Returns the bytes of a file that is bundled with the app. */
+export async function readAsset(assetModule: number): Promise<Uint8Array> {
+  const { localUri } = await Asset.fromModule(assetModule).downloadAsync();
+  return new File(localUri!).bytes();
+}
