@@ -4,3 +4,4 @@ export * from './format-periods';
 export * from './region';
 export * from './season';
 export * from './format-plant-names';
+export { resolveLocation } from './jurisdiction';
