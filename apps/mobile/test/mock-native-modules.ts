@@ -32,3 +32,6 @@ jest.mock('react-native-image-picker', () => jest.requireActual('./fake-camera')
 jest.mock('expo-image-manipulator', () => jest.requireActual('./fake-camera').fakeImageManipulator);
 jest.mock('expo-print', () => jest.requireActual('./fake-printer'));
 jest.mock('@/platform/read-asset', () => jest.requireActual('./fake-printer'));
+jest.mock('expo-iap', () => jest.requireActual('./fake-store'));
+// Its gesture callbacks are worklets, which need the UI runtime.
+jest.mock('react-native-gesture-handler/ReanimatedSwipeable', () => 'Swipeable');
