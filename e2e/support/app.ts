@@ -9,6 +9,10 @@ export function getVisibleText(page, text) {
   return page.getByText(text).and(page.locator(':not([aria-hidden="true"] *)')).filter({ visible: true });
 }
 
+export async function expectHeadings(page, names) {
+  for (const name of names) await expect(page.getByRole('heading', { name, exact: true })).toBeVisible();
+}
+
 /** Opens a fresh install and completes onboarding. */
 export async function launchApp(page) {
   await page.goto('/');
