@@ -11,8 +11,20 @@ import { migrations, schema } from './schema';
  * `_driver`, and package.json pins the WatermelonDB version.
  */
 class DurableLokiAdapter extends LokiJSAdapter {
+  private pendingCommit?: Promise<void>;
+
   override batch(operations: BatchOperation[], callback: ResultCallback<void>): void {
-    fromPromise(this.commitOperations(operations), callback);
+    this.pendingCommit = this.commitOperations(operations).finally(() => {
+      this.pendingCommit = undefined;
+    });
+    fromPromise(this.pendingCommit, callback);
+  }
+
+  /** Waits for a pending commit: WatermelonDB throws on reading a new row before its `batch` has returned. */
+  override query(...parameters: Parameters<LokiJSAdapter['query']>): void {
+    if (!this.pendingCommit) return super.query(...parameters);
+    const retryQuery = (): unknown => setTimeout(() => this.query(...parameters));
+    void this.pendingCommit.then(retryQuery, retryQuery);
   }
 
   private async commitOperations(operations: BatchOperation[]): Promise<void> {
