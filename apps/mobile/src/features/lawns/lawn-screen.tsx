@@ -36,7 +36,7 @@ function ClientReportRow({ lawnId }: { lawnId: string }): ReactNode {
     <ListRow
       icon={FileText}
       title="Client report"
-      subtitle={isEmpty ? 'Scan this lawn first' : 'A PDF of findings and next steps'}
+      subtitle={isEmpty ? 'Needs at least one scan' : 'A PDF of findings and next steps'}
       disabled={isEmpty}
       onPress={() => router.navigate({ pathname: '/export', params: { lawnId } })}
     />
