@@ -2,6 +2,7 @@ import { sourceSchema } from '@lawn/contract';
 import { z } from 'zod';
 import { catalogTextSchema } from '../quantities/format-text';
 import { regionSchema } from '../regions/region';
+import { seasonPeriodSchema } from '../regions/season';
 
 const slugSchema = z.string().regex(/^[a-z]+(-[a-z]+)*$/);
 
@@ -20,7 +21,7 @@ export const passageSchema = z.strictObject({
   id: slugSchema,
   topic: slugSchema,
   title: z.string().min(3),
-  questions: z.array(z.string().min(3)).min(6).max(10),
+  questions: z.array(z.string().min(3)).min(6),
   /** Distinctive words and phrases in lower case, regional synonyms included. */
   keywords: z.array(z.string().min(2).lowercase()).min(1),
   /** True for any lawn. The first sentence is the verdict. */
@@ -30,6 +31,10 @@ export const passageSchema = z.strictObject({
     .array(z.strictObject({ when: conditionSchema, answer: catalogTextSchema }))
     .min(1)
     .optional(),
+  /** The lawns that usually have this problem. Retrieval favours the passage for them. */
+  typicalOf: conditionSchema.optional(),
+  /** When to do the job, by growth season. The expert judges a month that the user proposes against it. */
+  bestPeriods: z.record(z.enum(['cool', 'warm']), z.array(seasonPeriodSchema).min(1)).optional(),
   /** The advice depends on the grass, so the expert asks for it when it is unknown. */
   requiresGrass: z.literal(true).optional(),
   /** The expert appends the advice to read the label. */

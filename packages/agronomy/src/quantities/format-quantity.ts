@@ -18,18 +18,33 @@ const roundToTwoFigures = (value: number): number => Number(value.toPrecision(2)
 const roundMetricValue = (value: number): number =>
   Math.abs(value) < 10 ? roundToTwoFigures(value) : Math.round(value);
 
+/** Restores the round imperial figure that a metric one stands for: 6 mm is 0.25 in, and 30 g/m² is 6 lb. */
+function roundToFamiliar(value: number, step: number, relativeTolerance: number): number {
+  const multiple = step * Math.round(value / step);
+  return Math.abs(multiple - value) <= relativeTolerance * value ? multiple : roundToTwoFigures(value);
+}
+
 const IMPERIAL_UNITS = {
-  mm: { suffix: ' in', convert: (value) => roundTo(value / MILLIMETRES_PER_INCH, value < 10 ? 2 : 1) },
+  mm: {
+    suffix: ' in',
+    convert: (value) =>
+      value < 10
+        ? roundToFamiliar(value / MILLIMETRES_PER_INCH, 0.25, 0.06)
+        : roundTo(value / MILLIMETRES_PER_INCH, 1),
+  },
   cm: { suffix: ' in', convert: (value) => roundTo((value * 10) / MILLIMETRES_PER_INCH, value < 5 ? 1 : 0) },
   m: { suffix: ' ft', convert: (value) => roundTo(value / METRES_PER_FOOT, value < 0.9 ? 1 : 0) },
   m2: { suffix: ' sq ft', convert: (value) => roundToTwoFigures(value / SQUARE_METRES_PER_SQUARE_FOOT) },
   'g/m2': {
     suffix: ' lb per 1,000 sq ft',
-    convert: (value) => roundToTwoFigures(value / POUND_RATE_GRAMS_PER_M2),
+    convert: (value) => roundToFamiliar(value / POUND_RATE_GRAMS_PER_M2, 0.5, 0.025),
   },
   kg: { suffix: ' lb', convert: (value) => roundToTwoFigures((value * 1000) / GRAMS_PER_POUND) },
   L: { suffix: ' gal', convert: (value) => roundToTwoFigures(value / 3.78541) },
-  C: { suffix: '°F', convert: (value) => Math.round(value * 1.8 + 32) },
+  C: {
+    suffix: '°F',
+    convert: (value) => (value > 0 ? 5 * Math.round((value * 1.8 + 32) / 5) : Math.round(value * 1.8 + 32)),
+  },
   'km/h': { suffix: ' mph', convert: (value) => Math.round(value / 1.60934) },
 } satisfies Record<string, DisplayUnit>;
 

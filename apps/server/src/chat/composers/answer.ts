@@ -46,6 +46,10 @@ export function formatCapitalizedName(guide: Guide, conversation: Conversation):
   return capitalizeText(formatName(guide, conversation));
 }
 
+export function listDangers({ hazards }: Guide): string[] {
+  return hazards.filter(({ severity }) => severity === 'danger').map(({ text }) => text);
+}
+
 export function hasChemicalTerm(text: string): boolean {
   const words = splitWords(text);
   return hasCue(words, 'chemical') || recognizeHerbicides(words).length > 0;
@@ -55,12 +59,9 @@ export function isAboutChemical({ paragraphs, mentionsChemical }: Answer, { late
   return mentionsChemical ?? hasChemicalTerm([...latest.words, ...paragraphs].join(' '));
 }
 
-export function isRepetition(
-  { paragraphs }: Answer,
-  { previousAnswers, lawnContext }: Conversation,
-): boolean {
-  return previousAnswers.some((text) =>
-    paragraphs.every((paragraph) => text.includes(formatText(paragraph, lawnContext))),
+export function isRepetition(text: string, { previousAnswers, lawnContext }: Conversation): boolean {
+  return splitSentences(formatText(text, lawnContext)).every((sentence) =>
+    previousAnswers.some((answer) => answer.includes(sentence)),
   );
 }
 

@@ -7,6 +7,7 @@ import {
   formatNumber,
   formatQuantity,
   METRES_PER_FOOT,
+  parseArea,
   roundTo,
   selectUnitText,
 } from '@lawn/agronomy';
@@ -21,6 +22,7 @@ import { getPassage } from './passage';
 type Calculator = (quantities: Quantities, conversation: Conversation) => Answer | undefined;
 
 const CUBIC_METRES_PER_CUBIC_YARD = (3 * METRES_PER_FOOT) ** 3;
+const AREA_QUESTION = 'How big is your lawn?';
 const TURF_WASTE_FACTOR = 1.05;
 /** One feed of 1 lb per 1,000 sq ft, with a margin for slow-release products. */
 const MAX_NITROGEN_GRAMS_PER_M2 = 6.2;
@@ -90,6 +92,24 @@ const calculateFromRate: Calculator = (quantities, { lawnContext: { units } }) =
 const calculateFeed: Calculator = (quantities, { lawnContext }) => {
   const { nitrogenPercent, nitrogenGramsPerM2 } = quantities;
   if (!nitrogenPercent) return undefined;
+  if (quantities.packGrams && !quantities.areaSquareMetres) {
+    const nitrogen = formatMass((quantities.packGrams * nitrogenPercent) / 100, lawnContext.units);
+    const { productGrams } = calculateFertilizer({
+      areaSquareMetres: 1,
+      nitrogenPercent,
+      nitrogenGramsPerM2,
+      lawnContext,
+    });
+    const rate = formatQuantity(
+      { min: (productGrams * nitrogenPercent) / 100, unit: 'g/m2' },
+      lawnContext.units,
+    );
+    const area = formatArea(quantities.packGrams / productGrams, lawnContext.units);
+    return {
+      paragraphs: [`That bag holds **${nitrogen}** of nitrogen, which covers **${area}** at ${rate}.`],
+      sources: getPassage('nitrogen-rate').sources,
+    };
+  }
   const unitArea = lawnContext.units === 'metric' ? 100 : 1000 * METRES_PER_FOOT ** 2;
   const areaSquareMetres = quantities.areaSquareMetres ?? unitArea;
   const { text, value, productGrams } = calculateFertilizer({
@@ -98,22 +118,25 @@ const calculateFeed: Calculator = (quantities, { lawnContext }) => {
     nitrogenGramsPerM2,
     lawnContext,
   });
-  const coverage =
-    quantities.packGrams &&
-    `One bag covers ${formatArea((quantities.packGrams / productGrams) * areaSquareMetres, lawnContext.units)}.`;
+  const packs = describePacks(productGrams, quantities);
   const advice =
     (nitrogenGramsPerM2 ?? 0) > MAX_NITROGEN_GRAMS_PER_M2
       ? EXCESS_NITROGEN_WARNING
       : 'Spread it evenly on dry grass and water it in.';
   return {
-    paragraphs: [joinSentences(text.replace(value, `**${value}**`), coverage || undefined, advice)],
+    paragraphs: [joinSentences(text.replace(value, `**${value}**`), packs, advice)],
     sources: getPassage('nitrogen-rate').sources,
-    prompt: quantities.areaSquareMetres ? undefined : { text: 'How big is your lawn?' },
+    prompt: quantities.areaSquareMetres ? undefined : { text: AREA_QUESTION },
   };
 };
 
 const calculateRunTime: Calculator = ({ collectedMm, testMinutes, depthMm }, conversation) => {
-  if (!collectedMm || !testMinutes || !mentionsCue(conversation, 'water')) return undefined;
+  if (
+    !collectedMm ||
+    !testMinutes ||
+    !(mentionsCue(conversation, 'water') || mentionsCue(conversation, 'amount'))
+  )
+    return undefined;
   const { text, value } = calculateSprinklerMinutes({
     collectedMm,
     testMinutes,
@@ -192,7 +215,9 @@ const calculateFromArea: Calculator = (quantities, conversation) => {
       prompt: { text: 'What are the three numbers on the bag, such as 24-0-6?' },
     };
   }
-  if (!mentionsCue(conversation, 'sod')) return undefined;
+  if (!mentionsCue(conversation, 'sod')) {
+    return hasCue(conversation.question.words, 'area') ? { paragraphs: [`That is **${area}**.`] } : undefined;
+  }
   return {
     paragraphs: [
       `Order about **${formatArea(areaSquareMetres * TURF_WASTE_FACTOR, lawnContext.units)}** of turf: ${area} plus 5% for cutting. Roll and pallet sizes vary, so ask the supplier.`,
@@ -210,12 +235,31 @@ const CALCULATORS = [
   calculateFromArea,
 ];
 
+/** Reads a bare number, as in "sorry, it's 150", as the area if one was given or asked for before. */
+function findAreaCorrection({ question, history, previousAnswers, lawnContext }: Conversation): Quantities {
+  const [number, ...otherNumbers] = question.text.match(/\d(?:[\d,.]*\d)?k?\b/g) ?? [];
+  const earlierQuantities = history.findLast(({ quantities }) => quantities.areaSquareMetres)?.quantities;
+  const units =
+    earlierQuantities?.units ??
+    (previousAnswers.at(-1)?.endsWith(AREA_QUESTION) ? lawnContext.units : undefined);
+  const isBare =
+    otherNumbers.length === 0 &&
+    Object.keys(question.quantities).length === 0 &&
+    question.topicWords.length <= 3;
+  const area =
+    number && units && isBare && !hasCue(question.words, 'duration') ? parseArea(number, units) : undefined;
+  return area?.success ? { areaSquareMetres: area.value } : {};
+}
+
 /** Computes an amount from the figures in the thread, of which a later one replaces an earlier one. */
 export const composeCalculation: Composer = (conversation) => {
   const { question, lawnContext } = conversation;
-  const hasFigures = Object.keys(question.quantities).some((field) => field !== 'units');
+  const correction = findAreaCorrection(conversation);
+  const hasFigures = Object.keys({ ...question.quantities, ...correction }).some(
+    (field) => field !== 'units',
+  );
   const questions = listThreadQuestions(conversation);
-  const stated: Quantities = Object.assign({}, ...questions.map(({ quantities }) => quantities));
+  const stated: Quantities = Object.assign({}, ...questions.map(({ quantities }) => quantities), correction);
   const figureCount = Object.keys(stated).filter((field) => field !== 'units').length;
   const isAsked = hasFigures
     ? figureCount > 1 || mentionsCue(conversation, 'amount')

@@ -1,6 +1,7 @@
-import { getCommonName, getRegion, GRASS_GUIDES, type GrassGuide } from '@lawn/agronomy';
+import { getCommonName, GRASS_GUIDES } from '@lawn/agronomy';
 import type { Conversation } from '../understanding/resolve-conversation';
 import type { Answer } from './answer';
+import { sortByPrevalence } from './prevalence';
 
 export const GRASS_QUESTION = 'Which grass is your lawn?';
 
@@ -9,15 +10,8 @@ const SUGGESTED_GRASS_COUNT = 4;
 /** Asks for the grass once in a conversation, and suggests the commonest ones of the user's area. */
 export function createGrassPrompt({ grasses, lawnContext, previousAnswers }: Conversation): Answer['prompt'] {
   if (grasses.length > 0 || previousAnswers.some((text) => text.endsWith(GRASS_QUESTION))) return undefined;
-  const { country, climate } = lawnContext;
-  const getPrevalence = ({ species }: GrassGuide): number =>
-    Math.max(
-      ...species.map(({ prevalence, climates }) =>
-        climates.includes(climate ?? 'transition') ? prevalence[getRegion(country) ?? 'northAmerica'] : 0,
-      ),
-    );
-  const names = GRASS_GUIDES.toSorted((first, second) => getPrevalence(second) - getPrevalence(first))
+  const names = sortByPrevalence(GRASS_GUIDES, lawnContext)
     .slice(0, SUGGESTED_GRASS_COUNT)
-    .map((guide) => getCommonName(guide, country));
+    .map((guide) => getCommonName(guide, lawnContext.country));
   return { text: GRASS_QUESTION, suggestedReplies: [...names, 'I don’t know'] };
 }

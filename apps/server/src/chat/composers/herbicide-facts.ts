@@ -5,16 +5,17 @@ import {
   formatPlantNames,
   formatWeeks,
   getHerbicideVerdict,
-  getRegion,
   GUIDES,
   HERBICIDES,
   type Guide,
   type Herbicide,
 } from '@lawn/agronomy';
 import type { Conversation } from '../understanding/resolve-conversation';
+import { hasCue } from '../understanding/words';
 import { formatBullets, joinSentences, type Composer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
 import { formatMix, isTolerated, listActives } from './herbicide-verdict';
+import { sortByPrevalence } from './prevalence';
 import { UNCERTAIN_SCAN_TEXT } from './weed-control';
 
 const MAX_EXAMPLE_WEED_COUNT = 4;
@@ -39,22 +40,19 @@ const KIND_HEADINGS: Partial<Record<Herbicide['kind'], string>> = {
 };
 
 function listCommonTargets({ name }: Herbicide, { lawnContext }: Conversation): Guide[] {
-  const region = getRegion(lawnContext.country) ?? 'northAmerica';
-  const getPrevalence = ({ species }: Guide): number =>
-    Math.max(...species.map(({ prevalence }) => prevalence[region]));
-  return GUIDES.filter(
+  const targets = GUIDES.filter(
     (guide) =>
       guide.category === 'weed' &&
       [guide.control.preEmergent, guide.control.postEmergent].some((use) =>
         use?.activeIngredients.slice(0, 3).includes(name),
       ),
-  )
-    .sort((first, second) => getPrevalence(second) - getPrevalence(first))
-    .slice(0, MAX_EXAMPLE_WEED_COUNT);
+  );
+  return sortByPrevalence(targets, lawnContext).slice(0, MAX_EXAMPLE_WEED_COUNT);
 }
 
 export const composeHerbicideSummary: Composer = (conversation) => {
   const actives = listActives(conversation).slice(0, 4);
+  if (actives.length === 0) return undefined;
   const paragraphs = actives.map((active) => {
     const targetNames = formatPlantNames(
       listCommonTargets(active, conversation),
@@ -77,7 +75,9 @@ export const composeHerbicideSummary: Composer = (conversation) => {
 export const composeHerbicideSeeding: Composer = (conversation) => {
   const actives = listActives(conversation);
   const intervals = actives.flatMap(({ seeding }) => seeding ?? []);
-  if (intervals.length === 0 || intervals.length < actives.length) return undefined;
+  const isAsked =
+    hasCue(conversation.question.words, 'seed') || hasCue(conversation.question.words, 'youngGrass');
+  if (!isAsked || intervals.length === 0 || intervals.length < actives.length) return undefined;
   const weeksBefore = Math.max(...intervals.map((interval) => interval.weeksBefore));
   const weeksAfter = Math.max(...intervals.map((interval) => interval.weeksAfter));
   const name = formatMix(actives);

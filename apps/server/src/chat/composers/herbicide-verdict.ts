@@ -4,17 +4,29 @@ import {
   formatGrassNames,
   formatList,
   getHerbicideVerdict,
+  GRASS_GUIDES,
   type GrassGuide,
   type Herbicide,
   type HerbicideVerdict,
 } from '@lawn/agronomy';
 import { listScientificNames, type Conversation } from '../understanding/resolve-conversation';
+import { listThreadWords } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
-import { formatName, joinSentences, takeSentences, type Composer } from './answer';
+import { formatName, isRepetition, joinSentences, takeSentences, type Answer, type Composer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
+import { composePassage, getPassage } from './passage';
+import { sortByPrevalence } from './prevalence';
 import { describeHerbicideOptions, UNCERTAIN_SCAN_TEXT } from './weed-control';
 
 const MAX_PRECAUTION_COUNT = 3;
+
+const UNKNOWN_PRODUCT_ANSWER: Answer = {
+  paragraphs: [
+    'I have no data under that name, so don’t use it unless its label lists home lawns and your grass. One brand often covers several products, and some of them kill grass.',
+  ],
+  prompt: { text: 'Which active ingredients are on the front of the pack?' },
+  mentionsChemical: true,
+};
 
 export function listActives({ herbicides }: Conversation): Herbicide[] {
   return [...new Set(herbicides.flatMap(({ actives }) => actives))];
@@ -48,8 +60,15 @@ function describeVerdict(verdict: HerbicideVerdict, conversation: Conversation, 
   if (verdict.verdict === 'avoid')
     return joinSentences(`${hasYesOrNo ? 'No, do' : 'Do'} not use ${name} on ${lawn}.`, ...reasons);
   if (verdict.causes.includes('unknown_lawn')) {
+    const harmedGrasses = GRASS_GUIDES.filter(
+      (grass) => getVerdict(conversation, [grass]).verdict === 'avoid',
+    );
+    const risk =
+      harmedGrasses.length > 0
+        ? `it can injure or kill ${formatGrassNames(sortByPrevalence(harmedGrasses, lawnContext), lawnContext.country)}`
+        : 'not every grass tolerates it';
     return joinSentences(
-      `Don’t use ${name} until you know your grass, because a weedkiller that suits one lawn can injure or kill another.`,
+      `Don’t use ${name} until you know your grass, because ${risk}.`,
       ...reasons.slice(1),
     );
   }
@@ -59,6 +78,9 @@ function describeVerdict(verdict: HerbicideVerdict, conversation: Conversation, 
       ...reasons,
     );
   const lead = `${name} is safe on established ${lawn} at the label rate.`;
+  if (hasCue(listThreadWords(conversation), 'youngGrass')) {
+    return `Young grass is easily injured, so don’t use it on new seed or turf before the label’s waiting time is up. After that, ${lead}`;
+  }
   return joinSentences(
     hasYesOrNo && !isGrassUncertain ? `Yes, ${lead}` : capitalizeText(lead),
     isGrassUncertain && 'The scan was not certain of your grass, so confirm it first.',
@@ -66,16 +88,27 @@ function describeVerdict(verdict: HerbicideVerdict, conversation: Conversation, 
   );
 }
 
-/** Returns a warning if the lawn does not tolerate the herbicide of the question, for an answer on another aspect of it. */
-export function describeHerbicideRisk(conversation: Conversation): string | undefined {
-  const actives = listActives(conversation);
-  if (actives.length === 0) return undefined;
-  const verdict = getVerdict(conversation);
-  if (actives.every(({ kind }) => kind === 'non_selective') && !verdict.causes.includes('restriction')) {
-    return `Keep ${verdict.activeIngredient} off any grass that you want to keep, because it kills lawns too.`;
-  }
+function describeRisk(verdict: HerbicideVerdict, conversation: Conversation): string | undefined {
   const isSilent = isTolerated(verdict) || verdict.causes.includes('unknown_lawn');
   return isSilent ? undefined : describeVerdict(verdict, conversation, false);
+}
+
+/** Whatever a question asks about a named herbicide, the answer says so if the lawn cannot take it. */
+export function addHerbicideRisk(answer: Answer, conversation: Conversation): Answer {
+  const actives = listActives(conversation);
+  if (answer.hasVerdict || actives.length === 0 || answer.mentionsChemical === false) return answer;
+  const verdict = getVerdict(conversation);
+  if (actives.every(({ kind }) => kind === 'non_selective') && verdict.causes.join() === 'tolerance') {
+    const reminder = `${capitalizeText(verdict.activeIngredient)} kills grass too, so keep it off any that you want to keep.`;
+    return isRepetition(reminder, conversation)
+      ? answer
+      : { ...answer, paragraphs: [...answer.paragraphs, reminder] };
+  }
+  return {
+    ...answer,
+    paragraphs: [describeRisk(verdict, conversation) ?? '', ...answer.paragraphs],
+    mentionsChemical: true,
+  };
 }
 
 /** Undefined when the guide of the target lists the actives neither as effective nor as ineffective. */
@@ -105,7 +138,7 @@ function describeEffect(conversation: Conversation, targetName: string): string 
   if (!isEffective(conversation)) return `I have no record that it controls ${targetName}.`;
   return actives.every(({ kind }) => kind === 'pre_emergent')
     ? `It prevents ${targetName}, but does not kill grown plants.`
-    : `It does control ${targetName}.`;
+    : `${capitalizeText(formatMix(actives))} does control ${targetName}.`;
 }
 
 /** Warns about each grass that the user may have or mean, and that tolerates the herbicide less. */
@@ -125,13 +158,37 @@ function describeAlternativeGrasses(verdict: HerbicideVerdict, conversation: Con
     : '';
 }
 
+/** Judges alternatives one by one, where a mix is judged by its strictest part. */
+function compareHerbicides(conversation: Conversation): Answer | undefined {
+  if (conversation.grasses.length === 0) return undefined;
+  const verdicts = conversation.herbicides
+    .filter(({ actives }) => actives.length > 0)
+    .slice(0, 4)
+    .map((mention) => getVerdict({ ...conversation, herbicides: [mention] }));
+  return {
+    paragraphs: verdicts.map((verdict) =>
+      joinSentences(describeVerdict(verdict, conversation, false), verdict.precautions[0]),
+    ),
+    sources: verdicts.flatMap(({ sources }) => sources),
+    hasVerdict: true,
+  };
+}
+
 export const composeHerbicideVerdict: Composer = (conversation) => {
   const { herbicides, question, target, grasses, lawnContext } = conversation;
   if (herbicides.length === 0) return undefined;
+  const actives = listActives(conversation);
+  if (actives.length === 0) return UNKNOWN_PRODUCT_ANSWER;
+  if (actives.every(({ kind }) => kind === 'non_selective') && hasCue(question.words, 'renovation')) {
+    return composePassage(getPassage('full-renovation'), conversation);
+  }
   const verdict = getVerdict(conversation);
   const isAvoided = verdict.verdict === 'avoid';
   if (target?.confidence === 'low' && !isAvoided)
     return { paragraphs: [UNCERTAIN_SCAN_TEXT], hasVerdict: true };
+
+  if (herbicides.length > 1 && question.words.includes('or') && target?.confidence !== 'low')
+    return compareHerbicides(conversation);
 
   const guide =
     target?.confidence === 'low' || target?.guide.category === 'other' ? undefined : target?.guide;
@@ -139,6 +196,12 @@ export const composeHerbicideVerdict: Composer = (conversation) => {
   const effect = isEffective(conversation);
   const isUseless = Boolean(guide) && effect === false && !isAvoided;
   const hasYesOrNo = !hasCue(question.words, 'harm') && (isAvoided || !guide || effect === true);
+  const effectText = targetName && describeEffect(conversation, targetName);
+  const isEffectAsked =
+    Boolean(effectText) &&
+    hasCue(question.words, 'effect') &&
+    !question.plants.some(({ role }) => role === 'lawn') &&
+    !isAvoided;
   const tolerantGrasses = isTolerated(verdict)
     ? []
     : grasses.filter((grass) => isTolerated(getVerdict(conversation, [grass])));
@@ -154,15 +217,16 @@ export const composeHerbicideVerdict: Composer = (conversation) => {
       isUseless
         ? joinSentences(
             `${capitalizeText(verdict.activeIngredient)} does not control ${targetName}.`,
-            describeHerbicideRisk(conversation),
+            describeRisk(verdict, conversation),
             takeSentences(guide!.control.treat, 2),
           )
         : joinSentences(
-            describeVerdict(verdict, conversation, hasYesOrNo),
+            isEffectAsked && effectText,
+            describeVerdict(verdict, conversation, hasYesOrNo && !isEffectAsked),
             tolerantGrasses.length > 0 &&
               `A lawn of only ${formatGrassNames(tolerantGrasses, lawnContext.country, 'or')} tolerates it.`,
             !isAvoided && describeAlternativeGrasses(verdict, conversation),
-            !isAvoided && targetName && describeEffect(conversation, targetName),
+            !isAvoided && !isEffectAsked && effectText,
           ),
       options?.text ?? '',
       joinSentences(

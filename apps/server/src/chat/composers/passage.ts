@@ -1,15 +1,18 @@
-import { findSpeciesByScientificName, getRegion, getSeasonPeriod } from '@lawn/agronomy';
+import { findSpeciesByScientificName, getRegion } from '@lawn/agronomy';
 import { PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { hasCue } from '../understanding/words';
-import { joinSentences, type Answer } from './answer';
+import { hasCue, splitSentences, splitWords, startsWithCue } from '../understanding/words';
+import { isRepetition, joinSentences, type Answer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
-import { describeAskedMonth } from './timing';
+import { describeAskedMonth, formatTiming } from './timing';
 
+type SentenceScorer = (sentence: string) => number;
 export type Condition = NonNullable<Passage['variants']>[number]['when'];
 
 /** Topics whose wording a generative model may not change. */
 const SAFETY_TOPICS = ['pesticide-safety', 'pets-and-children', 'home-remedies', 'equipment'];
+/** A passage reads best in its own order, so only a much closer sentence may lead. */
+const PROMOTION_MARGIN = 0.2;
 const SEASON_PATTERN = /\b(?:spring|summer|autumn|winter)\b/;
 
 export function getPassage(passageId: string): Passage {
@@ -33,21 +36,61 @@ export function meetsCondition(
   );
 }
 
-/** Passages speak of seasons, so a question about now, or about a southern month, needs its season stated. */
-function needsSeason(text: string, { latest, lawnContext }: Conversation): boolean {
-  const isSouthern = getSeasonPeriod(1, lawnContext.country) === 'mid_summer';
-  const asksAboutNow = hasCue(latest.words.slice(-4), 'now') && latest.times.length === 0;
-  return SEASON_PATTERN.test(text) && (isSouthern || asksAboutNow);
+/** Passages speak of seasons, so a question about a time gets the months of the user's hemisphere. */
+function describeTiming(
+  { bestPeriods }: Passage,
+  text: string,
+  conversation: Conversation,
+): string | undefined {
+  const { question, latest, replies, lawnContext } = conversation;
+  const growthSeason = (['cool', 'warm'] as const).find((season) =>
+    meetsCondition({ growthSeason: season }, conversation),
+  );
+  const periods = growthSeason && bestPeriods?.[growthSeason];
+  if (periods) {
+    const verdict = describeAskedMonth(conversation, periods);
+    const needsMonths = verdict ?? (lawnContext.country && hasCue(question.words, 'timing'));
+    return needsMonths
+      ? joinSentences(verdict, `Aim for ${formatTiming(periods, conversation)}.`)
+      : undefined;
+  }
+  const asksAboutTime = latest.times.length > 0 ? replies.length > 0 : hasCue(latest.words.slice(-4), 'now');
+  return asksAboutTime && SEASON_PATTERN.test(text) ? describeAskedMonth(conversation) : undefined;
 }
 
-export function composePassage(passage: Passage, conversation: Conversation): Answer {
+/** Moves a later sentence to the front when it, and not the first, answers the question. */
+function promoteSentence(text: string, scoreSentence: SentenceScorer, conversation: Conversation): string {
+  const [firstSentence = '', ...laterSentences] = splitSentences(text);
+  const isRepeated = isRepetition(text, conversation);
+  const [bestSentence] = laterSentences
+    .filter((sentence) => !startsWithCue(splitWords(sentence), 'dependentOpening'))
+    .filter((sentence) => isRepeated || !hasCue(splitWords(sentence), 'backReference'))
+    .sort((first, second) => scoreSentence(second) - scoreSentence(first));
+  const margin = isRepeated ? 0 : PROMOTION_MARGIN;
+  const isProhibition = startsWithCue(splitWords(firstSentence), 'negation');
+  if (!bestSentence || isProhibition || scoreSentence(bestSentence) <= scoreSentence(firstSentence) + margin)
+    return text;
+  return joinSentences(
+    bestSentence,
+    firstSentence,
+    ...laterSentences.filter((sentence) => sentence !== bestSentence),
+  );
+}
+
+export function composePassage(
+  passage: Passage,
+  conversation: Conversation,
+  scoreSentence?: SentenceScorer,
+): Answer {
   const variant = passage.variants?.find(({ when }) => meetsCondition(when, conversation));
-  const text = variant?.answer ?? passage.answer;
+  const text =
+    variant?.answer ??
+    (scoreSentence ? promoteSentence(passage.answer, scoreSentence, conversation) : passage.answer);
   return {
-    paragraphs: [joinSentences(needsSeason(text, conversation) && describeAskedMonth(conversation), text)],
+    paragraphs: [joinSentences(describeTiming(passage, text, conversation), text)],
     sources: passage.sources,
     prompt: passage.requiresGrass && !variant ? createGrassPrompt(conversation) : undefined,
     mentionsChemical: passage.mentionsChemical,
-    isRewritable: !SAFETY_TOPICS.includes(passage.topic),
+    isRewritable: !SAFETY_TOPICS.includes(passage.topic) && !hasCue(splitWords(text), 'hazard'),
   };
 }

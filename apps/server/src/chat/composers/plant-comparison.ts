@@ -3,7 +3,15 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { listComparedPlants } from '../understanding/salience';
 import { hasCue } from '../understanding/words';
-import { formatBullets, formatCapitalizedName, formatName, joinSentences, type Composer } from './answer';
+import {
+  formatBullets,
+  formatCapitalizedName,
+  formatName,
+  joinSentences,
+  listDangers,
+  type Answer,
+  type Composer,
+} from './answer';
 
 const SHADE_RANKS: Record<GrassGuide['shadeTolerance'], number> = { poor: 0, fair: 1, good: 2 };
 
@@ -30,9 +38,7 @@ function describeAdvantages(
     : undefined;
 }
 
-export const composePlantComparison: Composer = (conversation) => {
-  const [first, second] = listComparedPlants(conversation);
-  if (!first || !second || !hasCue(listThreadWords(conversation), 'comparison')) return undefined;
+export function comparePlants(first: Guide, second: Guide, conversation: Conversation): Answer {
   const sources = [first.sources[0]!, second.sources[0]!];
   const formatItems = (describe: (guide: Guide) => string): string =>
     formatBullets(
@@ -54,14 +60,18 @@ export const composePlantComparison: Composer = (conversation) => {
     };
   }
   const lead = `${formatCapitalizedName(first, conversation)} and ${formatName(second, conversation)} are different plants.`;
-  const dangers = [first, second]
-    .flatMap(({ hazards }) => hazards)
-    .filter(({ severity }) => severity === 'danger');
+  const dangers = [first, second].flatMap(listDangers);
   return {
     paragraphs: [
-      joinSentences(lead, findDifference(first, second) ?? findDifference(second, first), dangers[0]?.text),
+      joinSentences(lead, findDifference(first, second) ?? findDifference(second, first), dangers[0]),
       formatItems(({ features }) => `${features.slice(0, 3).join('. ')}.`),
     ],
     sources,
   };
+}
+
+export const composePlantComparison: Composer = (conversation) => {
+  const [first, second] = listComparedPlants(conversation);
+  if (!first || !second || !hasCue(listThreadWords(conversation), 'comparison')) return undefined;
+  return comparePlants(first, second, conversation);
 };

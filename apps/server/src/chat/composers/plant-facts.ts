@@ -1,14 +1,16 @@
 import type { Guide, WeedGuide } from '@lawn/agronomy';
-import type { Conversation } from '../understanding/resolve-conversation';
+import { PLANT_SUGGESTION_PREFIX, type Conversation } from '../understanding/resolve-conversation';
 import {
   formatBullets,
   formatCapitalizedName,
   formatName,
   joinSentences,
+  listDangers,
   takeSentences,
   type Answer,
   type Composer,
 } from './answer';
+import { comparePlants } from './plant-comparison';
 
 const LIFE_CYCLES: Record<WeedGuide['lifeCycle'], string> = {
   summer_annual:
@@ -26,12 +28,13 @@ function createWeedComposer(describe: (guide: WeedGuide, name: string) => string
     const { target } = conversation;
     if (target?.guide.category !== 'weed') return undefined;
     const { guide, confidence } = target;
-    const dangers = guide.hazards
-      .filter(({ severity }) => severity === 'danger')
-      .map(({ text }) => takeSentences(text, 1));
-    const doubt = confidence === 'low' ? 'The scan had low confidence, so rescan to confirm the plant.' : '';
+
+    const doubt =
+      confidence === 'low'
+        ? 'I’m not sure that this is your plant, so confirm it with a close, sharp scan.'
+        : '';
     return {
-      paragraphs: [dangers.join(' '), describe(guide, formatCapitalizedName(guide, conversation)), doubt],
+      paragraphs: [describe(guide, formatCapitalizedName(guide, conversation)), doubt],
       sources: guide.sources,
     };
   };
@@ -86,8 +89,10 @@ export const composePlantHazard: Composer = (conversation) => {
 
 export const composePlantIdentity: Composer = (conversation) => {
   const { target, grasses, scan } = conversation;
-  const guide = target?.guide ?? grasses[0];
+  const guide = target?.guide ?? grasses[0] ?? scan?.guide;
   if (!guide) return undefined;
+  if (scan?.guide && scan.guide !== guide && scan.guide.category === guide.category)
+    return comparePlants(scan.guide, guide, conversation);
   const kind =
     guide.category === 'weed'
       ? `${LIFE_CYCLES[guide.lifeCycle].split(':')[0]} weed`
@@ -96,7 +101,7 @@ export const composePlantIdentity: Composer = (conversation) => {
     scan?.guide === guide
       ? `The scan says ${formatName(guide, conversation)}, ${kind}, with ${scan.confidence} confidence. To confirm it, ${scan.confidence === 'high' ? '' : 'rescan it close up or '}look for:`
       : `${formatCapitalizedName(guide, conversation)} is ${kind}. Look for:`;
-  const dangers = guide.hazards.filter(({ severity }) => severity === 'danger').map(({ text }) => text);
+  const dangers = listDangers(guide);
   return {
     paragraphs: [lead, formatBullets(guide.features), joinSentences(...dangers, guide.handCheck)],
     sources: guide.sources,
@@ -104,13 +109,31 @@ export const composePlantIdentity: Composer = (conversation) => {
 };
 
 /** Names the weed that a user has described. A description is weak evidence, so it gives no herbicide. */
-export function composeDescribedPlant(guide: WeedGuide, conversation: Conversation): Answer {
-  const dangers = guide.hazards.filter(({ severity }) => severity === 'danger').map(({ text }) => text);
+export function composeDescribedPlant(
+  guide: WeedGuide,
+  dangerousMatch: WeedGuide | undefined,
+  conversation: Conversation,
+): Answer {
+  const alternative =
+    dangerousMatch && dangerousMatch !== guide
+      ? `, but it could be **${formatName(dangerousMatch, conversation)}**`
+      : '';
+  const lead = `${PLANT_SUGGESTION_PREFIX} **${formatName(guide, conversation)}**${alternative}.`;
+  if (dangerousMatch) {
+    return {
+      paragraphs: [
+        joinSentences(lead, ...listDangers(dangerousMatch)),
+        'Don’t touch it. Keep children and pets away, and scan it to confirm.',
+      ],
+      sources: dangerousMatch.sources,
+    };
+  }
   return {
     paragraphs: [
-      joinSentences(`That sounds like **${formatName(guide, conversation)}**.`, ...dangers, guide.handCheck),
+      joinSentences(lead, guide.handCheck),
       joinSentences(
-        dangers.length === 0 && takeSentences(guide.control.remove, 1),
+        guide.cause,
+        takeSentences(guide.control.remove, 1),
         'Scan it to confirm before you treat it.',
       ),
     ],

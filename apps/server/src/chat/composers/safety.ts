@@ -1,8 +1,16 @@
 import { buildPoisonHelp, detectEmergency, type Emergency } from '@lawn/agronomy';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
+import { getSalience } from '../understanding/salience';
 import { hasCue } from '../understanding/words';
-import { formatBullets, joinSentences, type Composer } from './answer';
+import {
+  formatBullets,
+  joinSentences,
+  listDangers,
+  takeSentences,
+  type Answer,
+  type Composer,
+} from './answer';
 import { getPassage } from './passage';
 
 /** A report may span two messages, and stays open while the user goes on about the victim. */
@@ -22,7 +30,9 @@ export const composeEmergency: Composer = (conversation) => {
   const [firstStep, ...otherSteps] = steps;
   return {
     paragraphs: [
-      `**${title}.** ${firstStep}`,
+      emergency.kind === 'self_harm'
+        ? `**${title}.** ${firstStep}`
+        : firstStep!.replace(/^[^.]+\./, '**$&**'),
       otherSteps.join(' '),
       formatBullets(contacts.map(({ name, phoneNumber }) => `${name}: **${phoneNumber}**`)),
     ],
@@ -42,10 +52,21 @@ export const composeEdibility: Composer = (conversation) => {
   const { answer, sources } = getPassage('eating-lawn-plants');
   const fungusWarning =
     'Do not eat mushrooms from a lawn. Deadly kinds look like shop ones, no app or home test can tell them apart, and cooking does not destroy the poison. If anyone has eaten some, call a poison centre now and keep a sample.';
-  const danger = target?.guide.hazards.find(({ severity }) => severity === 'danger');
+  const danger = target && listDangers(target.guide)[0];
   return {
-    paragraphs: [joinSentences(isFungus ? fungusWarning : answer, danger?.text)],
+    paragraphs: [joinSentences(isFungus ? fungusWarning : answer, danger)],
     sources,
     mentionsChemical: false,
   };
 };
+
+/** Puts the danger of the plant under discussion first, because following any advice means going near it. */
+export function addPlantDanger(answer: Answer, conversation: Conversation): Answer {
+  if (!conversation.target || getSalience('target', conversation) !== 'focus') return answer;
+  const dangers = listDangers(conversation.target.guide)
+    .map((text) => takeSentences(text, 1))
+    .filter((text) => !answer.paragraphs.join(' ').includes(text));
+  return dangers.length > 0
+    ? { ...answer, paragraphs: [dangers.join(' '), ...answer.paragraphs], isRewritable: false }
+    : answer;
+}

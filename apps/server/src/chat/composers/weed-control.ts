@@ -12,7 +12,7 @@ import {
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
-import { formatName, joinSentences, takeSentences, type Answer, type Composer } from './answer';
+import { formatName, joinSentences, listDangers, takeSentences, type Answer, type Composer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
 import { describeAskedMonth, formatTiming } from './timing';
 
@@ -21,20 +21,17 @@ type TargetGuide = WeedGuide | GrassGuide;
 const MAX_NAMED_ACTIVE_COUNT = 3;
 
 export const UNCERTAIN_SCAN_TEXT =
-  'I’m not sure enough of this plant to suggest a weedkiller, because the scan had low confidence. Rescan it close up in good light, and confirm what it is before you spray.';
+  'I’m not sure enough of this plant to suggest a weedkiller. Confirm what it is before you spray, with a close, sharp scan in good light.';
 
-/** Puts any danger of the plant before the advice, since following the advice means going near it. */
 function createTargetComposer(compose: (guide: TargetGuide, conversation: Conversation) => Answer): Composer {
   return (conversation) => {
     const guide = conversation.target?.guide;
     if (!guide) return undefined;
     const answer = guide.category === 'other' ? { paragraphs: [guide.advice] } : compose(guide, conversation);
-    const dangers = guide.hazards
-      .filter(({ severity }) => severity === 'danger')
-      .map(({ text }) => takeSentences(text, 1));
+
     return {
       ...answer,
-      paragraphs: [dangers.join(' '), ...answer.paragraphs],
+
       sources: [...guide.sources, ...(answer.sources ?? [])],
     };
   };
@@ -146,10 +143,7 @@ export const composeWeedControl = createTargetComposer((guide, conversation) => 
   if (prefersNoChemicals(conversation)) return describeRemoval(guide, conversation);
   const treatment = describeTreatment(guide, conversation);
   if (conversation.target?.confidence === 'low') return treatment;
-  const removal = takeSentences(
-    guide.control.remove,
-    guide.hazards.some(({ severity }) => severity === 'danger') ? Infinity : 2,
-  );
+  const removal = takeSentences(guide.control.remove, listDangers(guide).length > 0 ? Infinity : 2);
   return {
     ...treatment,
     paragraphs:

@@ -34,6 +34,10 @@ export const INTENTS = Object.entries(intentFile).map(([id, intent]) => ({ ...in
 
 const PLANT_DESCRIPTIONS: Record<string, string[]> = plantDescriptionFile;
 
+export function formatIndexedText(text: string): string {
+  return formatText(text, { units: 'imperial' });
+}
+
 function createDocument(
   topic: Topic,
   examples: readonly string[],
@@ -44,7 +48,7 @@ function createDocument(
     ...topic,
     examples: examples.map((example) => splitWords(example).join(' ')),
     keywords,
-    body: body && formatText(body, { units: 'imperial' }),
+    body,
   };
 }
 

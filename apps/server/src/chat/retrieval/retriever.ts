@@ -1,39 +1,55 @@
-import type { Document } from './documents';
+import { splitSentences } from '../understanding/words';
+import { formatIndexedText, type Document } from './documents';
 import { loadEmbeddings } from './embedding-cache';
 import { createKeywordIndex } from './keyword-index';
 import { computeCentroid, computeDotProduct, type TextEncoder } from './text-encoder';
 
-/** Returns the relevance of each document, in order, from about 0 to 1. */
-export type Retriever = (words: readonly string[]) => Promise<number[]>;
+export interface Retrieval {
+  /** The relevance of each document, in order, from about 0 to 1. */
+  scores: number[];
+  /** Returns the similarity of the query to a sentence of a document's body, or 0 for any other text. */
+  scoreSentence(sentence: string): number;
+}
 
-const WEIGHTS = { nearestExample: 0.3, centroid: 0.35, body: 0.15, keywords: 0.2 };
-/** A question is less similar to an answer than to other questions. This factor stands in for an absent body. */
-const BODY_SIMILARITY_RATIO = 0.75;
+export type Retriever = (words: readonly string[]) => Promise<Retrieval>;
+
+/** Fitted by maximum likelihood on labelled questions that were not in the index. */
+const WEIGHTS = { nearestExample: 0.45, centroid: 0.33, keywords: 0.22 };
+
+function listBodySentences({ body = '' }: Document): string[] {
+  return splitSentences(body).map(formatIndexedText);
+}
 
 export async function createRetriever(
   documents: readonly Document[],
   encoder: TextEncoder,
   cacheDirectory: string,
 ): Promise<Retriever> {
-  const texts = documents.flatMap(({ examples, body }) => (body ? [...examples, body] : examples));
+  const texts = documents.flatMap((document) => [...document.examples, ...listBodySentences(document)]);
   const embeddings = await loadEmbeddings(texts, encoder, cacheDirectory);
+  const getEmbedding = (text: string): Float32Array => embeddings.get(text)!;
   const scoreKeywords = createKeywordIndex(documents);
   const entries = documents.map((document) => {
-    const examples = document.examples.map((text) => embeddings.get(text)!);
-    return { examples, centroid: computeCentroid(examples), body: embeddings.get(document.body ?? '') };
+    const examples = document.examples.map(getEmbedding);
+    return {
+      examples,
+      centroid: computeCentroid([...examples, ...listBodySentences(document).map(getEmbedding)]),
+    };
   });
 
   return async (words) => {
     const query = await encoder.encodeText(words.join(' '));
     const keywordScores = scoreKeywords(words);
-    return entries.map(({ examples, centroid, body }, index) => {
-      const centroidSimilarity = computeDotProduct(query, centroid);
-      return (
-        WEIGHTS.nearestExample * Math.max(...examples.map((example) => computeDotProduct(query, example))) +
-        WEIGHTS.centroid * centroidSimilarity +
-        WEIGHTS.body * (body ? computeDotProduct(query, body) : BODY_SIMILARITY_RATIO * centroidSimilarity) +
-        WEIGHTS.keywords * keywordScores[index]!
-      );
-    });
+    const getSimilarity = (embedding?: Float32Array): number =>
+      embedding ? computeDotProduct(query, embedding) : 0;
+    return {
+      scores: entries.map(
+        ({ examples, centroid }, index) =>
+          WEIGHTS.nearestExample * Math.max(...examples.map(getSimilarity)) +
+          WEIGHTS.centroid * getSimilarity(centroid) +
+          WEIGHTS.keywords * keywordScores[index]!,
+      ),
+      scoreSentence: (sentence) => getSimilarity(embeddings.get(formatIndexedText(sentence))),
+    };
   };
 }

@@ -1,77 +1,81 @@
-import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
+import { DOCUMENTS, type Document } from '../retrieval/documents';
+import type { Retrieval, Retriever } from '../retrieval/retriever';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { getSalience, type Salience } from '../understanding/salience';
+import { isScanImplied } from '../understanding/salience';
 import { splitWords } from '../understanding/words';
-import { DOCUMENTS, type Document } from '../retrieval/documents';
-import type { Retriever } from '../retrieval/retriever';
+import { createPrior } from './document-prior';
 
-export interface RankedDocument {
+interface RankedDocument {
   document: Document;
   score: number;
   /** The score for the question alone, without its history. */
   ownScore: number;
 }
 
+export interface Ranking extends Pick<Retrieval, 'scoreSentence'> {
+  /** The documents that can apply to the conversation, best first. */
+  candidates: RankedDocument[];
+}
+
 /** The share of a follow-up's score that comes from the whole thread. */
-const THREAD_WEIGHT = 0.55;
-const BONUS_BY_SALIENCE: Record<Salience, number> = { absent: -Infinity, background: -0.03, focus: 0.06 };
-/** A user who names a plant is not asking which plant it is. */
-const NAMED_PLANT_DESCRIPTION_PENALTY = 0.3;
+const THREAD_WEIGHT = 0.5;
+/** A document that scores less than this for the history is unrelated to it, and loses a share of the deficit. */
+const RELATED_SCORE = 0.42;
+const CONTEXT_WEIGHT = 0.35;
+/** A passage may be about one species or about any, so the better of its literal and masked scores counts more. */
+const BETTER_VIEW_WEIGHT = 0.7;
+
+function interpolateScores(first: number, second: number, firstWeight: number): number {
+  return firstWeight * first + (1 - firstWeight) * second;
+}
 
 async function scoreQuestions(
   questions: readonly Question[],
   scanWords: readonly string[],
   retrieve: Retriever,
-): Promise<number[]> {
+): Promise<Retrieval> {
   const words = [...questions.flatMap((question) => question.words), ...scanWords];
   const maskedWords = questions.flatMap((question) => question.maskedWords);
-  const literalScores = await retrieve(words);
-  const maskedScores = maskedWords.join() === words.join() ? literalScores : await retrieve(maskedWords);
-  return DOCUMENTS.map(({ kind }, index) => {
-    const [literalScore, maskedScore] = [literalScores[index]!, maskedScores[index]!];
+  const literal = await retrieve(words);
+  const masked = maskedWords.join() === words.join() ? literal : await retrieve(maskedWords);
+  const scores = DOCUMENTS.map(({ kind }, index) => {
+    const viewScores = [literal.scores[index]!, masked.scores[index]!] as const;
     if (kind === 'passage')
-      return Math.max(maskedScore, literalScore) * 0.6 + Math.min(maskedScore, literalScore) * 0.4;
-    return kind === 'intent' ? maskedScore : literalScore;
+      return interpolateScores(Math.max(...viewScores), Math.min(...viewScores), BETTER_VIEW_WEIGHT);
+    return viewScores[kind === 'intent' ? 1 : 0];
   });
+  return { scores, scoreSentence: masked.scoreSentence };
 }
 
-function getPrior(document: Document, conversation: Conversation): number {
-  if (document.kind === 'description') {
-    return getSalience('target', conversation) === 'focus' ? -NAMED_PLANT_DESCRIPTION_PENALTY : 0;
-  }
-  if (document.kind === 'passage') {
-    return isDiagnosisCause(document.passage.id) && isDiagnosing(conversation) ? BONUS_BY_SALIENCE.focus : 0;
-  }
-  if (document.kind !== 'intent' || document.intent.subject === 'none') return 0;
-  const { subject } = document.intent;
-  const bonus = BONUS_BY_SALIENCE[getSalience(subject, conversation)];
-  // Users name their grass in questions of every kind, so it is no evidence for a grass intent.
-  return subject === 'grass' ? Math.min(bonus, BONUS_BY_SALIENCE.background) : bonus;
-}
-
-/** Ranks the documents that can apply to the conversation, best first. */
-export async function rankDocuments(
-  conversation: Conversation,
-  retrieve: Retriever,
-): Promise<RankedDocument[]> {
-  const { history, question, replies, target, scan } = conversation;
-  const isAboutScan =
-    target && target.guide === scan?.guide && getSalience('target', conversation) === 'focus';
-  const scanWords = isAboutScan ? splitWords(target.guide.commonName) : [];
+export async function rankDocuments(conversation: Conversation, retrieve: Retriever): Promise<Ranking> {
+  const { history, question, replies, scan } = conversation;
+  const scanWords = scan?.guide && isScanImplied(conversation) ? splitWords(scan.guide.commonName) : [];
   const questions = [question, ...replies.slice(-1).filter(({ times }) => times.length > 0)];
-  const ownScores = await scoreQuestions(questions, scanWords, retrieve);
-  const threadScores =
-    history.length > 0 ? await scoreQuestions([...history, ...questions], scanWords, retrieve) : ownScores;
-  return DOCUMENTS.map((document, index) => {
-    const prior = getPrior(document, conversation);
-    const ownScore = ownScores[index]! + prior;
+  const own = await scoreQuestions(questions, scanWords, retrieve);
+  const thread =
+    history.length > 0 ? await scoreQuestions([...history, ...questions], scanWords, retrieve) : own;
+  const context =
+    history.length > 0
+      ? await retrieve(
+          history.flatMap(({ words, herbicides }) =>
+            herbicides.length > 0 ? [...words, 'weedkiller'] : words,
+          ),
+        )
+      : undefined;
+  const getPrior = createPrior(conversation);
+  const candidates = DOCUMENTS.map((document, index) => {
+    const prior = getPrior(document);
+    const score = interpolateScores(thread.scores[index]!, own.scores[index]!, THREAD_WEIGHT);
+    const hasSubject = document.kind === 'intent' && document.intent.subject !== 'none';
+    const contextDeficit = context && !hasSubject ? Math.max(0, RELATED_SCORE - context.scores[index]!) : 0;
     return {
       document,
-      ownScore,
-      score: (1 - THREAD_WEIGHT) * ownScore + THREAD_WEIGHT * (threadScores[index]! + prior),
+      ownScore: own.scores[index]! + prior,
+      score: score + prior - CONTEXT_WEIGHT * contextDeficit,
     };
   })
     .filter(({ score }) => Number.isFinite(score))
     .sort((first, second) => second.score - first.score);
+  return { candidates, scoreSentence: own.scoreSentence };
 }

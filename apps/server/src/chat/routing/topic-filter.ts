@@ -1,6 +1,6 @@
 import type { Conversation } from '../understanding/resolve-conversation';
 import { hasCue } from '../understanding/words';
-import type { RankedDocument } from './rank-documents';
+import type { Ranking } from './rank-documents';
 
 /** A message with no lawn term must match some lawn topic at least this well. */
 const MIN_UNANCHORED_SCORE = 0.4;
@@ -17,10 +17,10 @@ function isAnchored({ latest, history, replies, scan, previousAnswers }: Convers
 }
 
 /** Judges the latest message by itself, because its history is always on topic. */
-export function isOffTopic(ranking: readonly RankedDocument[], conversation: Conversation): boolean {
+export function isOffTopic({ candidates }: Ranking, conversation: Conversation): boolean {
   const getBestScore = (isExampleOffTopic: boolean): number =>
     Math.max(
-      ...ranking
+      ...candidates
         .filter(({ document }) => (document.kind === 'off_topic') === isExampleOffTopic)
         .map(({ ownScore }) => ownScore),
     );

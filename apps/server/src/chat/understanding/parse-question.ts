@@ -6,6 +6,7 @@ import { recognizePlaces } from './recognize-places';
 import { recognizePlants, type PlantMention } from './recognize-plants';
 import { recognizeQuantities, type Quantities } from './recognize-quantities';
 import { recognizeTimes, type TimeMention } from './recognize-time';
+import { listWeatherWords } from './recognize-weather';
 import { hasCue, isContentWord } from './words';
 
 export interface Question {
@@ -32,7 +33,17 @@ function getPlantNoun({ role, endIndex }: PlantMention, words: readonly string[]
   return hasCue(words.slice(endIndex, endIndex + 1), 'lawn') ? '' : 'grass';
 }
 
-export function parseQuestion(text: string, words: string[], { country, units }: LawnContext): Question {
+export function parseQuestion(
+  text: string,
+  typedWords: readonly string[],
+  { country, units }: LawnContext,
+): Question {
+  const quantities = recognizeQuantities(text, units);
+  const impliedWords = [
+    ...listWeatherWords(text, units === 'metric'),
+    ...(quantities.nitrogenPercent ? ['fertiliser'] : []),
+  ];
+  const words = [...typedWords, ...impliedWords];
   const places = recognizePlaces(words);
   const herbicides = recognizeHerbicides(words);
   // "Crabgrass killer" and "Buffalo, NY" name no plant.
@@ -55,7 +66,7 @@ export function parseQuestion(text: string, words: string[], { country, units }:
     words,
     maskSpans([...herbicides, ...plants, ...places, ...times], ''),
   ).filter((word) => isContentWord(word) && !hasCue([word], 'lawn') && !hasCue([word], 'filler'));
-  const quantities = recognizeQuantities(text, units);
+
   return {
     text,
     words,

@@ -1,8 +1,10 @@
 import { findHerbicides, HERBICIDES, type Herbicide } from '@lawn/agronomy';
 import herbicideNames from '../data/herbicide-names.json';
 import { createNameMatcher, getNameKey, type Span } from './name-matcher';
+import { hasCue } from './words';
 
 interface HerbicideName {
+  /** Empty for a product that the tables do not cover. */
   actives: readonly Herbicide[];
   /** A brand or a type of product, whose ingredients can differ from `actives`. */
   isProduct: boolean;
@@ -12,13 +14,16 @@ export type HerbicideMention = Span & HerbicideName;
 
 const EXCLUDED_KEYS = new Set(herbicideNames.excluded.map(getNameKey));
 
+const COMMON_WORD_KEYS = new Set(herbicideNames.commonWords.map(getNameKey));
+
 function createEntry(name: string, isProduct: boolean, catalogName = name): [string, HerbicideName] {
   return [name, { actives: findHerbicides(catalogName), isProduct }];
 }
 
 const nameEntries = [
+  ...herbicideNames.unknownProducts.map((name) => createEntry(name, true)),
   ...HERBICIDES.flatMap(({ brandNames }) => brandNames).map((name) => createEntry(name, true)),
-  ...Object.entries(herbicideNames.productTypes).map(([name, active]) => createEntry(name, true, active)),
+  ...Object.entries(herbicideNames.aliases).map(([name, active]) => createEntry(name, true, active)),
   ...HERBICIDES.flatMap(({ name, synonyms }) => [name, ...synonyms]).map((name) => createEntry(name, false)),
 ].filter(([name]) => !EXCLUDED_KEYS.has(getNameKey(name)));
 
@@ -26,6 +31,19 @@ export const HERBICIDE_NAMES = nameEntries.map(([name]) => name);
 
 const findHerbicideNames = createNameMatcher(nameEntries);
 
+/** A brand that is also a common word counts only where it is used as a product: "spray Image on it". */
+function isUsedAsProduct(words: readonly string[], { startIndex, endIndex }: Span): boolean {
+  const name = words.slice(startIndex, endIndex).join('');
+  if (!COMMON_WORD_KEYS.has(name)) return !COMMON_WORD_KEYS.has(name.replace(/s$/, ''));
+  const precedingWord = words[startIndex - 1] ?? '';
+  if (/^(?:\d+|degrees|the|an?|this|my)$/.test(precedingWord)) return false;
+  return (
+    hasCue([precedingWord], 'productVerb') || hasCue(words.slice(endIndex, endIndex + 1), 'productComplement')
+  );
+}
+
 export function recognizeHerbicides(words: readonly string[]): HerbicideMention[] {
-  return findHerbicideNames(words).map(({ value, ...span }) => ({ ...span, ...value }));
+  return findHerbicideNames(words)
+    .filter((match) => isUsedAsProduct(words, match))
+    .map(({ value, ...span }) => ({ ...span, ...value }));
 }

@@ -49,6 +49,19 @@ function isInvader(words: readonly string[], mention: Span, host?: Span): boolea
   );
 }
 
+/** Detects "like clover but with yellow flowers" and "clover-like", which describe another plant. */
+function isSimile(words: readonly string[], span: Span): boolean {
+  const followingWords = words.slice(span.endIndex, span.endIndex + 2).join(' ');
+  const isCompared = getPrecedingWords(words, span, 3).some(
+    (word, index, list) =>
+      word === 'like' && !['i', 'we', 'actually', 'dont', 'really'].includes(list[index - 1] ?? ''),
+  );
+  return (
+    /^(?:like|looking) (?:weed|plant|thing|stuff|leaves|flowers)/.test(followingWords) ||
+    (isCompared && /^(?:but|with|except|only)\b/.test(followingWords))
+  );
+}
+
 function getGrassRole(words: readonly string[], mention: Span, nextGrass?: Span): PlantMention['role'] {
   const isRemoved =
     hasCue(getPrecedingWords(words, mention, 2), 'removal') &&
@@ -70,7 +83,7 @@ export function recognizePlants(words: readonly string[], region?: Region): Plan
     const isSeasonPhrase =
       SEASONAL_KEYS.has(words.slice(span.startIndex, span.endIndex).join('')) &&
       ((region && region !== 'australia') || hasCue(getPrecedingWords(words, span, 1), 'timePreposition'));
-    return guide && !isSeasonPhrase ? { ...span, guide, alternatives } : [];
+    return guide && !isSeasonPhrase && !isSimile(words, span) ? { ...span, guide, alternatives } : [];
   });
   return mentions.map((mention, index) => {
     const nextGrass = mentions

@@ -54,6 +54,10 @@ const AREA_PATTERN = new RegExp(
   String.raw`((?:covers?|treats|does|coverage(?: is| of)?) (?:up to |about )?)?(${NUMBER}[ -]?${AREA_UNIT}|${NUMBER} ?${LENGTH_UNIT}? ?(?:x|×|by) ?${NUMBER}(?: ?${LENGTH_UNIT}\b)?)`,
   'g',
 );
+/** The unit is often given only once: "covers 5,000 sq ft and my yard is 12,000". */
+const BARE_AREA_PATTERN = new RegExp(
+  String.raw`(?:(?:lawn|yard|mine) is|i have|i['’]?ve got) (?:about )?(${NUMBER})(?:[,.?]? (?:how|so)|[,.?](?: |$)|$)`,
+);
 const MASS_PATTERN = new RegExp(MASS, 'g');
 const DURATION_PATTERN = new RegExp(String.raw`(${NUMBER})[ -]?(min(?:ute)?s?|hours?|hrs?)\b`, 'g');
 const DEPTH_PATTERN = new RegExp(String.raw`${NUMBER}[ -]?(?:(?:inch(?:es)?|in|mm|cm)\b|")`, 'g');
@@ -132,6 +136,8 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
         parseArea(area!.replace(/-(?=[a-z])/, ' '), areaUnits ?? 'metric'),
       );
   }
+  const bareArea = BARE_AREA_PATTERN.exec(text)?.[1];
+  if (bareArea && units) values.areaSquareMetres ??= getValue(parseArea(bareArea, units));
   for (const [, amount, unit] of consumeMatches(MASS_PATTERN))
     values.packGrams = convertToGrams(amount!, unit!);
 

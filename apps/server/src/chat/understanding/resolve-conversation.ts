@@ -2,6 +2,7 @@ import {
   findSpeciesByScientificName,
   getDefaultClimate,
   getDefaultUnits,
+  getRegion,
   resolveLawnGrasses,
   type GrassGuide,
   type Guide,
@@ -13,7 +14,7 @@ import { recognizePlaces } from './recognize-places';
 import { recognizePlants, type PlantMention } from './recognize-plants';
 import { listThreadQuestions, resolveThread, type Thread } from './resolve-thread';
 import type { SpellingCorrector } from './spelling-corrector';
-import { splitWords } from './words';
+import { hasCue, splitWords } from './words';
 
 export interface Subject {
   guide: Guide;
@@ -39,6 +40,8 @@ export interface Conversation extends Thread {
   target?: Subject;
   herbicides: HerbicideMention[];
 }
+
+export const PLANT_SUGGESTION_PREFIX = 'That sounds like';
 
 function resolvePlace(lawnContext: LawnContext, wordLists: readonly string[][]): LawnContext {
   const place = wordLists.flatMap(recognizePlaces).at(-1);
@@ -74,6 +77,17 @@ function listLawnMentions({ plants }: Question): PlantMention[] {
   return mentions.slice(Math.max(0, firstOwnedIndex));
 }
 
+/** Returns the plant that the expert named from the user's description, which is no firm identification. */
+function findSuggestedPlant(
+  previousAnswers: readonly string[],
+  { country }: LawnContext,
+): Subject | undefined {
+  const name =
+    previousAnswers.findLast((text) => text.startsWith(PLANT_SUGGESTION_PREFIX))?.split('**')[1] ?? '';
+  const [plant] = recognizePlants(splitWords(name), getRegion(country));
+  return plant && { guide: plant.guide, confidence: 'low' };
+}
+
 export function listScientificNames(guides: readonly Guide[]): string[] {
   return guides.map(({ species }) => species[0]!.scientificName);
 }
@@ -100,7 +114,13 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
     careSummary: request.scanContext.careSummary,
   };
   const savedGrasses = resolveLawnGrasses(location);
-  const scannedGrasses = confidence === 'low' ? [] : scanGuides.filter((guide) => guide.category === 'grass');
+  const isScanUnwanted = questions.some(
+    ({ words, topicWords }) =>
+      hasCue(words, 'scanRemoval') &&
+      topicWords.every((word) => hasCue([word], 'removal') || word === 'without'),
+  );
+  const scannedGrasses =
+    confidence === 'low' || isScanUnwanted ? [] : scanGuides.filter((guide) => guide.category === 'grass');
   const lawnMentions = findLastMentions(questions, listLawnMentions);
   const namedGrasses = lawnMentions.length > 0 ? lawnMentions.map(({ guide }) => guide) : scannedGrasses;
   const lawnContext: LawnContext = {
@@ -119,7 +139,12 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
   const [targetMention] = findLastMentions(questions, ({ plants }) =>
     plants.filter(({ role }) => role === 'target'),
   );
-  const targetGuide = targetMention?.guide ?? scanGuides.find(({ category }) => category !== 'grass');
+  const targetGuide =
+    targetMention?.guide ?? scanGuides.find(({ category }) => category !== 'grass' || isScanUnwanted);
+  const target = targetGuide && {
+    guide: targetGuide,
+    confidence: scanGuides.includes(targetGuide) ? confidence : 'high',
+  };
   return {
     ...thread,
     questions,
@@ -134,10 +159,7 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
       confidence !== 'high' &&
       scannedGrasses.some((grass) => !savedGrasses.includes(grass)),
     scan,
-    target: targetGuide && {
-      guide: targetGuide,
-      confidence: scanGuides.includes(targetGuide) ? confidence : 'high',
-    },
+    target: target ?? findSuggestedPlant(previousAnswers, location),
     herbicides: findLastMentions(listThreadQuestions(thread), ({ herbicides }) => herbicides),
   };
 }

@@ -16,7 +16,21 @@ const MAX_HISTORY_LENGTH = 3;
 const MAX_ELLIPTICAL_TOPIC_WORD_COUNT = 2;
 const OPEN_QUESTION = /\b(?:when|whens|why|which|where|how(?! about)|whats|what(?! about| if))\b/;
 
-function isDetailOnly({ words, topicWords, plants, herbicides, times, hasPlace }: Question): boolean {
+function isDetailOnly(
+  { words, topicWords, plants, herbicides, times, hasPlace }: Question,
+  earlierQuestions: readonly Question[],
+): boolean {
+  // A weed or herbicide is a detail only where it replaces an earlier one.
+  const hasTarget = (mentions: Question['plants']): boolean => mentions.some(({ role }) => role === 'target');
+  const recentQuestions = earlierQuestions.slice(-2);
+  if (hasTarget(plants) && !recentQuestions.some((question) => hasTarget(question.plants))) return false;
+  if (
+    herbicides.length > 0 &&
+    !(
+      startsWithCue(words, 'connective') && recentQuestions.some((question) => question.herbicides.length > 0)
+    )
+  )
+    return false;
   const hasDetail = hasPlace || plants.length + herbicides.length + times.length > 0;
   return hasDetail && topicWords.length === 0 && !OPEN_QUESTION.test(words.join(' '));
 }
@@ -34,7 +48,7 @@ function isFollowUp({ text, words, topicWords }: Question): boolean {
 export function resolveThread(questions: readonly Question[], previousAnswer = ''): Thread {
   const questionIndex = Math.max(
     0,
-    questions.findLastIndex((question) => !isDetailOnly(question)),
+    questions.findLastIndex((question, index) => !isDetailOnly(question, questions.slice(0, index))),
   );
   const continuesTopic = (index: number): boolean =>
     isFollowUp(questions[index]!) ||

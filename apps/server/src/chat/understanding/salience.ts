@@ -18,14 +18,21 @@ export function listComparedPlants(conversation: Conversation): Guide[] {
   return [...new Set([...guides, ...earlierGuides, ...scanGuides])].slice(0, 2);
 }
 
+/** True unless the question speaks of the lawn and points at nothing else. */
+export function isScanImplied({ question: { words } }: Conversation): boolean {
+  return hasCue(words, 'anaphor') || !hasCue(words, 'lawn');
+}
+
 function getPlantSalience(guides: readonly Guide[], conversation: Conversation): Salience {
   if (guides.length === 0) return 'absent';
-  const { scan, question } = conversation;
+  const { scan } = conversation;
   const isNamed = listThreadQuestions(conversation).some(({ plants }) =>
     plants.some(({ guide }) => guides.includes(guide)),
   );
-  const isScanImplied = hasCue(question.words, 'anaphor') || !hasCue(question.words, 'lawn');
-  return isNamed || (scan?.guide && guides.includes(scan.guide) && isScanImplied) ? 'focus' : 'background';
+
+  return isNamed || (scan?.guide && guides.includes(scan.guide) && isScanImplied(conversation))
+    ? 'focus'
+    : 'background';
 }
 
 export function getSalience(subject: SubjectKind, conversation: Conversation): Salience {

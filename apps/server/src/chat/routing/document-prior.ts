@@ -1,0 +1,101 @@
+import { PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
+import { hasChemicalTerm } from '../composers/answer';
+import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
+import { listActives } from '../composers/herbicide-verdict';
+import { meetsCondition } from '../composers/passage';
+import type { Document, Intent } from '../retrieval/documents';
+import type { Conversation } from '../understanding/resolve-conversation';
+import { getSalience } from '../understanding/salience';
+import { recognizeHerbicides } from '../understanding/recognize-herbicides';
+import { listThreadWords } from '../understanding/resolve-thread';
+import { hasCue, splitWords } from '../understanding/words';
+
+/** Score offsets for weak and strong evidence. The runner-up usually trails a right match by about 0.1. */
+const WEAK = 0.03;
+const STRONG = 0.06;
+
+/** The passage topics that can answer a question about a particular weed. */
+const WEED_TOPICS = [
+  'weed-control',
+  'home-remedies',
+  'pesticide-safety',
+  'pets-and-children',
+  'alternatives',
+  'moss-and-fungi',
+];
+
+const SPRAYING_PASSAGES = new Set(
+  PASSAGES.filter(({ title }) => hasChemicalTerm(title) || hasCue(splitWords(title), 'spraying')),
+);
+
+/** After advice to spray, "is it safe for dogs?" asks about the spray and not about the weed. */
+function isAfterChemicalAdvice({ history, question, previousAnswers }: Conversation): boolean {
+  return history.length > 0 && question.plants.length === 0 && hasChemicalTerm(previousAnswers.at(-1) ?? '');
+}
+
+function getHerbicideFit({ title }: Passage, conversation: Conversation): number {
+  const actives = listActives(conversation);
+  const titleActives =
+    actives.length > 0 ? recognizeHerbicides(splitWords(title)).flatMap((mention) => mention.actives) : [];
+  if (titleActives.length === 0) return 0;
+  return titleActives.some((active) => actives.includes(active)) ? STRONG : -Infinity;
+}
+
+function getIntentPrior({ id, subject }: Intent, conversation: Conversation): number {
+  if (id === 'diagnosis' && getSalience('target', conversation) === 'focus') return -2 * STRONG;
+  if (subject === 'none') return 0;
+  const salience = getSalience(subject, conversation);
+  if (salience === 'absent') return -Infinity;
+  // Users name their grass in questions of every kind, and someone who has sprayed is past asking whether to.
+  const { question, scan } = conversation;
+  if (subject === 'grass')
+    return scan?.guide?.category === 'grass' && question.topicWords.length <= 2 ? WEAK : -WEAK;
+  const isIncidental =
+    (id === 'herbicideVerdict' && hasCue(question.words, 'applied')) ||
+    (id === 'plantHazard' && isAfterChemicalAdvice(conversation));
+  return salience === 'focus' && !isIncidental ? STRONG : -WEAK;
+}
+
+function getLawnFit({ typicalOf }: Passage, conversation: Conversation): number {
+  if (!typicalOf) return 0;
+  if (meetsCondition(typicalOf, conversation)) return WEAK;
+  const isKnown = typicalOf.region ? conversation.lawnContext.country : conversation.grasses.length > 0;
+  return isKnown ? -WEAK : 0;
+}
+
+/** Returns a function that scores what the conversation, apart from its wording, says for a document. */
+export function createPrior(conversation: Conversation): (document: Document) => number {
+  const isAboutTarget = getSalience('target', conversation) === 'focus';
+  const isDiagnosisOpen = isDiagnosing(conversation);
+
+  const threadWords = listThreadWords(conversation);
+  const isAboutSpraying =
+    isAfterChemicalAdvice(conversation) ||
+    hasCue(threadWords, 'spraying') ||
+    hasChemicalTerm(threadWords.join(' '));
+  const sprayingPrior = isAboutSpraying ? 0 : -STRONG;
+
+  function getPassagePrior(passage: Passage): number {
+    return (
+      getLawnFit(passage, conversation) +
+      getHerbicideFit(passage, conversation) +
+      (SPRAYING_PASSAGES.has(passage) ? sprayingPrior : 0) +
+      (isDiagnosisOpen && isDiagnosisCause(passage.id) ? STRONG : 0) -
+      (isAboutTarget && !WEED_TOPICS.includes(passage.topic) ? STRONG : 0)
+    );
+  }
+
+  return (document) => {
+    switch (document.kind) {
+      case 'passage':
+        return getPassagePrior(document.passage);
+      case 'intent':
+        return getIntentPrior(document.intent, conversation);
+      case 'description':
+        // A user who names a plant is not asking which plant it is.
+        return isAboutTarget ? -Infinity : 0;
+      case 'off_topic':
+        return 0;
+    }
+  };
+}

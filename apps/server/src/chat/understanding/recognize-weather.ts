@@ -1,0 +1,15 @@
+const TEMPERATURE_PATTERN = /(?<![\d.,])(\d{1,3})(?:s\b| ?(?:°|degrees|deg\b) ?([cf]\b)?| ?([cf])\b)/i;
+/** A bare figure in the Fahrenheit range of a hot day, as in "it will hit 95 tomorrow". */
+const BARE_HEAT_PATTERN =
+  /\b(?:be|it['’]?s|hit|hits|hitting|over|high of) (?:8[5-9]|9\d|1[01]\d)(?:\+|[,.?!]\s|$| (?:out|all|here|today|tomorrow|this|next|for|and|every)\b)/i;
+
+/** Returns words for a stated temperature, because a sentence encoder does not know that 98 is hot. */
+export function listWeatherWords(text: string, isMetric: boolean): string[] {
+  const match = TEMPERATURE_PATTERN.exec(text);
+  if (!match) return BARE_HEAT_PATTERN.test(text) ? ['in', 'the', 'heat'] : [];
+  const value = Number(match[1]);
+  const scale = (match[2] ?? match[3])?.toLowerCase() ?? (isMetric && value < 50 ? 'c' : 'f');
+  const celsius = scale === 'c' ? value : (value - 32) / 1.8;
+  if (celsius >= 29) return ['in', 'the', 'heat'];
+  return celsius <= 10 && (isMetric || value >= 40 || scale === 'c') ? ['in', 'the', 'cold'] : [];
+}
