@@ -14,6 +14,7 @@ import {
   Column,
   createThemedStyles,
   EmptyState,
+  formatCount,
   layoutStyles,
   ListRow,
   MESSAGES,
@@ -33,7 +34,7 @@ function PendingScansLink(): ReactNode {
     <RowGroup>
       <ListRow
         icon={Hourglass}
-        title={count === 1 ? '1 photo to analyse' : `${count} photos to analyse`}
+        title={`${formatCount(count, 'photo')} to analyse`}
         subtitle="Saved for later on this device"
         onPress={() => router.navigate('/pending')}
       />

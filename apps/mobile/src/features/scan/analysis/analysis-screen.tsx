@@ -48,10 +48,7 @@ function FailureMessage({ failure }: { failure: AnalysisFailure }): ReactNode {
   const [title, text] =
     failure.status === 'quota_exceeded'
       ? ['No free scans left today', 'Save this photo for later, and analyse it after midnight.']
-      : [
-          isOffline ? MESSAGES.offline : describeError(failure.error),
-          'Your photo is still here, and no scan was counted.',
-        ];
+      : [isOffline ? MESSAGES.offline : describeError(failure.error), 'This did not use up a scan.'];
   return (
     <Column accessible role="alert" gap="sm" align="center">
       <Icon glyph={CircleAlert} color="caution" size={36} />

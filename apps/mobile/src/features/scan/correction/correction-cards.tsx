@@ -28,7 +28,7 @@ export function AlternativesCard({ scan, lawnContext }: { scan: Scan; lawnContex
         <Column key={taxon.id} gap="xs">
           <Row wrap>
             <Text variant="strong">{getCommonName(taxon, lawnContext.country)}</Text>
-            <CategoryBadge category={taxon.guide.category} />
+            {taxon.guide.category !== scan.category && <CategoryBadge category={taxon.guide.category} />}
           </Row>
           <Text>{check}</Text>
         </Column>

@@ -1,3 +1,4 @@
+import { formatNumber } from '@lawn/agronomy';
 import { LIMITS } from '@lawn/contract';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
@@ -6,20 +7,16 @@ import { updateScan } from '@/database/scans';
 import { useServices } from '@/services/services';
 import { Button, confirmAction, describeError, Sheet, SheetBody, TextField } from '@/ui';
 
-function formatCount(count: number): string {
-  return count.toLocaleString('en-GB');
-}
-
 /** Saves each edit at once, because a closed tab or a killed app gives no chance to save later. */
 export function NoteSheet({ scan, onClose }: { scan: Scan; onClose: () => void }): ReactNode {
   const { database } = useServices();
   const [text, setText] = useState(scan.note);
   const [saveError, setSaveError] = useState<string>();
   const excessLength = text.length - LIMITS.noteLength;
-  const counter = `${formatCount(text.length)} / ${formatCount(LIMITS.noteLength)}`;
+  const counter = `${formatNumber(text.length)} / ${formatNumber(LIMITS.noteLength)}`;
   const error =
     excessLength > 0
-      ? `${counter} · Too long to save. Shorten it by ${formatCount(excessLength)}.`
+      ? `${counter} · Too long to save. Shorten it by ${formatNumber(excessLength)}.`
       : saveError;
 
   /** Resolves to whether `note` was saved. */

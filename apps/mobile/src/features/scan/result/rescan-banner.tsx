@@ -5,6 +5,7 @@ import type { ReactNode } from 'react';
 import { BulletList } from '@/components/bullet-list';
 import { useStartScan } from '@/components/use-start-scan';
 import type { Scan } from '@/database/records';
+import { isScanUncertain } from '@/state/scan-guide';
 import { Banner, Button, MESSAGES } from '@/ui';
 
 const TIPS_BY_REASON: Record<UnclearReason, string[]> = {
@@ -32,7 +33,7 @@ const GENERAL_TIPS = [
 /** Renders nothing for a clear photo above Low, or once the user has named the plant. */
 export function RescanBanner({ scan }: { scan: Scan }): ReactNode {
   const startScan = useStartScan('replace');
-  if (scan.isUserChosen || !(scan.unclearPhoto || scan.confidence === 'low')) return null;
+  if (!isScanUncertain(scan)) return null;
   return (
     <Banner tone="caution" icon={Focus} title={MESSAGES.rescan}>
       <BulletList items={scan.unclearReason ? TIPS_BY_REASON[scan.unclearReason] : GENERAL_TIPS} />

@@ -27,6 +27,15 @@ function ScanContent({ scan, onEditNote }: { scan: Scan; onEditNote: () => void 
   const { database } = useServices();
   const { lawn, lawnContext } = useLawnContext(scan.lawnId);
   const guide = useMemo(() => buildScanGuide(scan, lawnContext), [scan, lawnContext]);
+  const assignLawn = (lawnId: string | null): Promise<void> => updateScan(database, scan.id, { lawnId });
+  const grassQuestion = lawn !== undefined && (
+    <>
+      <GrassPicker value={lawn} onChange={(choice) => upsertScanLawn(database, scan.id, choice)} />
+      {!lawn && (
+        <LawnPicker label="Advice for" emptyLabel="No lawn chosen" lawnId={null} onChange={assignLawn} />
+      )}
+    </>
+  );
   return (
     <ResultLayout
       scan={scan}
@@ -46,11 +55,7 @@ function ScanContent({ scan, onEditNote }: { scan: Scan; onEditNote: () => void 
             <Icon glyph={Check} color="primary" size={16} />
             <Text variant="caption" color="textMuted">{`Saved · ${formatDateTime(scan.createdAt)}`}</Text>
           </Row>
-          <LawnPicker
-            label="Lawn"
-            lawnId={scan.lawnId}
-            onChange={(lawnId) => updateScan(database, scan.id, { lawnId })}
-          />
+          <LawnPicker label="Lawn" lawnId={scan.lawnId} onChange={assignLawn} />
         </Row>
       }
     >
@@ -63,14 +68,7 @@ function ScanContent({ scan, onEditNote }: { scan: Scan; onEditNote: () => void 
           </Touchable>
         </Card>
       ) : null}
-      <CareGuideView
-        guide={guide}
-        grassQuestion={
-          lawn !== undefined && (
-            <GrassPicker value={lawn} onChange={(choice) => upsertScanLawn(database, scan.id, choice)} />
-          )
-        }
-      >
+      <CareGuideView guide={guide} grassQuestion={grassQuestion}>
         <AlternativesCard scan={scan} lawnContext={lawnContext} />
         {scan.confidence === 'high' && getNextViewInstruction(scan) ? (
           <RowGroup>
