@@ -74,13 +74,14 @@ export function buildPoisonHelp(emergency: Emergency, country?: string): PoisonH
     };
   }
   const contacts = listContacts(victims, country);
+  const callSteps = listCallSteps(emergency, emergencyNumber);
   const personTitle = kind === 'critical' ? 'Get emergency help now' : 'Get poison help now';
   return {
     title: hasPerson ? personTitle : 'Call a vet now',
     steps: [
-      ...listCallSteps(emergency, emergencyNumber),
-      ...FIRST_AID_STEPS[kind],
-      'Keep any product label, or a piece of the plant or mushroom, and note the time and amount.',
+      // Seconds count for an eye, so rinsing comes before the call.
+      ...(kind === 'eye' ? [...FIRST_AID_STEPS.eye, ...callSteps] : [...callSteps, ...FIRST_AID_STEPS[kind]]),
+      'If a product, plant or mushroom is involved, keep the label or a sample, and note the time and amount.',
     ],
     contacts: kind === 'critical' ? [...ambulance, ...contacts] : [...contacts, ...ambulance],
   };

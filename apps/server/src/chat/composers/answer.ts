@@ -25,6 +25,13 @@ const MAX_SOURCE_COUNT = 4;
 const LABEL_ADVICE = 'Read the product label first and follow it.';
 const LABEL_ADVICE_PATTERN = /\b(?:read|follow|check)\b[^.]*\blabel|\blabel\b[^.]*\bread\b/i;
 
+export function composeFirst(composers: readonly Composer[], conversation: Conversation): Answer | undefined {
+  return composers.reduce<Answer | undefined>(
+    (answer, compose) => answer ?? compose(conversation),
+    undefined,
+  );
+}
+
 export function joinSentences(...sentences: (string | false | undefined)[]): string {
   return sentences.filter(Boolean).join(' ');
 }

@@ -15,7 +15,7 @@ import type { Quantities } from '../understanding/recognize-quantities';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadQuestions, listThreadWords } from '../understanding/resolve-thread';
 import { hasCue, type Cue } from '../understanding/words';
-import { hasChemicalTerm, joinSentences, type Answer, type Composer } from './answer';
+import { composeFirst, hasChemicalTerm, joinSentences, type Answer, type Composer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
 import { getPassage } from './passage';
 
@@ -267,8 +267,8 @@ export const composeCalculation: Composer = (conversation) => {
   // A pesticide dose comes only from its label.
   if (!isAsked || hasChemicalTerm(listThreadWords(conversation).join(' '))) return undefined;
   const quantities = { areaSquareMetres: lawnContext.areaSquareMetres, ...stated };
-  return CALCULATORS.reduce<Answer | undefined>(
-    (answer, calculate) => answer ?? calculate(quantities, conversation),
-    undefined,
+  return composeFirst(
+    CALCULATORS.map((calculate) => () => calculate(quantities, conversation)),
+    conversation,
   );
 };

@@ -80,3 +80,14 @@ export const composeMonthTasks: Composer = (conversation) => {
     prompt: createGrassPrompt(conversation),
   };
 };
+
+export const composeObjection: Composer = ({ scan, history }) =>
+  scan && history.length === 0
+    ? undefined
+    : {
+        paragraphs: [
+          'My advice comes from the sources listed under each answer, but I can misread a question.',
+        ],
+        prompt: { text: 'Can you put it another way, with your grass and what you can see?' },
+        mentionsChemical: false,
+      };

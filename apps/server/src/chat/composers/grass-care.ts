@@ -9,6 +9,7 @@ import {
   type Range,
 } from '@lawn/agronomy';
 import type { Conversation } from '../understanding/resolve-conversation';
+import { listThreadWords } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
 import { formatBullets, formatCapitalizedName, formatName, joinSentences, type Composer } from './answer';
 import { describeAskedMonth, formatTiming } from './timing';
@@ -57,6 +58,24 @@ function isShaded({ question, lawnContext }: Conversation): boolean {
   return lawnContext.sunExposure === 'shade' || hasCue(question.words, 'shade');
 }
 
+/** Undefined when the climate of the lawn is unknown. */
+function suitsClimate(
+  { species }: GrassGuide,
+  { lawnContext: { climate } }: Conversation,
+): boolean | undefined {
+  return climate && species.some(({ climates }) => climates.includes(climate));
+}
+
+function describeClimateMismatch(grass: GrassGuide, conversation: Conversation): string {
+  const problem =
+    grass.growthSeason === 'warm'
+      ? 'it stays brown for much of the year, and cold winters can kill it'
+      : 'long, hot summers thin it or kill it';
+  return suitsClimate(grass, conversation) === false
+    ? `${formatCapitalizedName(grass, conversation)} is a poor choice for your climate: ${problem}.`
+    : '';
+}
+
 function listLocalRules({ lawnContext }: Conversation): string[] {
   return listFertilizerRules(lawnContext).map(({ text }) => text);
 }
@@ -71,6 +90,8 @@ export const composeGrassMowing = createGrassComposer(({ grass, names, height },
 
 export const composeGrassWatering = createGrassComposer(({ grass, names, water }, conversation) => [
   joinSentences(
+    hasCue(listThreadWords(conversation), 'youngGrass') &&
+      'New seed or turf needs water every day until it has rooted, so what follows is for later.',
     isShaded(conversation) && 'Water shaded grass less often than the rest, because it dries more slowly.',
     `Give ${names} about ${water} of water a week in summer, rain included, in one or two deep morning soakings.`,
     grass.care.watering,
@@ -109,6 +130,7 @@ export const composeGrassShade = createGrassComposer((_, conversation) => [
 export const composeGrassPlanting = createGrassComposer(({ grass }, conversation) => {
   const { periods, seedGramsPerM2, text } = grass.establishment;
   return [
+    describeClimateMismatch(grass, conversation),
     joinSentences(
       describeAskedMonth(conversation, periods),
       `The best time to ${seedGramsPerM2 ? 'sow' : 'plant'} ${formatName(grass, conversation)} is ${formatTiming(periods, conversation)}.`,
@@ -118,6 +140,7 @@ export const composeGrassPlanting = createGrassComposer(({ grass }, conversation
 });
 
 export const composeGrassOverview = createGrassComposer(({ grass, height, water }, conversation) => [
+  describeClimateMismatch(grass, conversation),
   `${formatCapitalizedName(grass, conversation)} is ${grass.summary.charAt(0).toLowerCase()}${grass.summary.slice(1)}`,
   `It is a ${grass.growthSeason}-season grass with ${grass.shadeTolerance} shade tolerance. It is mown at ${height} and needs about ${water} of water a week in summer.`,
 ]);

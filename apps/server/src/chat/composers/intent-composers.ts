@@ -1,12 +1,19 @@
 import type { IntentId } from '../retrieval/documents';
 import type { Composer } from './answer';
 import { composeDiagnosisQuestion } from './diagnosis';
-import { composeGreeting, composeMonthTasks, composeThanks, composeUnknownPlant } from './dialogue';
+import {
+  composeGreeting,
+  composeMonthTasks,
+  composeObjection,
+  composeThanks,
+  composeUnknownPlant,
+} from './dialogue';
 import * as grassCare from './grass-care';
 import { composeGrassHerbicides, composeHerbicideSeeding, composeHerbicideSummary } from './herbicide-facts';
 import { composeHerbicideVerdict } from './herbicide-verdict';
 import { composePlantComparison } from './plant-comparison';
 import * as plantFacts from './plant-facts';
+import { composeSuspectedExposure } from './safety';
 import * as weedControl from './weed-control';
 
 export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
@@ -42,4 +49,6 @@ export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
   unknownPlant: composeUnknownPlant,
   greeting: composeGreeting,
   thanks: composeThanks,
+  objection: composeObjection,
+  exposure: composeSuspectedExposure,
 };

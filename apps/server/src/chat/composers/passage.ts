@@ -4,7 +4,7 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { hasCue, splitSentences, splitWords, startsWithCue } from '../understanding/words';
 import { isRepetition, joinSentences, type Answer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
-import { describeAskedMonth, formatTiming } from './timing';
+import { describeAskedMonth, formatTiming, getAskedMonth } from './timing';
 
 type SentenceScorer = (sentence: string) => number;
 export type Condition = NonNullable<Passage['variants']>[number]['when'];
@@ -12,7 +12,7 @@ export type Condition = NonNullable<Passage['variants']>[number]['when'];
 /** Topics whose wording a generative model may not change. */
 const SAFETY_TOPICS = ['pesticide-safety', 'pets-and-children', 'home-remedies', 'equipment'];
 /** A passage reads best in its own order, so only a much closer sentence may lead. */
-const PROMOTION_MARGIN = 0.2;
+const PROMOTION_MARGIN = 0.28;
 const SEASON_PATTERN = /\b(?:spring|summer|autumn|winter)\b/;
 
 export function getPassage(passageId: string): Passage {
@@ -51,7 +51,7 @@ function describeTiming(
     const verdict = describeAskedMonth(conversation, periods);
     const needsMonths = verdict ?? (lawnContext.country && hasCue(question.words, 'timing'));
     return needsMonths
-      ? joinSentences(verdict, `Aim for ${formatTiming(periods, conversation)}.`)
+      ? joinSentences(verdict, `The best time for your lawn is ${formatTiming(periods, conversation)}.`)
       : undefined;
   }
   const asksAboutTime = latest.times.length > 0 ? replies.length > 0 : hasCue(latest.words.slice(-4), 'now');
@@ -86,8 +86,9 @@ export function composePassage(
   const text =
     variant?.answer ??
     (scoreSentence ? promoteSentence(passage.answer, scoreSentence, conversation) : passage.answer);
+  const timing = describeTiming(passage, text, conversation);
   return {
-    paragraphs: [joinSentences(describeTiming(passage, text, conversation), text)],
+    paragraphs: getAskedMonth(conversation) ? [joinSentences(timing, text)] : [joinSentences(text, timing)],
     sources: passage.sources,
     prompt: passage.requiresGrass && !variant ? createGrassPrompt(conversation) : undefined,
     mentionsChemical: passage.mentionsChemical,

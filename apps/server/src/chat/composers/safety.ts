@@ -2,7 +2,7 @@ import { buildPoisonHelp, detectEmergency, type Emergency } from '@lawn/agronomy
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
-import { hasCue } from '../understanding/words';
+import { hasCue, startsWithCue } from '../understanding/words';
 import {
   formatBullets,
   joinSentences,
@@ -23,9 +23,7 @@ function findEmergency({ questions, latest, scan }: Conversation): Emergency | u
     : (detectEmergency([...recentTexts, scan?.guide?.commonName].join(' . ')) ?? ownEmergency);
 }
 
-export const composeEmergency: Composer = (conversation) => {
-  const emergency = findEmergency(conversation);
-  if (!emergency) return undefined;
+function describeEmergency(emergency: Emergency, conversation: Conversation): Answer {
   const { title, steps, contacts } = buildPoisonHelp(emergency, conversation.lawnContext.country);
   const [firstStep, ...otherSteps] = steps;
   return {
@@ -38,7 +36,18 @@ export const composeEmergency: Composer = (conversation) => {
     ],
     mentionsChemical: false,
   };
+}
+
+export const composeEmergency: Composer = (conversation) => {
+  const emergency = findEmergency(conversation);
+  return emergency && describeEmergency(emergency, conversation);
 };
+
+/** For a report that resembles an exposure but has none of the words that `detectEmergency` needs. */
+export const composeSuspectedExposure: Composer = (conversation) =>
+  startsWithCue(conversation.question.words, 'question')
+    ? undefined
+    : describeEmergency({ kind: 'symptoms', victims: ['person', 'pet'] }, conversation);
 
 /** Refuses any question about eating a wild plant or mushroom, whatever else it asks. */
 export const composeEdibility: Composer = (conversation) => {

@@ -61,5 +61,7 @@ export function describeAskedMonth(
   if (!periods) return `${season}.`;
   if (isSuitable(0)) return `${season}, which is a good time.`;
   if (isSuitable(-1)) return `${season}, which is on the late side.`;
-  return isSuitable(1) ? `${season}, which is a little early.` : `${season}, which is not the time, so wait.`;
+  return isSuitable(1)
+    ? `${season}, which is a little early, so wait a few weeks.`
+    : `${season}, which is not the time, so wait.`;
 }

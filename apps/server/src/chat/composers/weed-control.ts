@@ -2,6 +2,7 @@ import {
   capitalizeText,
   formatGrassNames,
   formatList,
+  formatPeriods,
   listHerbicidePeriods,
   selectHerbicides,
   type GrassGuide,
@@ -12,13 +13,24 @@ import {
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
-import { formatName, joinSentences, listDangers, takeSentences, type Answer, type Composer } from './answer';
+import {
+  formatCapitalizedName,
+  formatName,
+  joinSentences,
+  listDangers,
+  takeSentences,
+  type Answer,
+  type Composer,
+} from './answer';
 import { createGrassPrompt } from './grass-prompt';
+import { composePassage, getPassage } from './passage';
 import { describeAskedMonth, formatTiming } from './timing';
 
 type TargetGuide = WeedGuide | GrassGuide;
 
 const MAX_NAMED_ACTIVE_COUNT = 3;
+/** In characters. It keeps an answer near 120 words. */
+const MAX_CONTROL_TEXT_LENGTH = 520;
 
 export const UNCERTAIN_SCAN_TEXT =
   'I’m not sure enough of this plant to suggest a weedkiller. Confirm what it is before you spray, with a close, sharp scan in good light.';
@@ -116,7 +128,7 @@ function describeTreatment(guide: TargetGuide, conversation: Conversation): Answ
     conversation,
   );
   const needsGrass = !text && Boolean(postEmergent ?? preEmergent);
-  const grassNote = `The right weedkiller for ${formatName(guide, conversation)} depends on your grass, since one that suits one lawn can kill another.`;
+  const grassNote = 'Which product is safe depends on your grass.';
   return {
     paragraphs: [joinSentences(text, treat, needsGrass && grassNote)],
     sources,
@@ -143,13 +155,27 @@ export const composeWeedControl = createTargetComposer((guide, conversation) => 
   if (prefersNoChemicals(conversation)) return describeRemoval(guide, conversation);
   const treatment = describeTreatment(guide, conversation);
   if (conversation.target?.confidence === 'low') return treatment;
-  const removal = takeSentences(guide.control.remove, listDangers(guide).length > 0 ? Infinity : 2);
+  if (guide.category === 'weed' && guide.weedType === 'moss')
+    return composePassage(getPassage('moss-removal'), conversation);
+  const isBrief =
+    takeSentences(guide.control.remove, 2).length + guide.control.treat.length < MAX_CONTROL_TEXT_LENGTH;
+  const sentenceCount = isBrief ? 2 : 1;
+  // The later sentences about a dangerous plant are precautions.
+  const removal = takeSentences(
+    guide.control.remove,
+    listDangers(guide).length > 0 ? Infinity : sentenceCount,
+  );
+  const kind =
+    guide.category === 'weed'
+      ? `${guide.lifeCycle === 'annual' ? 'an' : 'a'} ${guide.lifeCycle.replace('_', ' ')}, `
+      : '';
+  const lead = `${formatCapitalizedName(guide, conversation)} is ${kind}best tackled in ${formatPeriods(guide.control.removalPeriods)}.`;
   return {
     ...treatment,
     paragraphs:
       conversation.grasses.length > 0
-        ? [...treatment.paragraphs, removal]
-        : [removal, ...treatment.paragraphs],
+        ? [...treatment.paragraphs, `**By hand:** ${removal}`]
+        : [`${lead} ${removal}`, ...treatment.paragraphs],
   };
 });
 

@@ -1,5 +1,6 @@
+import { formatText } from '@lawn/agronomy';
 import { PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
-import { hasChemicalTerm } from '../composers/answer';
+import { hasChemicalTerm, takeSentences } from '../composers/answer';
 import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
 import { listActives } from '../composers/herbicide-verdict';
 import { meetsCondition } from '../composers/passage';
@@ -24,8 +25,11 @@ const WEED_TOPICS = [
   'moss-and-fungi',
 ];
 
+const PROBLEM_TOPICS = ['diseases', 'insects', 'animals'];
+
+/** These presume that the user has a herbicide in mind. */
 const SPRAYING_PASSAGES = new Set(
-  PASSAGES.filter(({ title }) => hasChemicalTerm(title) || hasCue(splitWords(title), 'spraying')),
+  PASSAGES.filter(({ id }) => hasChemicalTerm(id) || hasCue(splitWords(id), 'spraying')),
 );
 
 /** After advice to spray, "is it safe for dogs?" asks about the spray and not about the weed. */
@@ -33,10 +37,12 @@ function isAfterChemicalAdvice({ history, question, previousAnswers }: Conversat
   return history.length > 0 && question.plants.length === 0 && hasChemicalTerm(previousAnswers.at(-1) ?? '');
 }
 
-function getHerbicideFit({ title }: Passage, conversation: Conversation): number {
+function getHerbicideFit({ id, title }: Passage, conversation: Conversation): number {
   const actives = listActives(conversation);
   const titleActives =
-    actives.length > 0 ? recognizeHerbicides(splitWords(title)).flatMap((mention) => mention.actives) : [];
+    actives.length > 0
+      ? recognizeHerbicides(splitWords(`${id} ${title}`)).flatMap((mention) => mention.actives)
+      : [];
   if (titleActives.length === 0) return 0;
   return titleActives.some((active) => actives.includes(active)) ? STRONG : -Infinity;
 }
@@ -75,8 +81,19 @@ export function createPrior(conversation: Conversation): (document: Document) =>
     hasChemicalTerm(threadWords.join(' '));
   const sprayingPrior = isAboutSpraying ? 0 : -STRONG;
 
+  const latestAnswer = conversation.history.length > 0 ? conversation.previousAnswers.at(-1) : undefined;
+
+  /** Once a disease or pest is named, a follow-up such as "will it recover?" is still about it. */
+  function isCurrentProblem({ topic, answer }: Passage): boolean {
+    return (
+      PROBLEM_TOPICS.includes(topic) &&
+      Boolean(latestAnswer?.includes(formatText(takeSentences(answer, 1), conversation.lawnContext)))
+    );
+  }
+
   function getPassagePrior(passage: Passage): number {
     return (
+      (isCurrentProblem(passage) ? STRONG + WEAK : 0) +
       getLawnFit(passage, conversation) +
       getHerbicideFit(passage, conversation) +
       (SPRAYING_PASSAGES.has(passage) ? sprayingPrior : 0) +

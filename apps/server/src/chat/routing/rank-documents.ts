@@ -6,7 +6,7 @@ import { isScanImplied } from '../understanding/salience';
 import { splitWords } from '../understanding/words';
 import { createPrior } from './document-prior';
 
-interface RankedDocument {
+export interface RankedDocument {
   document: Document;
   score: number;
   /** The score for the question alone, without its history. */

@@ -1,31 +1,43 @@
+import { stemmer } from 'stemmer';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { hasCue } from '../understanding/words';
-import type { Ranking } from './rank-documents';
+import { hasCue, splitWords, startsWithCue } from '../understanding/words';
+import type { RankedDocument, Ranking } from './rank-documents';
 
 /** A message with no lawn term must match some lawn topic at least this well. */
 const MIN_UNANCHORED_SCORE = 0.4;
-/** How far an off-topic example must lead to outweigh a lawn term or a reference to the conversation. */
-const ANCHORED_MARGIN = 0.1;
-const MIN_OFF_TOPIC_SCORE = 0.45;
+const MIN_OFF_TOPIC_SCORE = 0.47;
+/** A message that refers to the conversation says little by itself, so an off-topic example must lead by this. */
+const REFERENCE_MARGIN = 0.12;
+/** Added to the off-topic score for a word of another subject, such as "kitchen" or "poem". */
+const FOREIGN_WORD_BONUS = 0.12;
 
-function isAnchored({ latest, history, replies, scan, previousAnswers }: Conversation): boolean {
-  const hasLawnTerm = hasCue(latest.words, 'lawn') || latest.plants.length + latest.herbicides.length > 0;
-  const isReference = hasCue(latest.words, 'anaphor') || latest.topicWords.length <= 1;
-  const isReply =
-    replies.length > 0 || (history.length > 0 && Boolean(previousAnswers.at(-1)?.endsWith('?')));
-  return hasLawnTerm || isReply || (isReference && (history.length > 0 || Boolean(scan)));
+function refersToConversation({ latest, history, replies, scan, previousAnswers }: Conversation): boolean {
+  const isElliptical = hasCue(latest.words, 'anaphor') || latest.topicWords.length <= 1;
+  const isReply = previousAnswers.at(-1)?.endsWith('?')
+    ? !startsWithCue(latest.words, 'question')
+    : startsWithCue(latest.words, 'reply');
+  return (
+    replies.length > 0 || (history.length > 0 && (isReply || isElliptical)) || (Boolean(scan) && isElliptical)
+  );
+}
+
+/** A word that the best lawn document itself uses, as in "kitchen scraps", is not foreign. */
+function hasForeignWord({ latest }: Conversation, { document }: RankedDocument): boolean {
+  const stems = splitWords(document.examples.join(' ')).map(stemmer);
+  return latest.words.some((word) => hasCue([word], 'otherSubject') && !stems.includes(stemmer(word)));
 }
 
 /** Judges the latest message by itself, because its history is always on topic. */
 export function isOffTopic({ candidates }: Ranking, conversation: Conversation): boolean {
-  const getBestScore = (isExampleOffTopic: boolean): number =>
-    Math.max(
-      ...candidates
-        .filter(({ document }) => (document.kind === 'off_topic') === isExampleOffTopic)
-        .map(({ ownScore }) => ownScore),
-    );
-  const [offTopicScore, lawnScore] = [getBestScore(true), getBestScore(false)];
-  return isAnchored(conversation)
-    ? offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnScore + ANCHORED_MARGIN)
-    : lawnScore < Math.max(MIN_UNANCHORED_SCORE, offTopicScore);
+  const ownRanking = candidates.toSorted((first, second) => second.ownScore - first.ownScore);
+  const lawnMatch = ownRanking.find(({ document }) => document.kind !== 'off_topic')!;
+  const offTopicScore =
+    ownRanking.find(({ document }) => document.kind === 'off_topic')!.ownScore +
+    (hasForeignWord(conversation, lawnMatch) ? FOREIGN_WORD_BONUS : 0);
+  const { words, plants, herbicides } = conversation.latest;
+  if (refersToConversation(conversation))
+    return offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore + REFERENCE_MARGIN);
+  return hasCue(words, 'lawn') || plants.length + herbicides.length > 0
+    ? offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore)
+    : lawnMatch.ownScore < Math.max(MIN_UNANCHORED_SCORE, offTopicScore);
 }

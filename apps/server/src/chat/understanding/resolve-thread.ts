@@ -70,6 +70,7 @@ export function listThreadQuestions({ history, question, replies }: Thread): Que
   return [...history, question, ...replies];
 }
 
+/** Includes the masked words, so that the cue "new grass" also matches "new zoysia". */
 export function listThreadWords(thread: Thread): string[] {
-  return listThreadQuestions(thread).flatMap(({ words }) => words);
+  return listThreadQuestions(thread).flatMap(({ words, maskedWords }) => [...words, ...maskedWords]);
 }
