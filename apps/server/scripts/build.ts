@@ -3,19 +3,17 @@ import { cp, readFile, rm, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { build, type Plugin } from 'esbuild';
 import rootManifest from '../../../package.json';
+import serverManifest from '../package.json';
 
 const ROOT_DIRECTORY = path.join(import.meta.dirname, '../../..');
 const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, 'dist');
 const WORKSPACE_SCOPE = '@lawn/';
 const FILE_REFERENCE_PATTERN = /new URL\(\s*'([^']+)',\s*import\.meta\.url,?\s*\)/g;
 
-/** Bundles workspace code only, and copies each path that it references by `new URL(path, import.meta.url)`. */
-const workspacePlugin: Plugin = {
-  name: 'workspace',
-  setup({ onResolve, onLoad }) {
-    onResolve({ filter: /^[^.]/ }, ({ path: specifier }) =>
-      specifier.startsWith(WORKSPACE_SCOPE) ? undefined : { external: true },
-    );
+/** Copies each file or directory that a module references by `new URL(path, import.meta.url)`. */
+const fileReferencePlugin: Plugin = {
+  name: 'file-references',
+  setup({ onLoad }) {
     onLoad({ filter: /\.ts$/ }, async ({ path: modulePath }) => {
       let contents = await readFile(modulePath, 'utf8');
       for (const [expression, specifier = ''] of contents.matchAll(FILE_REFERENCE_PATTERN)) {
@@ -57,7 +55,9 @@ await build({
   platform: 'node',
   format: 'esm',
   target: 'node20',
-  plugins: [workspacePlugin],
+  // The shared packages are bundled with their dependencies, which they import in ways that Node alone rejects.
+  external: Object.keys(serverManifest.dependencies).filter((name) => !name.startsWith(WORKSPACE_SCOPE)),
+  plugins: [fileReferencePlugin],
 });
 await copyDependencies();
 
