@@ -42,7 +42,7 @@ export function listWateringTasks(lawnMonth: LawnMonth): MonthTask[] {
     period.endsWith('summer') || (climate === 'warm' && ['late_spring', 'early_autumn'].includes(period));
   if (!isDrySeason || isNearSeeding(lawnMonth, 0, 1)) return [];
   const depth = formatQuantity({ min: getWeeklyWaterMm(lawnMonth), unit: 'mm' }, lawnContext.units);
-  const text = `When footprints stay visible, give ${depth} a week, rain included, in one or two morning soakings.`;
+  const text = `When footprints stay visible, give ${depth} of water a week, rain included, in one or two morning soakings.`;
   return [{ id: 'water', kind: 'water', title: 'Water in dry spells', text }];
 }
 

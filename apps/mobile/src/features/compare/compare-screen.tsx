@@ -48,9 +48,6 @@ function Comparison({ earlierScan, laterScan }: { earlierScan: Scan; laterScan: 
         <ComparedScan label="Before" scan={earlierScan} />
         <ComparedScan label="After" scan={laterScan} />
       </Row>
-      <Card>
-        <Figure value={formatInterval(...timeRange) ?? 'Under a day'} label="Between the scans" />
-      </Card>
       {Object.entries({ 'Note before': earlierScan.note, 'Note after': laterScan.note })
         .filter(([, note]) => note)
         .map(([title, note]) => (
@@ -67,8 +64,17 @@ export function CompareScreen(): ReactNode {
   const { scanIds = '' } = useLocalSearchParams();
   const scans = useLiveQuery(observeScans, { ids: String(scanIds).split(',', 2) });
   const [laterScan, earlierScan] = scans ?? [];
+  const interval =
+    earlierScan && laterScan && (formatInterval(earlierScan.createdAt, laterScan.createdAt) ?? 'Under a day');
   return (
-    <Screen title="Compare">
+    <Screen
+      title="Compare"
+      headerContent={
+        interval && (
+          <Figure value={interval} label="Between the scans" color="chalk" labelColor="chalkMuted" />
+        )
+      }
+    >
       <ScrollContent>
         {earlierScan && laterScan && <Comparison earlierScan={earlierScan} laterScan={laterScan} />}
         {scans && !earlierScan && (

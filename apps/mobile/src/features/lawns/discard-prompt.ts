@@ -1,6 +1,7 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
+import { useUnloadWarning } from '@/platform/use-unload-warning';
 import { confirmAction } from '@/ui';
 
 export function confirmDiscard(): Promise<boolean> {
@@ -17,6 +18,7 @@ export function confirmDiscard(): Promise<boolean> {
 export function useDiscardPrompt(isDirty: boolean): () => void {
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
+  useUnloadWarning(isDirty);
   usePreventRemove(isDirty, async ({ data }) => {
     if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });

@@ -24,7 +24,7 @@ import {
   SearchField,
   SPACING,
 } from '@/ui';
-import { ActiveLawnChip } from './active-lawn-chip';
+import { ActiveLawnToggle } from './active-lawn-toggle';
 
 const MAX_LAWN_COUNT_WITHOUT_SEARCH = 5;
 
@@ -44,9 +44,7 @@ function LawnRow({ lawn }: { lawn: Lawn }): ReactNode {
         onPress={() => router.navigate(`/lawns/${lawn.id}`)}
         style={styles.link}
       />
-      <View style={styles.chip}>
-        <ActiveLawnChip lawn={lawn} />
-      </View>
+      <ActiveLawnToggle lawn={lawn} />
     </Row>
   );
 }
@@ -121,7 +119,11 @@ export function LawnListScreen(): ReactNode {
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  row: { borderBottomWidth: 1, borderColor: colors.hairline, backgroundColor: colors.surface },
+  row: {
+    paddingRight: SPACING.md,
+    borderBottomWidth: 1,
+    borderColor: colors.hairline,
+    backgroundColor: colors.surface,
+  },
   link: { flex: 1, borderBottomWidth: 0 },
-  chip: { maxWidth: '45%', paddingRight: SPACING.lg, paddingVertical: SPACING.sm },
 }));

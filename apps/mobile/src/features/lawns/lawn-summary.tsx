@@ -5,7 +5,7 @@ import { describeLawnGrasses } from '@/components/describe-lawn-grasses';
 import type { Lawn } from '@/database/records';
 import { useToday } from '@/state/use-today';
 import { Card, Column, createThemedStyles, Figure, formatDate, Row, SPACING, Text } from '@/ui';
-import { ActiveLawnChip } from './active-lawn-chip';
+import { ActiveLawnToggle } from './active-lawn-toggle';
 import { SUN_LABELS } from './sun-labels';
 
 export function LawnSummary({ lawn, lawnContext }: { lawn: Lawn; lawnContext: LawnContext }): ReactNode {
@@ -21,15 +21,15 @@ export function LawnSummary({ lawn, lawnContext }: { lawn: Lawn; lawnContext: La
   ].filter(Boolean);
   return (
     <Card>
-      <Row wrap>
-        <Column gap="none" style={styles.facts}>
+      <Row>
+        <Column gap="none" fill>
           <Text variant="heading">{describeLawnGrasses(lawn, country)}</Text>
           {facts.length > 0 && <Text color="textMuted">{facts.join(' · ')}</Text>}
         </Column>
-        <ActiveLawnChip lawn={lawn} />
+        <ActiveLawnToggle lawn={lawn} />
       </Row>
       {targets && (
-        <Row wrap style={styles.figures}>
+        <Row wrap gap="lg" justify="space-between" style={styles.figures}>
           <Figure
             label="Mowing height"
             value={formatQuantity({ ...targets.mowHeightMm, unit: 'mm' }, units)}
@@ -45,6 +45,5 @@ export function LawnSummary({ lawn, lawnContext }: { lawn: Lawn; lawnContext: La
 }
 
 const useStyles = createThemedStyles((colors) => ({
-  facts: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
-  figures: { columnGap: SPACING.xl, paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.hairline },
+  figures: { paddingTop: SPACING.md, borderTopWidth: 1, borderColor: colors.hairline },
 }));

@@ -1,6 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactNode } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { JOURNAL_KINDS } from '@/components/journal-entry-row';
 import { observeJournalEntries } from '@/database/journal-entries';
 import type { JournalEntry } from '@/database/records';
@@ -20,8 +19,6 @@ import {
 import { ENTRY_KINDS } from './entry-form-schema';
 import type { EntryDraft } from './entry-sheet';
 
-const MIN_BUTTON_WIDTH = 136;
-
 interface LogButtonsProps {
   lawnId: string;
   onPress: (draft: EntryDraft) => void;
@@ -35,7 +32,6 @@ function describeLastEntry(entry: JournalEntry | undefined, today: string): stri
 
 function LogButton({ lawnId, kind, onPress }: LogButtonsProps & Pick<JournalEntry, 'kind'>): ReactNode {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
   const { label, icon, tone } = JOURNAL_KINDS[kind];
   const lastEntry = useLiveQuery(observeJournalEntries, { lawnId, kind, limit: 1 })?.[0];
   const caption = describeLastEntry(lastEntry, useToday());
@@ -44,10 +40,10 @@ function LogButton({ lawnId, kind, onPress }: LogButtonsProps & Pick<JournalEntr
       aria-label={`Log ${kind}`}
       accessibilityHint={lastEntry && `Last logged: ${caption}`}
       onPress={() => onPress({ lawnId, kind })}
-      style={[styles.button, { flexBasis: MIN_BUTTON_WIDTH * fontScale }]}
+      style={styles.button}
     >
       <Icon glyph={icon} color={tone} />
-      <Column gap="none" fill>
+      <Column gap="none" style={styles.texts}>
         <Row gap="none" justify="space-between">
           <Text variant="button">{label}</Text>
           <Icon glyph={Plus} color="textMuted" size={16} />
@@ -74,7 +70,8 @@ export function LogButtons(props: LogButtonsProps): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   button: {
     flexGrow: 1,
-    flexShrink: 1,
+    minWidth: '48%',
+    maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.sm,
@@ -84,4 +81,5 @@ const useStyles = createThemedStyles((colors) => ({
     borderColor: colors.outline,
     backgroundColor: colors.surface,
   },
+  texts: { flexGrow: 1, flexShrink: 1 },
 }));

@@ -18,14 +18,22 @@ const CALCULATOR_LINKS: Record<MonthTask['id'], { calculator: CalculatorId; labe
   'prepare-seedbed': { calculator: 'seed', label: 'How much seed?' },
 };
 
-/** Shows a task with links to the scans and the calculator that it needs. */
-export function TaskRow({ task, plan }: { task: MonthTask; plan: LawnPlan }): ReactNode {
+interface TaskProps {
+  task: MonthTask;
+  plan: LawnPlan;
+}
+
+export function TaskIcon({ kind, size }: { kind: MonthTask['kind']; size?: number }): ReactNode {
+  return <Icon glyph={TASK_KINDS[kind].icon} color={TASK_KINDS[kind].tone} size={size} />;
+}
+
+/** The text of a task, with links to the scans and the calculator that it needs. */
+export function TaskDetails({ task, plan }: TaskProps): ReactNode {
   const { country } = useSettings();
-  const { icon, tone } = TASK_KINDS[task.kind];
   const link = CALCULATOR_LINKS[task.id];
   const scans = task.weedGuideIds?.flatMap((id) => plan.weedScanByGuideId.get(id) ?? []);
   return (
-    <ListRow title={task.title} leading={<Icon glyph={icon} color={tone} />} style={styles.row}>
+    <>
       <Text color="textMuted">{task.text}</Text>
       {(link ?? scans) && (
         <Row wrap style={styles.links}>
@@ -48,6 +56,14 @@ export function TaskRow({ task, plan }: { task: MonthTask; plan: LawnPlan }): Re
           )}
         </Row>
       )}
+    </>
+  );
+}
+
+export function TaskRow({ task, plan }: TaskProps): ReactNode {
+  return (
+    <ListRow title={task.title} leading={<TaskIcon kind={task.kind} />} style={styles.row}>
+      <TaskDetails task={task} plan={plan} />
     </ListRow>
   );
 }

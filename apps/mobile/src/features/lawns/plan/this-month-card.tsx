@@ -5,8 +5,8 @@ import { StyleSheet } from 'react-native';
 import { observeLawns } from '@/database/lawns';
 import { useLiveQuery } from '@/state/use-live-query';
 import { useSettings } from '@/state/use-settings';
-import { Column, Icon, ListRow, Row, RowGroup, Section, SPACING, Text } from '@/ui';
-import { TASK_KINDS } from './task-kinds';
+import { Column, ListRow, Row, RowGroup, Section, SPACING, Text } from '@/ui';
+import { TaskIcon } from './task-row';
 import { useLawnPlan } from './use-lawn-plan';
 
 const MAX_TASK_COUNT = 3;
@@ -42,7 +42,7 @@ function TaskSummary({ lawnId }: { lawnId: string }): ReactNode {
           <Column gap="xs" style={styles.tasks}>
             {tasks.slice(0, MAX_TASK_COUNT).map(({ id, kind, title }) => (
               <Row key={id}>
-                <Icon glyph={TASK_KINDS[kind].icon} color={TASK_KINDS[kind].tone} size={18} />
+                <TaskIcon kind={kind} size={18} />
                 <Text>{title}</Text>
               </Row>
             ))}

@@ -1,16 +1,15 @@
 import type { PlanMonth } from '@lawn/agronomy';
-import ChevronDown from 'lucide-react-native/icons/chevron-down';
-import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { RegionFields } from '@/components/region-fields';
 import { updateSettings } from '@/database/settings';
 import { useServices } from '@/services/services';
 import { useSettings } from '@/state/use-settings';
-import { Banner, Column, Icon, ListRow, RowGroup, Screen, ScrollContent, Text } from '@/ui';
+import { Banner, Column, RowGroup, Screen, ScrollContent, Text } from '@/ui';
 import { ReminderSetting } from '../reminders/reminder-setting';
 import { useRouteLawn } from '../use-route-lawn';
+import { ExpandableRow } from './expandable-row';
 import { TaskRow } from './task-row';
 import { useLawnPlan, type LawnPlan } from './use-lawn-plan';
 import { YearCalendar } from './year-calendar';
@@ -27,17 +26,17 @@ function ClimatePrompt(): ReactNode {
 
 function MonthPanel({ month, plan }: { month: PlanMonth; plan: LawnPlan }): ReactNode {
   const isCurrent = month === plan.months[0];
-  const [isExpanded, setIsExpanded] = useState(isCurrent);
   return (
     <RowGroup>
-      <ListRow
+      <ExpandableRow
         title={isCurrent ? `${month.name} · this month` : month.name}
-        subtitle={isExpanded ? undefined : month.tasks.map(({ title }) => title).join(' · ')}
-        trailing={<Icon glyph={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={20} />}
-        aria-expanded={isExpanded}
-        onPress={() => setIsExpanded(!isExpanded)}
-      />
-      {isExpanded && month.tasks.map((task) => <TaskRow key={task.id} task={task} plan={plan} />)}
+        summary={month.tasks.map(({ title }) => title).join(' · ')}
+        isInitiallyExpanded={isCurrent}
+      >
+        {month.tasks.map((task) => (
+          <TaskRow key={task.id} task={task} plan={plan} />
+        ))}
+      </ExpandableRow>
     </RowGroup>
   );
 }
