@@ -75,14 +75,18 @@ interface OptionRowProps extends Omit<ListRowProps, 'trailing'> {
   isSelected: boolean;
 }
 
+export function OptionMark({ role, isSelected }: Pick<OptionRowProps, 'role' | 'isSelected'>): ReactNode {
+  const glyph = OPTION_GLYPHS[role][isSelected ? 'selected' : 'unselected'];
+  return <Icon glyph={glyph} color={isSelected ? 'primary' : 'outline'} size={24} />;
+}
+
 /** A row that is one checkbox or radio button. */
 export function OptionRow({ isSelected, ...props }: OptionRowProps): ReactNode {
-  const glyph = OPTION_GLYPHS[props.role][isSelected ? 'selected' : 'unselected'];
   return (
     <ListRow
       {...props}
       aria-checked={isSelected}
-      trailing={<Icon glyph={glyph} color={isSelected ? 'primary' : 'outline'} size={24} />}
+      trailing={<OptionMark role={props.role} isSelected={isSelected} />}
     />
   );
 }

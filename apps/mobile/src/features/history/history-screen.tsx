@@ -127,4 +127,6 @@ export function HistoryScreen(): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ headerButton: { borderWidth: 0, paddingHorizontal: SPACING.md } });
+const styles = StyleSheet.create({
+  headerButton: { maxWidth: '32%', borderWidth: 0, paddingHorizontal: SPACING.sm },
+});

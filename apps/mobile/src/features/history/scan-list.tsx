@@ -41,6 +41,7 @@ export function ScanList({
         <ScanRow
           scan={item}
           isSelected={checkedIds?.has(item.id)}
+          isNoteShown
           onPress={checkedIds ? toggleScan : undefined}
           onLongPress={toggleScan}
         />
