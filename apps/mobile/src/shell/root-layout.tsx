@@ -3,6 +3,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
+import { usePdfPreload } from '@/features/export/pdf/use-pdf-preload';
 import { ReminderScheduler } from '@/features/lawns/reminders/reminder-scheduler';
 import { OnboardingScreen } from '@/features/onboarding/onboarding-screen';
 import { useEntitlementRefresh } from '@/features/premium/use-entitlement-refresh';
@@ -15,6 +16,7 @@ export function RootLayout(): ReactNode {
   const { primary, background, surface, text, hairline } = useColors();
   const baseTheme = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
   useEffect(() => hideSplashScreen(), []);
+  usePdfPreload();
   useEffect(() => {
     if (onboardingDone) requestPersistentStorage();
   }, [onboardingDone]);

@@ -61,12 +61,12 @@ function createFindingRow(typesetter: Typesetter, finding: Finding, pageNumber: 
   return createRow([{ ...nameLine, shapes: [...nameLine.shapes, ...reference.shapes] }, detailLine], width);
 }
 
-/** Lists the rows that fit in `maxHeight`, and says how many do not. */
+/** Lists the rows that fit in `maxHeight`, and says so if some do not. */
 function createSummary(typesetter: Typesetter, title: string, rows: Box[], maxHeight: number): Box {
   if (rows.length === 0) return stackBoxes([]);
   const { box, overflow } = fillColumn([typesetter.createLine(title, 'heading'), ...rows], maxHeight);
   if (overflow.length === 0) return box;
-  const remark = typesetter.createLine(`And ${overflow.length} more: see the pages that follow.`, 'caption');
+  const remark = typesetter.createLine('There is more in the pages that follow.', 'caption');
   return stackBoxes([box, { ...remark, spaceBefore: ROW_PADDING }]);
 }
 

@@ -17,8 +17,8 @@ const HEADER_GAP = 10;
 const SECTION_GAP = 26;
 const FOOTER_GAP = 6;
 const PAGE_NUMBER_WIDTH = 80;
-/** A section that will break starts on the current page only if this much height remains below its header. */
-const MIN_BODY_HEIGHT = 320;
+/** Leaves room for the photo and a few lines below the header of a section that breaks. */
+const MIN_BODY_HEIGHT = 260;
 
 /** Flows sections onto pages. */
 class SectionFlow {
@@ -45,14 +45,22 @@ class SectionFlow {
     const title = typesetter.createTruncatedLine(formatContinuation(section.name), contentWidth, 'heading');
     const runningHead = stackBoxes([title, { ...createRule(contentWidth), spaceBefore: 4 }]);
 
-    const bodyHeight = this.bottom - this.y - measureColumn(header) - HEADER_GAP;
-    if (bodyHeight < MIN_BODY_HEIGHT && fillBody(body, bodyHeight).overflow.length > 0) this.addPage();
+    if (this.needsNewPage(header, body)) this.addPage();
     const pageIndex = this.pages.length - 1;
     this.addBoxes(header, fillColumn, runningHead);
     this.y += HEADER_GAP;
     this.addBoxes(body, fillBody, runningHead);
     this.y += SECTION_GAP;
     return pageIndex;
+  }
+
+  /** A section starts on the current page if it fits there, or would break on a new page too. */
+  private needsNewPage(header: Box[], body: Box[]): boolean {
+    const getBodyHeight = (top: number): number => this.bottom - top - measureColumn(header) - HEADER_GAP;
+    const fitsBelow = (top: number): boolean =>
+      getBodyHeight(top) >= 0 &&
+      fillTwoColumns(body, getBodyHeight(top), this.contentWidth).overflow.length === 0;
+    return !fitsBelow(this.y) && (getBodyHeight(this.y) < MIN_BODY_HEIGHT || fitsBelow(PAGE_MARGIN));
   }
 
   private addBoxes(

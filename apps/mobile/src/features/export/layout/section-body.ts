@@ -10,7 +10,7 @@ import type { Typesetter } from './typesetter';
 const CARD_GAP = 10;
 const PARAGRAPH_GAP = 4;
 const BULLET_INDENT = 8;
-const MAX_PHOTO_HEIGHT = 230;
+const MAX_PHOTO_HEIGHT = 210;
 const PLACEHOLDER_HEIGHT = 60;
 const PLACEHOLDER_TEXT = 'Photo missing';
 
@@ -68,24 +68,18 @@ function createGuideCard(typesetter: Typesetter, card: GuideCard, width: number)
 
 /** The part of a section that is set in columns of `width`: the photo and the care guide. */
 export function createSectionBody(typesetter: Typesetter, section: ReportSection, width: number): Box[] {
-  const { features, cards, sources } = section.guide;
+  const { features, cards } = section.guide;
   const cardBoxes = cards.flatMap((card, index) => {
     const boxes = createGuideCard(typesetter, card, width);
     if (card.section === 'main' || card.section === cards[index - 1]?.section) return boxes;
-    const title = typesetter.createLine(GUIDE_SECTION_TITLES[card.section], 'heading');
-    const heading = [createRule(width), { ...title, spaceBefore: 6 }];
+    const heading = [typesetter.createLine(GUIDE_SECTION_TITLES[card.section], 'heading')];
     return addSpaceBefore(CARD_GAP, attachHeading(heading, addSpaceBefore(PARAGRAPH_GAP, boxes)));
   });
   const bullets = features.flatMap((text) => createBullet(typesetter, text, width));
-  const hostnames = new Set(sources.map(({ url }) => new URL(url).hostname.replace(/^www\./, '')));
-  const sourceText = hostnames.size > 0 ? `Sources: ${[...hostnames].join(', ')}` : '';
-  const sourceBoxes = addSpaceBefore(CARD_GAP, typesetter.createParagraph(sourceText, width, 'caption'));
   return [
     ...(section.photo ? [createPhoto(section.photo, width)] : []),
     ...(section.photo === null ? [createPlaceholder(typesetter, width)] : []),
     ...createCard(typesetter, 'Distinguishing features', bullets),
-    ...cardBoxes.slice(0, -1),
-    // The sources never start a page on their own.
-    ...attachHeading(cardBoxes.slice(-1), sourceBoxes),
+    ...cardBoxes,
   ];
 }

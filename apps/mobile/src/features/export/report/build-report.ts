@@ -1,4 +1,4 @@
-import { formatArea, selectWeedFindings } from '@lawn/agronomy';
+import { formatArea, selectWeedFindings, type BuiltCareGuide } from '@lawn/agronomy';
 import { describeLawnGrasses } from '@/components/describe-lawn-grasses';
 import { getLawn } from '@/database/lawns';
 import type { Lawn, Scan } from '@/database/records';
@@ -25,6 +25,15 @@ export interface ReportRequest {
   includeNotes: boolean;
 }
 
+/** Without them, most sections fit on one page. A plausible danger remains among the hazards. */
+function omitLookAlikes(guide: BuiltCareGuide): BuiltCareGuide {
+  const cards = guide.cards.map((card) => ({
+    ...card,
+    lists: card.lists.filter(({ title }) => title !== 'Look-alikes'),
+  }));
+  return { ...guide, cards };
+}
+
 async function buildSection(
   services: Services,
   scan: Scan,
@@ -33,6 +42,7 @@ async function buildSection(
   const lawn = await getLawn(services.database, scan.lawnId);
   const lawnContext = await getLawnContext(services, scan.lawnId);
   const { country } = lawnContext;
+  const guide = buildScanGuide(scan, lawnContext);
   return {
     name: getScanName(scan, country),
     scientificName: scan.scientificName,
@@ -41,9 +51,9 @@ async function buildSection(
     isUncertain: isScanUncertain(scan),
     details: [
       `Scanned ${formatDateTime(scan.createdAt)}`,
-      ...(lawn ? [lawn.name, describeLawnGrasses(lawn, country)] : []),
+      ...(lawn ? [`Lawn: ${lawn.name} (${describeLawnGrasses(lawn, country)})`] : []),
     ],
-    guide: buildScanGuide(scan, lawnContext),
+    guide: scan.confidence === 'high' ? omitLookAlikes(guide) : guide,
     note: includeNotes ? scan.note.trim() : '',
     photo: includePhotos ? await readReportPhoto(services.photoStore, scan.imagePath) : undefined,
   };

@@ -1,4 +1,4 @@
-import { formatList, listMonthTasks, listPlanMonths } from '@lawn/agronomy';
+import { formatList, listMonthTasks, listPlanMonths, type MonthTask } from '@lawn/agronomy';
 import type { Category, LawnContext } from '@lawn/contract';
 import dayjs from 'dayjs';
 import { isDanger } from '@/state/scan-guide';
@@ -41,19 +41,27 @@ function listFindingSteps(findings: Finding[], title: string, advice: string): N
   return [{ title, text: `${formatList(names)}: ${advice}` }];
 }
 
-/** Lists this month's tasks, then each remaining weed under the first month that has a task for it. */
+function isWeedTask({ kind }: MonthTask): boolean {
+  return kind === 'weed';
+}
+
+function convertTasksToSteps(tasks: MonthTask[], monthName: string): NextStep[] {
+  return tasks.map(({ title, text }) => ({ title: `${monthName}: ${title}`, text }));
+}
+
+/** Lists each weed under the first month that has a task for it, then this month's routine care. */
 function listScheduledSteps(weedTaxonIds: readonly string[], lawnContext: LawnContext): NextStep[] {
+  const months = listPlanMonths({ lawnContext });
   let remainingIds = weedTaxonIds;
-  return listPlanMonths({ lawnContext }).flatMap(({ name, startDate }, monthOffset) => {
+  const weedSteps = months.flatMap(({ name, startDate }) => {
     const query = { lawnContext, month: dayjs(startDate).month() + 1 };
     const dueIds = remainingIds.filter((id) =>
-      listMonthTasks({ ...query, weedTaxonIds: [id] }).some(({ kind }) => kind === 'weed'),
+      listMonthTasks({ ...query, weedTaxonIds: [id] }).some(isWeedTask),
     );
     remainingIds = remainingIds.filter((id) => !dueIds.includes(id));
-    return listMonthTasks({ ...query, weedTaxonIds: dueIds })
-      .filter(({ kind }) => monthOffset === 0 || kind === 'weed')
-      .map(({ title, text }) => ({ title: `${name}: ${title}`, text }));
+    return convertTasksToSteps(listMonthTasks({ ...query, weedTaxonIds: dueIds }).filter(isWeedTask), name);
   });
+  return [...weedSteps, ...convertTasksToSteps(months[0]!.tasks, 'This month')];
 }
 
 export function listNextSteps(
