@@ -32,7 +32,7 @@ export async function startServer(
     await serveRequests(loadConfiguration(environment, defaultWebDirectory));
   } catch (error) {
     if (!(error instanceof ConfigurationError)) throw error;
-    console.error(error.message);
+    process.stderr.write(`${error.message}\n`);
     process.exit(1);
   }
 }
