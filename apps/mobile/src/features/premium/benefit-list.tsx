@@ -11,12 +11,12 @@ export function BenefitList(): ReactNode {
         <ListRow
           icon={Camera}
           title="Unlimited scans"
-          subtitle={`Every patch of every lawn, not ${LIMITS.freeScansPerDay} a day`}
+          subtitle={`The free plan has ${LIMITS.freeScansPerDay} a day`}
         />
         <ListRow
           icon={MessageCircle}
           title="Unlimited expert chat"
-          subtitle={`As many questions as it takes, not ${LIMITS.freeChatMessagesPerDay} a day`}
+          subtitle={`The free plan has ${LIMITS.freeChatMessagesPerDay} messages a day`}
         />
       </RowGroup>
       <Text variant="caption" color="textMuted" isCentered>

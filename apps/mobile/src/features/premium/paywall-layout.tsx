@@ -35,7 +35,7 @@ export function PaywallLayout({ headline, detail, children }: PaywallLayoutProps
       </Row>
       <ScrollView contentContainerStyle={styles.scrollContent}>
         <Column align="center" gap="sm" style={[layoutStyles.contentWidth, styles.hero]}>
-          <Logo size={56} />
+          <Logo size={72} />
           <Heading variant="title" color="chalk" isCentered>
             {headline}
           </Heading>

@@ -63,7 +63,7 @@ export function SubscriptionOffer({ service }: { service: EntitlementService }):
           onPress={() => purchaseProduct(product.productId)}
         />
         <Text variant="caption" color="textMuted" isCentered>
-          {`Renews automatically at ${describePrice(product)} until you cancel in ${STORE_NAME}. Cancel at least 24 hours before a renewal to avoid its charge.`}
+          {`Renews automatically at ${describePrice(product)} until you cancel in ${STORE_NAME}, at least 24 hours before a renewal.`}
         </Text>
       </>
     );

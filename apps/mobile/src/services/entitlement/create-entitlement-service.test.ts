@@ -34,8 +34,8 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
 
   test('lists the recurring price of each plan', async () => {
     expect(await service.listProducts()).toMatchObject([
-      { productId: 'premium_annual', period: 'annual', displayPrice: '£19.99', price: 19.99 },
       { productId: 'premium_monthly', period: 'monthly', displayPrice: '£2.99', price: 2.99 },
+      { productId: 'premium_annual', period: 'annual', displayPrice: '£19.99', price: 19.99 },
     ]);
   });
 

@@ -30,9 +30,9 @@ function convertProduct(product: ProductSubscription, period: PremiumProduct['pe
   return [];
 }
 
-/** Returns the Premium plans among `products`, annual first. */
+/** Returns the Premium plans among `products`, monthly first. */
 export function selectPremiumProducts(products: ProductSubscription[]): StoreProduct[] {
-  return (['annual', 'monthly'] as const).flatMap((period) => {
+  return (['monthly', 'annual'] as const).flatMap((period) => {
     const product = products.find(({ id }) => id === PREMIUM_PRODUCT_IDS[period]);
     return product ? convertProduct(product, period) : [];
   });
