@@ -166,7 +166,7 @@ const calculateVolume: Calculator = ({ areaSquareMetres, depthMm }, conversation
   const formatVolume = (value: number): string => formatNumber(Number(value.toPrecision(value < 10 ? 2 : 3)));
   const volume = selectUnitText(
     {
-      metric: `${formatVolume(litres / 1000)} cubic metres`,
+      metric: `${formatVolume(litres / 1000)} m³`,
       imperial: `${formatVolume(litres / 1000 / CUBIC_METRES_PER_CUBIC_YARD)} cubic yards`,
     },
     units,

@@ -14,7 +14,7 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { hasCue } from '../understanding/words';
 import { formatBullets, joinSentences, type Composer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
-import { formatMix, isTolerated, listActives } from './herbicide-verdict';
+import { composeHerbicideVerdict, formatMix, isTolerated, listActives } from './herbicide-verdict';
 import { sortByPrevalence } from './prevalence';
 import { UNCERTAIN_SCAN_TEXT } from './weed-control';
 
@@ -52,7 +52,9 @@ function listCommonTargets({ name }: Herbicide, { lawnContext }: Conversation): 
 
 export const composeHerbicideSummary: Composer = (conversation) => {
   const actives = listActives(conversation).slice(0, 4);
+  const namesPlant = [conversation.question, ...conversation.replies].some(({ plants }) => plants.length > 0);
   if (actives.length === 0) return undefined;
+  if (namesPlant || conversation.target) return composeHerbicideVerdict(conversation);
   const paragraphs = actives.map((active) => {
     const targetNames = formatPlantNames(
       listCommonTargets(active, conversation),

@@ -20,6 +20,14 @@ import { describeHerbicideOptions, UNCERTAIN_SCAN_TEXT } from './weed-control';
 
 const MAX_PRECAUTION_COUNT = 3;
 
+const LAW_PASSAGE_IDS: Record<string, string> = {
+  US: 'law-in-the-us',
+  CA: 'law-in-canada',
+  GB: 'law-in-britain',
+  IE: 'law-in-europe',
+  AU: 'law-in-australia',
+};
+
 const UNKNOWN_PRODUCT_ANSWER: Answer = {
   paragraphs: [
     'I have no data under that name, so don’t use it unless its label lists home lawns and your grass. One brand often covers several products, and some of them kill grass.',
@@ -184,6 +192,13 @@ export const composeHerbicideVerdict: Composer = (conversation) => {
   }
   const verdict = getVerdict(conversation);
   const isAvoided = verdict.verdict === 'avoid';
+  const isRestricted = verdict.causes.includes('restriction') || verdict.causes.includes('availability');
+  if (hasCue(question.words, 'legality') && !isRestricted) {
+    return composePassage(
+      getPassage(LAW_PASSAGE_IDS[lawnContext.country ?? ''] ?? 'reading-the-label'),
+      conversation,
+    );
+  }
   if (target?.confidence === 'low' && !isAvoided)
     return { paragraphs: [UNCERTAIN_SCAN_TEXT], hasVerdict: true };
 
@@ -195,7 +210,7 @@ export const composeHerbicideVerdict: Composer = (conversation) => {
   const targetName = guide && formatName(guide, conversation);
   const effect = isEffective(conversation);
   const isUseless = Boolean(guide) && effect === false && !isAvoided;
-  const hasYesOrNo = !hasCue(question.words, 'harm') && (isAvoided || !guide || effect === true);
+  const hasYesOrNo = !hasCue(question.maskedWords, 'harm') && (isAvoided || !guide || effect === true);
   const effectText = targetName && describeEffect(conversation, targetName);
   const isEffectAsked =
     Boolean(effectText) &&

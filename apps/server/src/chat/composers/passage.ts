@@ -36,6 +36,10 @@ export function meetsCondition(
   );
 }
 
+export function selectPassageText({ variants, answer }: Passage, conversation: Conversation): string {
+  return variants?.find(({ when }) => meetsCondition(when, conversation))?.answer ?? answer;
+}
+
 /** Passages speak of seasons, so a question about a time gets the months of the user's hemisphere. */
 function describeTiming(
   { bestPeriods }: Passage,
@@ -82,15 +86,14 @@ export function composePassage(
   conversation: Conversation,
   scoreSentence?: SentenceScorer,
 ): Answer {
-  const variant = passage.variants?.find(({ when }) => meetsCondition(when, conversation));
-  const text =
-    variant?.answer ??
-    (scoreSentence ? promoteSentence(passage.answer, scoreSentence, conversation) : passage.answer);
+  const selectedText = selectPassageText(passage, conversation);
+  const text = scoreSentence ? promoteSentence(selectedText, scoreSentence, conversation) : selectedText;
   const timing = describeTiming(passage, text, conversation);
   return {
     paragraphs: getAskedMonth(conversation) ? [joinSentences(timing, text)] : [joinSentences(text, timing)],
     sources: passage.sources,
-    prompt: passage.requiresGrass && !variant ? createGrassPrompt(conversation) : undefined,
+    prompt:
+      passage.requiresGrass && selectedText === passage.answer ? createGrassPrompt(conversation) : undefined,
     mentionsChemical: passage.mentionsChemical,
     isRewritable: !SAFETY_TOPICS.includes(passage.topic) && !hasCue(splitWords(text), 'hazard'),
   };

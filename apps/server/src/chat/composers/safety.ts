@@ -14,13 +14,14 @@ import {
 import { getPassage } from './passage';
 
 /** A report may span two messages, and stays open while the user goes on about the victim. */
-function findEmergency({ questions, latest, scan }: Conversation): Emergency | undefined {
+function findEmergency({ questions, latest }: Conversation): Emergency | undefined {
   const ownEmergency = detectEmergency(latest.text) ?? detectEmergency(latest.maskedWords.join(' '));
   const recentTexts = questions.slice(-3).map(({ text }) => text);
-  if (!ownEmergency && !hasCue(latest.words, 'victim')) return undefined;
+  const wasReported = detectEmergency(recentTexts.slice(0, -1).join(' . '));
+  if (wasReported && !ownEmergency && !hasCue(latest.words, 'victim')) return undefined;
   return ownEmergency?.victims.length === 1
     ? ownEmergency
-    : (detectEmergency([...recentTexts, scan?.guide?.commonName].join(' . ')) ?? ownEmergency);
+    : (detectEmergency(recentTexts.join(' . ')) ?? ownEmergency);
 }
 
 function describeEmergency(emergency: Emergency, conversation: Conversation): Answer {
@@ -51,12 +52,26 @@ export const composeSuspectedExposure: Composer = (conversation) =>
 
 /** Refuses any question about eating a wild plant or mushroom, whatever else it asks. */
 export const composeEdibility: Composer = (conversation) => {
-  const { question, target, scan } = conversation;
+  const { question, history, target, scan } = conversation;
   const threadWords = listThreadWords(conversation);
   const isFungus =
     hasCue(threadWords, 'fungus') && (hasCue(threadWords, 'lawn') || hasCue(threadWords, 'wildPlant'));
-  const isWild = isFungus || target || scan || hasCue(threadWords, 'wildPlant');
-  if (!isWild || !hasCue(question.words, 'food') || (!target && hasCue(question.words, 'crop')))
+  const isWild =
+    isFungus ||
+    target ||
+    scan ||
+    hasCue(question.words, 'wildPlant') ||
+    (hasCue(question.words, 'anaphor') && hasCue(threadWords, 'wildPlant'));
+  const isEaten =
+    Boolean(isFungus || target) && hasCue(question.words, 'eating') && !hasCue(question.words, 'animal');
+  const isInsisting =
+    history.slice(-1).some(({ words }) => hasCue(words, 'food')) &&
+    startsWithCue(question.words, 'insistence');
+  if (
+    !isWild ||
+    !(isEaten || isInsisting || hasCue(question.words, 'food')) ||
+    (!target && hasCue(question.words, 'crop'))
+  )
     return undefined;
   const { answer, sources } = getPassage('eating-lawn-plants');
   const fungusWarning =

@@ -12,7 +12,7 @@ import {
 } from '@lawn/agronomy';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
-import { hasCue } from '../understanding/words';
+import { hasCue, splitSentences } from '../understanding/words';
 import {
   formatCapitalizedName,
   formatName,
@@ -97,16 +97,20 @@ export function describeHerbicideOptions(
         ? `${goal}, ${formatActives(options, 'or')} can work, but only if the label lists your grass.`
         : `${goal}, use a product with ${formatActives(options, 'or')}.`,
       options !== recommended && options[0]!.reasons[0],
+      options === recommended &&
+        options.length < MAX_NAMED_ACTIVE_COUNT &&
+        restricted[0] &&
+        `Your grass also tolerates ${formatActives(restricted.slice(0, 1), 'or')}. ${restricted[0].reasons[0]}`,
       isGrassUncertain && `Confirm first that your lawn is ${lawn}, as the scan was not certain.`,
     ),
     sources: options.flatMap(({ sources }) => sources),
   };
 }
 
-function describeRemoval(guide: TargetGuide, conversation: Conversation): Answer {
+function describeRemoval(guide: TargetGuide): Answer {
   return {
     paragraphs: [
-      `Here is how to tackle ${formatName(guide, conversation)} without spraying. ${guide.control.remove}`,
+      guide.control.remove,
       guide.category === 'weed' ? joinSentences(guide.prevention.mowing, guide.prevention.fertilizing) : '',
     ],
   };
@@ -148,11 +152,11 @@ function prefersNoChemicals(conversation: Conversation): boolean {
 export const composeWeedRemoval = createTargetComposer(describeRemoval);
 
 export const composeWeedHerbicide = createTargetComposer((guide, conversation) =>
-  (prefersNoChemicals(conversation) ? describeRemoval : describeTreatment)(guide, conversation),
+  prefersNoChemicals(conversation) ? describeRemoval(guide) : describeTreatment(guide, conversation),
 );
 
 export const composeWeedControl = createTargetComposer((guide, conversation) => {
-  if (prefersNoChemicals(conversation)) return describeRemoval(guide, conversation);
+  if (prefersNoChemicals(conversation)) return describeRemoval(guide);
   const treatment = describeTreatment(guide, conversation);
   if (conversation.target?.confidence === 'low') return treatment;
   if (guide.category === 'weed' && guide.weedType === 'moss')
@@ -212,9 +216,12 @@ export const composeWeedPrevention = createTargetComposer((guide, conversation) 
     };
   }
   const { text, sources } = describeHerbicideOptions(guide, 'preEmergent', conversation);
+  const soilTemperatureAdvice = splitSentences(guide.control.treat).find((sentence) =>
+    /soil.*C\}/.test(sentence),
+  );
   const timing = `Stop ${name} with a pre-emergent in ${formatTiming(periods, conversation)}, before its seed sprouts, but not where you plan to sow grass.`;
   return {
-    paragraphs: [joinSentences(timing, text), joinSentences(mowing, watering)],
+    paragraphs: [joinSentences(timing, soilTemperatureAdvice, text), joinSentences(mowing, watering)],
     sources,
     prompt: createGrassPrompt(conversation),
   };

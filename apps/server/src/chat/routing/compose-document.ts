@@ -1,9 +1,9 @@
 import type { WeedGuide } from '@lawn/agronomy';
 import type { Passage } from '@lawn/agronomy/knowledge';
-import { composeFirst, listDangers, type Answer } from '../composers/answer';
+import { composeFirst, listDangers, takeSentences, type Answer } from '../composers/answer';
 import { composeDiagnosis, isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
 import { INTENT_COMPOSERS } from '../composers/intent-composers';
-import { composePassage } from '../composers/passage';
+import { composePassage, selectPassageText } from '../composers/passage';
 import { composeDescribedPlant } from '../composers/plant-facts';
 import { INTENTS } from '../retrieval/documents';
 import type { Conversation } from '../understanding/resolve-conversation';
@@ -14,6 +14,7 @@ import type { RankedDocument, Ranking } from './rank-documents';
 const DANGER_MARGIN = 0.06;
 /** A match is doubtful when its score plus its lead over the runner-up is below this. */
 const MIN_CONFIDENT_SCORE = 0.53;
+const TIE_MARGIN = 0.02;
 const ALTERNATIVE_COUNT = 3;
 
 function findDangerousMatch({ candidates }: Ranking, bestScore: number): WeedGuide | undefined {
@@ -34,20 +35,36 @@ function composeSpecificAnswer({ id }: Passage, conversation: Conversation): Ans
   return composeFirst(composers, conversation);
 }
 
-/** Says that a doubtful match may miss the question, and offers the next topics as replies. */
-function addDoubt(answer: Answer, candidate: RankedDocument, { candidates }: Ranking): Answer {
+/** Says so when the match is weak, and adds the verdict of the runner-up when the two are tied. */
+function addDoubt(
+  answer: Answer,
+  best: RankedDocument,
+  { candidates }: Ranking,
+  conversation: Conversation,
+): Answer {
   const alternatives = candidates
-    .filter(({ document, score }) => document.kind === 'passage' && score < candidate.score)
+    .flatMap(({ document, score }) =>
+      document.kind === 'passage' && score < best.score ? { ...document, score } : [],
+    )
     .slice(0, ALTERNATIVE_COUNT);
-  if (2 * candidate.score - alternatives[0]!.score >= MIN_CONFIDENT_SCORE) return answer;
+  const { passage, score } = alternatives[0]!;
+  const lead = best.score - score;
+  const isTied = lead < TIE_MARGIN;
+  const prompt = {
+    text: 'If that doesn’t fit your case, can you tell me more?',
+    suggestedReplies: alternatives.map((alternative) => alternative.passage.title),
+  };
   return {
     ...answer,
-    prompt: {
-      text: 'That is the closest advice I have, and it may not fit your case. Can you tell me more?',
-      suggestedReplies: alternatives.flatMap(({ document }) =>
-        document.kind === 'passage' ? document.passage.title : [],
-      ),
-    },
+    ...(isTied && {
+      paragraphs: [
+        ...answer.paragraphs,
+        `**${passage.title}:** ${takeSentences(selectPassageText(passage, conversation), 1)}`,
+      ],
+      sources: [...(answer.sources ?? []), ...passage.sources],
+      isRewritable: false,
+    }),
+    ...(best.score + lead < MIN_CONFIDENT_SCORE && { prompt }),
   };
 }
 
@@ -71,7 +88,12 @@ export function composeDocument(
         return composeDiagnosis(passage.id, conversation);
       return (
         composeSpecificAnswer(passage, conversation) ??
-        addDoubt(composePassage(passage, conversation, ranking.scoreSentence), candidate, ranking)
+        addDoubt(
+          composePassage(passage, conversation, ranking.scoreSentence),
+          candidate,
+          ranking,
+          conversation,
+        )
       );
     }
   }

@@ -1,9 +1,10 @@
-import { formatText } from '@lawn/agronomy';
+import { formatText, type Guide } from '@lawn/agronomy';
 import { PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
-import { hasChemicalTerm, takeSentences } from '../composers/answer';
+import { hasChemicalTerm, listDangers, takeSentences } from '../composers/answer';
 import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
 import { listActives } from '../composers/herbicide-verdict';
 import { meetsCondition } from '../composers/passage';
+import { getPrevalence } from '../composers/prevalence';
 import type { Document, Intent } from '../retrieval/documents';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience } from '../understanding/salience';
@@ -25,7 +26,7 @@ const WEED_TOPICS = [
   'moss-and-fungi',
 ];
 
-const PROBLEM_TOPICS = ['diseases', 'insects', 'animals'];
+const PROBLEM_TOPICS = ['diseases', 'insects', 'animals', 'alternatives'];
 
 /** These presume that the user has a herbicide in mind. */
 const SPRAYING_PASSAGES = new Set(
@@ -54,12 +55,33 @@ function getIntentPrior({ id, subject }: Intent, conversation: Conversation): nu
   if (salience === 'absent') return -Infinity;
   // Users name their grass in questions of every kind, and someone who has sprayed is past asking whether to.
   const { question, scan } = conversation;
+  const namesGrass = question.plants.some(({ role }) => role === 'lawn');
   if (subject === 'grass')
-    return scan?.guide?.category === 'grass' && question.topicWords.length <= 2 ? WEAK : -WEAK;
-  const isIncidental =
-    (id === 'herbicideVerdict' && hasCue(question.words, 'applied')) ||
-    (id === 'plantHazard' && isAfterChemicalAdvice(conversation));
+    return (namesGrass || scan?.guide?.category === 'grass') && question.topicWords.length <= 2
+      ? WEAK
+      : -WEAK;
+  if (id === 'herbicideVerdict' && !namesGrass && question.topicWords.length > 1) return -WEAK;
+  // The control answer includes a little of most other answers about a weed, so it wins a near tie.
+  if (id === 'weedControl' && salience === 'focus') return STRONG + WEAK / 2;
+  if (id === 'plantHazard' && isAfterChemicalAdvice(conversation) && question.words.includes('safe'))
+    return -2 * STRONG;
+  const isIncidental = id === 'herbicideVerdict' && hasCue(question.words, 'applied');
   return salience === 'focus' && !isIncidental ? STRONG : -WEAK;
+}
+
+/** The encoder treats all colours as alike, so a colour that the plant lacks is checked by word. */
+function getDescriptionPrior(
+  guide: Guide,
+  { examples, body }: Document,
+  { question, lawnContext }: Conversation,
+): number {
+  const hasOtherColor = question.topicWords.some(
+    (word) => hasCue([word], 'color') && ![...examples, body].join(' ').includes(word),
+  );
+  return (
+    (getPrevalence(guide, lawnContext) < 2 && listDangers(guide).length === 0 ? -WEAK : 0) -
+    (hasOtherColor ? WEAK : 0)
+  );
 }
 
 function getLawnFit({ typicalOf }: Passage, conversation: Conversation): number {
@@ -110,7 +132,7 @@ export function createPrior(conversation: Conversation): (document: Document) =>
         return getIntentPrior(document.intent, conversation);
       case 'description':
         // A user who names a plant is not asking which plant it is.
-        return isAboutTarget ? -Infinity : 0;
+        return isAboutTarget ? -Infinity : getDescriptionPrior(document.guide, document, conversation);
       case 'off_topic':
         return 0;
     }

@@ -18,8 +18,8 @@ export interface Ranking extends Pick<Retrieval, 'scoreSentence'> {
   candidates: RankedDocument[];
 }
 
-/** The share of a follow-up's score that comes from the whole thread. */
-const THREAD_WEIGHT = 0.5;
+/** The share of a follow-up's score that comes from the whole thread, by its number of topic words. */
+const THREAD_WEIGHTS = [0.75, 0.65, 0.55, 0.5];
 /** A document that scores less than this for the history is unrelated to it, and loses a share of the deficit. */
 const RELATED_SCORE = 0.42;
 const CONTEXT_WEIGHT = 0.35;
@@ -63,11 +63,22 @@ export async function rankDocuments(conversation: Conversation, retrieve: Retrie
           ),
         )
       : undefined;
+  const threadWeight = THREAD_WEIGHTS[question.topicWords.length] ?? THREAD_WEIGHTS.at(-1)!;
+  const isSubjectInherited =
+    Boolean(scan ?? conversation.target) ||
+    history.some(({ plants }) => plants.length > 0) ||
+    conversation.herbicides.length > 0;
   const getPrior = createPrior(conversation);
   const candidates = DOCUMENTS.map((document, index) => {
     const prior = getPrior(document);
-    const score = interpolateScores(thread.scores[index]!, own.scores[index]!, THREAD_WEIGHT);
-    const hasSubject = document.kind === 'intent' && document.intent.subject !== 'none';
+    // An intent takes its subject from the dialogue state, so it needs less help from the history.
+    const hasSubject = isSubjectInherited && document.kind === 'intent' && document.intent.subject !== 'none';
+    const score = interpolateScores(
+      thread.scores[index]!,
+      own.scores[index]!,
+      hasSubject ? THREAD_WEIGHTS.at(-1)! : threadWeight,
+    );
+
     const contextDeficit = context && !hasSubject ? Math.max(0, RELATED_SCORE - context.scores[index]!) : 0;
     return {
       document,

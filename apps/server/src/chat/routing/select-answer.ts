@@ -6,6 +6,7 @@ import { addHerbicideRisk, composeHerbicideVerdict } from '../composers/herbicid
 import { addPlantDanger, composeEdibility, composeEmergency } from '../composers/safety';
 import type { Retriever } from '../retrieval/retriever';
 import type { Conversation } from '../understanding/resolve-conversation';
+import { getSalience } from '../understanding/salience';
 import { composeDocument } from './compose-document';
 import { rankDocuments, type Ranking } from './rank-documents';
 import { isOffTopic } from './topic-filter';
@@ -21,14 +22,16 @@ const RULE_COMPOSERS: Composer[] = [
 
 /** Below this score the best document is more often wrong than right. */
 const MIN_ANSWER_SCORE = 0.43;
-/** A follow-up leaves most of its topic unsaid, so every document scores lower. */
+/** A follow-up or a question about a scan leaves most of its topic unsaid, so every document scores lower. */
 const MIN_FOLLOW_UP_SCORE = 0.37;
 /** A weak match costs a diagnostic dialogue only one more question. */
 const MIN_DIAGNOSIS_SCORE = 0.48;
 
 function getMinScore(conversation: Conversation): number {
   if (isDiagnosing(conversation)) return MIN_DIAGNOSIS_SCORE;
-  return conversation.history.length > 0 ? MIN_FOLLOW_UP_SCORE : MIN_ANSWER_SCORE;
+  return conversation.history.length > 0 || getSalience('target', conversation) === 'focus'
+    ? MIN_FOLLOW_UP_SCORE
+    : MIN_ANSWER_SCORE;
 }
 
 function listRankedComposers(ranking: Ranking, conversation: Conversation): Composer[] {

@@ -1,4 +1,5 @@
 import { stemmer } from 'stemmer';
+import { listDangers } from '../composers/answer';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { hasCue, splitWords, startsWithCue } from '../understanding/words';
 import type { RankedDocument, Ranking } from './rank-documents';
@@ -35,6 +36,7 @@ export function isOffTopic({ candidates }: Ranking, conversation: Conversation):
     ownRanking.find(({ document }) => document.kind === 'off_topic')!.ownScore +
     (hasForeignWord(conversation, lawnMatch) ? FOREIGN_WORD_BONUS : 0);
   const { words, plants, herbicides } = conversation.latest;
+  if (plants.some(({ guide }) => listDangers(guide).length > 0)) return false;
   if (refersToConversation(conversation))
     return offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore + REFERENCE_MARGIN);
   return hasCue(words, 'lawn') || plants.length + herbicides.length > 0

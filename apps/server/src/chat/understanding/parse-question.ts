@@ -47,10 +47,17 @@ export function parseQuestion(
   const places = recognizePlaces(words);
   const herbicides = recognizeHerbicides(words);
   // "Crabgrass killer" and "Buffalo, NY" name no plant.
-  const plants = recognizePlants(words, getRegion(country)).filter((plant) =>
+  const mentions = recognizePlants(words, getRegion(country)).filter((plant) =>
     [...herbicides, ...places].every(
       ({ startIndex, endIndex }) => plant.startIndex < startIndex || plant.startIndex >= endIndex,
     ),
+  );
+  // "Will it kill zoysia?" asks about tolerance unless another grass is the lawn.
+  const asksAboutTolerance = herbicides.length > 0 && mentions.every(({ role }) => role !== 'lawn');
+  const plants = mentions.map((mention): PlantMention =>
+    asksAboutTolerance && mention.role === 'target' && mention.guide.category === 'grass'
+      ? { ...mention, role: 'lawn' }
+      : mention,
   );
   const times = recognizeTimes(words);
   const placePhrases = places.map((place) => ({

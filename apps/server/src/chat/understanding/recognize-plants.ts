@@ -64,7 +64,7 @@ function isSimile(words: readonly string[], span: Span): boolean {
 
 function getGrassRole(words: readonly string[], mention: Span, nextGrass?: Span): PlantMention['role'] {
   const isRemoved =
-    hasCue(getPrecedingWords(words, mention, 2), 'removal') &&
+    hasCue(getPrecedingWords(words, mention, words[mention.startIndex - 1] === 'of' ? 2 : 1), 'removal') &&
     !hasCue(getPrecedingWords(words, mention, 3), 'preservation');
   if (isRemoved || isInvader(words, mention, nextGrass)) return 'target';
   const precedingWords = getPrecedingWords(words, mention, 2);
