@@ -1,3 +1,5 @@
+// The global ReadableStream is a polyfill, which keeps the fake queueMicrotask of the first test that uses it.
+import { ReadableStream } from 'node:stream/web';
 import { HTTP_STATUS_BY_ERROR_CODE } from '@lawn/contract';
 import { http, HttpResponse } from 'msw';
 import { setupServer } from 'msw/native';

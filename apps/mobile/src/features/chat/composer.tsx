@@ -43,7 +43,7 @@ export function Composer({
   const styles = useStyles();
   const { country } = useSettings();
   const [draft, setDraft] = useDraft(draftKey, defaultText);
-  const editCountRef = useRef(0);
+  const latestDraftRef = useRef(draft);
   const text = draft.trim();
   const poisonHelp = useMemo(
     () => findPoisonHelp(text.slice(0, LIMITS.chatMessageLength), country),
@@ -52,13 +52,15 @@ export function Composer({
   const canSend = text.length > 0 && text.length <= LIMITS.chatMessageLength && !isOffline && !isBusy;
 
   function editDraft(newDraft: string): void {
-    editCountRef.current += 1;
+    latestDraftRef.current = newDraft;
     setDraft(newDraft);
   }
 
   async function sendDraft(): Promise<void> {
-    const editCount = editCountRef.current;
-    if (canSend && (await onSend(text)) && editCount === editCountRef.current) setDraft('');
+    latestDraftRef.current = draft;
+    if (!canSend || !(await onSend(text))) return;
+    // Keeps what the user typed during the save.
+    if (latestDraftRef.current.startsWith(draft)) setDraft(latestDraftRef.current.slice(draft.length));
   }
 
   return (
