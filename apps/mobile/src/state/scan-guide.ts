@@ -5,7 +5,9 @@ import {
   collectHazards,
   getCommonName,
   getTaxon,
+  interpretCandidates,
   type BuiltCareGuide,
+  type Interpretation,
 } from '@lawn/agronomy';
 import type { Hazard, LawnContext } from '@lawn/contract';
 import type { Scan } from '@/database/records';
@@ -25,6 +27,13 @@ export function listScanCandidates({
   traitAnswers,
 }: Pick<Scan, 'candidates' | 'traitAnswers'>): Scan['candidates'] {
   return Object.keys(traitAnswers).length > 0 ? applyTraitAnswers(candidates, traitAnswers) : candidates;
+}
+
+/** Returns the name and band that the photos and the answers give together. */
+export function interpretScan(scan: Scan, lawnContext: LawnContext): Interpretation {
+  const interpretation = interpretCandidates(listScanCandidates(scan), lawnContext);
+  const hasEvidence = !scan.unclearPhoto || Object.values(scan.traitAnswers).some(Boolean);
+  return hasEvidence ? interpretation : { ...interpretation, confidence: 'low' };
 }
 
 /** True for an unclear photo or a Low result, until the user names the plant. */

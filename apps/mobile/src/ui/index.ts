@@ -3,6 +3,7 @@ export * from './card';
 export * from './chip';
 export * from './confirmation';
 export * from './empty-state';
+export * from './filter-bar';
 export * from './format-count';
 export * from './format-date';
 export * from './icon';

@@ -55,6 +55,19 @@ export const DARK_COLORS: Colors = {
   dangerSoft: '#3D1B18',
 };
 
+/** Mid-tones that read on `surfaceMuted` in both colour schemes. `highlight` marks the part in question. */
+export const DRAWING_COLORS = {
+  leaf: '#55AD63',
+  leafDark: '#256E3B',
+  leafPale: '#B4DFA3',
+  straw: '#E2C583',
+  soil: '#74543A',
+  red: '#C4405E',
+  white: '#FFFBEF',
+  ice: '#5C9BD6',
+  highlight: '#E8872B',
+};
+
 /** A colour that has a matching `…Soft` background. */
 export type Tone = 'primary' | 'weed' | 'other' | 'caution' | 'danger';
 

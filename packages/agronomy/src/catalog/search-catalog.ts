@@ -7,29 +7,25 @@ function compactName(name: string): string {
   return normalizeSearchText(name).replaceAll(' ', '');
 }
 
-export function listTaxonNames({
-  commonName,
-  scientificName,
-  regionalNames = {},
-  aliases = [],
-  species,
-}: Taxon): string[] {
-  return [
+/** The only species of a guide also has the guide's names. */
+export function listCommonNames(taxon: Taxon): string[] {
+  const namedItems = taxon.guide.species.length === 1 ? [taxon, taxon.guide] : [taxon];
+  const names = namedItems.flatMap(({ commonName, regionalNames = {}, aliases = [] }) => [
     commonName,
     ...Object.values(regionalNames),
     ...aliases,
-    scientificName,
-    ...(species?.synonyms ?? []),
-  ];
+  ]);
+  return [...new Set(names)];
 }
 
 function buildSearchIndex(): { taxon: Taxon; names: string[] }[] {
   const groupTaxa = GUIDES.filter(({ species }) => species.length > 1).map(({ id }) => getTaxon(id)!);
-  return [...groupTaxa, ...SPECIES_TAXA].map((taxon) => {
-    // The only species of a guide also answers to the guide's names.
-    const namedTaxa = taxon.guide.species.length === 1 ? [taxon, getTaxon(taxon.guide.id)!] : [taxon];
-    return { taxon, names: [...new Set(namedTaxa.flatMap(listTaxonNames).map(compactName))] };
-  });
+  return [...groupTaxa, ...SPECIES_TAXA].map((taxon) => ({
+    taxon,
+    names: [...listCommonNames(taxon), taxon.scientificName, ...(taxon.species?.synonyms ?? [])].map(
+      compactName,
+    ),
+  }));
 }
 
 let searchIndex: ReturnType<typeof buildSearchIndex> | undefined;

@@ -1,0 +1,1 @@
+export { PlantGuideScreen as default } from '@/features/library/plant-guide-screen';

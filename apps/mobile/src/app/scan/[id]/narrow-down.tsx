@@ -1,0 +1,1 @@
+export { NarrowDownScreen as default } from '@/features/narrow-down/narrow-down-screen';
