@@ -6,7 +6,7 @@ import type { Conversation } from './records';
 import { runTransaction } from './transaction';
 
 /** Unsent text by draft key. The key of a stored conversation is its id. */
-const CHAT_DRAFTS: Preference<Record<string, string | undefined>> = {
+export const CHAT_DRAFTS: Preference<Record<string, string | undefined>> = {
   key: 'chat-drafts',
   getDefaults: () => ({}),
 };

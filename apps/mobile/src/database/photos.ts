@@ -2,6 +2,7 @@ import type { Database } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
 import type { PhotoStore } from '@/platform/photo-store';
 import { queryTable } from './read';
+import type { PendingScan, Scan } from './records';
 
 /** Everything that the app keeps on the device. */
 export interface LocalStore {
@@ -22,18 +23,30 @@ export function getPhotoOwnerId(photoPath: string): string {
   return photoPath.split('.', 1)[0]!;
 }
 
+export function listRecordPhotoPaths(record: PendingScan | Scan): string[] {
+  return [
+    record.imagePath,
+    record.thumbPath,
+    ...('additionalImagePaths' in record ? record.additionalImagePaths : []),
+  ];
+}
+
+/** A photo in base64, or a function that reads its bytes, so that only one is in memory at a time. */
+export type PhotoSource = string | (() => Promise<Uint8Array>);
+
 /** Writes the files before the rows, so that no row names a missing file, and removes them after a failure. */
 export async function saveWithPhotos<Result>(
   photoStore: PhotoStore,
-  base64ByPath: Record<string, string>,
+  sourceByPath: Record<string, PhotoSource>,
   saveRecords: () => Promise<Result>,
 ): Promise<Result> {
   try {
-    for (const [path, base64] of Object.entries(base64ByPath))
-      await photoStore.writePhoto(path, toByteArray(base64));
+    for (const [path, source] of Object.entries(sourceByPath)) {
+      await photoStore.writePhoto(path, typeof source === 'string' ? toByteArray(source) : await source());
+    }
     return await saveRecords();
   } catch (error) {
-    await photoStore.deletePhotos(Object.keys(base64ByPath));
+    await photoStore.deletePhotos(Object.keys(sourceByPath));
     throw error;
   }
 }

@@ -3,7 +3,13 @@ import type { Category, IdentifyResponse } from '@lawn/contract';
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { PreparedPhoto } from '@/platform/photo-preparation';
-import { getAdditionalImagePath, getPhotoPaths, saveWithPhotos, type LocalStore } from './photos';
+import {
+  getAdditionalImagePath,
+  getPhotoPaths,
+  listRecordPhotoPaths,
+  saveWithPhotos,
+  type LocalStore,
+} from './photos';
 import { getRecord, getRecords, observeRecord, observeRecords, observeTables, queryTable } from './read';
 import type { Scan } from './records';
 import { runTransaction } from './transaction';
@@ -176,7 +182,5 @@ export async function deleteScans({ database, photoStore }: LocalStore, scanIds:
     await transaction.deleteRecords('scans', [Q.where('id', Q.oneOf(scanIds))]);
     return getScans(database, { ids: scanIds });
   });
-  await photoStore.deletePhotos(
-    scans.flatMap((scan) => [scan.imagePath, scan.thumbPath, ...scan.additionalImagePaths]),
-  );
+  await photoStore.deletePhotos(scans.flatMap(listRecordPhotoPaths));
 }

@@ -1,16 +1,8 @@
 import type { ReactNode } from 'react';
-import { ServiceStatusBanner } from '@/components/service-status-banner';
-import { useServices } from '@/services/services';
-import { Screen, ScrollContent } from '@/ui';
+import { ReminderSetting } from '@/features/lawns/reminders/reminder-setting';
+import { PremiumSection } from '@/features/premium/premium-section';
+import { SettingsScreen } from '@/features/settings/settings-screen';
 
-export default function Route(): ReactNode {
-  const { SettingsExtension } = useServices();
-  return (
-    <Screen kind="tab" title="Settings">
-      <ScrollContent>
-        <ServiceStatusBanner />
-        {SettingsExtension && <SettingsExtension />}
-      </ScrollContent>
-    </Screen>
-  );
+export default function SettingsRoute(): ReactNode {
+  return <SettingsScreen premiumSection={<PremiumSection />} reminderSetting={<ReminderSetting />} />;
 }

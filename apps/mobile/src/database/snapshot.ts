@@ -1,0 +1,105 @@
+import type { Database } from '@nozbe/watermelondb';
+import { listRecordPhotoPaths } from './photos';
+import { stagePreference } from './preferences';
+import { getRecords, queryTable } from './read';
+import type { RecordOf } from './records';
+import { getSettings, SETTINGS, type Settings } from './settings';
+import { runTransaction, type Transaction } from './transaction';
+
+/** The tables of what the user has created. Usage and Premium are not among them. */
+export const USER_TABLES = [
+  'lawns',
+  'journal_entries',
+  'scans',
+  'pending_scans',
+  'conversations',
+  'messages',
+] as const;
+export type UserTable = (typeof USER_TABLES)[number];
+
+export type PortableSettings = Pick<
+  Settings,
+  'country' | 'subdivision' | 'climate' | 'activeLawnId' | 'businessName'
+>;
+
+export interface Snapshot {
+  records: { [Table in UserTable]: RecordOf<Table>[] };
+  settings: PortableSettings;
+}
+
+/** The number of added or updated rows of each table. */
+export type MergeCounts = Record<UserTable, number>;
+
+export function getSnapshot(database: Database): Promise<Snapshot> {
+  return database.read(async () => {
+    const { country, subdivision, climate, activeLawnId, businessName } = await getSettings(database);
+    const tables = await Promise.all(
+      USER_TABLES.map(async (table) => [table, await getRecords(database, table)]),
+    );
+    return {
+      records: Object.fromEntries(tables),
+      settings: { country, subdivision, climate, activeLawnId, businessName },
+    };
+  });
+}
+
+export function listSnapshotPhotoPaths({ records }: Snapshot): string[] {
+  return [...records.scans, ...records.pending_scans].flatMap(listRecordPhotoPaths);
+}
+
+async function mergeTable<Table extends UserTable>(
+  transaction: Transaction,
+  table: Table,
+  records: RecordOf<Table>[],
+): Promise<number> {
+  const localModels = await queryTable(transaction.database, table).fetch();
+  const updateTimeById = new Map(localModels.map(({ id, updatedAt }) => [id, updatedAt]));
+  const newerRecords = records.filter(({ id, updatedAt }) => updatedAt > (updateTimeById.get(id) ?? -1));
+  for (const record of newerRecords) {
+    const { id, ...fields } = record;
+    if (updateTimeById.has(id)) await transaction.updateRecords(table, id, fields);
+    else transaction.createRecord(table, record);
+  }
+  return newerRecords.length;
+}
+
+/** Settings describe the device, so a snapshot fills only those that the user has not set on it. */
+function mergeSettings(
+  local: Settings,
+  { activeLawnId, businessName, ...region }: PortableSettings,
+): Partial<Settings> {
+  const hasOwnRegion =
+    local.subdivision ?? local.climate ?? (local.country && local.country !== region.country);
+  return {
+    ...(!hasOwnRegion && region),
+    activeLawnId: local.activeLawnId ?? activeLawnId,
+    businessName: local.businessName || businessName,
+  };
+}
+
+/** Merges in one transaction. Of two rows with one id, the one with the later `updatedAt` wins. */
+export function mergeSnapshot(database: Database, snapshot: Snapshot): Promise<MergeCounts> {
+  return runTransaction(database, async (transaction) => {
+    // A scan supersedes the pending scan that has its id, on whichever side it was analysed.
+    const scanIds = new Set([
+      ...(await queryTable(database, 'scans').fetchIds()),
+      ...snapshot.records.scans.map(({ id }) => id),
+    ]);
+    for (const id of await queryTable(database, 'pending_scans').fetchIds()) {
+      if (scanIds.has(id)) await transaction.deleteRecords('pending_scans', id);
+    }
+    const records = {
+      ...snapshot.records,
+      pending_scans: snapshot.records.pending_scans.filter(({ id }) => !scanIds.has(id)),
+    };
+
+    const counts = {} as MergeCounts;
+    for (const table of USER_TABLES) counts[table] = await mergeTable(transaction, table, records[table]);
+    await stagePreference(
+      transaction,
+      SETTINGS,
+      mergeSettings(await getSettings(database), snapshot.settings),
+    );
+    return counts;
+  });
+}

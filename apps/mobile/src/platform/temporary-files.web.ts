@@ -1,0 +1,2 @@
+/** Does nothing in a browser, where the app writes no temporary file. */
+export function deleteTemporaryFiles(): void {}
