@@ -7,6 +7,8 @@ import { useLiveQuery } from '@/state/use-live-query';
 import type { ScanSelection } from './use-scan-selection';
 
 const PAGE_SIZE = 50;
+/** A new filter renders the off-screen rows again too, and the default on web is 500. */
+const DRAW_DISTANCE = 150;
 
 interface ScanListProps {
   filter: ScanFilter;
@@ -47,6 +49,7 @@ export function ScanList({
         />
       )}
       ListEmptyComponent={emptyState}
+      drawDistance={DRAW_DISTANCE}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       // Anchoring would leave a new scan hidden above the first visible row.
