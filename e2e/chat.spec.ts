@@ -14,14 +14,16 @@ async function createLinkedChat(page) {
   await launchApp(page);
   await selectAiClient(page, 'Fake: weed');
   await scanPhoto(page, await createDrawnPhoto());
-  await page.goto('/');
+  await getButton(page, 'Back').click();
   await selectAiClient(page, 'Real server');
   await page.getByRole('button', { name: /dandelion/i }).click();
   await getButton(page, 'Ask the expert about this').click();
   await expect(getLinkedScan(page)).toBeVisible();
   await sendMessage(page, QUESTION);
   await expect(getAnswers(page)).toContainText(/dandelion|taproot/i);
-  await page.goto('/');
+  await getButton(page, 'Back').click();
+  await expect(getButton(page, 'Delete scan')).toBeVisible();
+  await getButton(page, 'Back').click();
 }
 
 /** Counts the stored photo files. */
@@ -74,7 +76,6 @@ test('acceptance 7: Chat', async ({ page }) => {
 
 test('acceptance 8: Offline', async ({ page, context }) => {
   await createLinkedChat(page);
-  await expect(getButton(page, 'Scan')).toBeVisible();
   await context.setOffline(true);
 
   await openTab(page, 'History');

@@ -1,6 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createLawn } from '@/database/lawns';
-import * as databaseReads from '@/database/read';
 import { FAKE_CHAT_RESPONSE } from '../../../dev/fake-ai-client';
 import {
   getRemainingMessageCount,
@@ -192,10 +191,10 @@ describe('the lawn of a request', () => {
 test('a chat of 2,000 messages opens on the latest one and reads one page', async () => {
   const texts = Array.from({ length: 2_000 }, (_, index) => `Message ${index}`);
   const { id } = await seedConversation(services, texts);
-  const getRecords = jest.spyOn(databaseReads, 'getRecords');
+  const query = jest.spyOn(services.database.adapter.underlyingAdapter, 'query');
   await renderApp(services, `/chat/${id}`);
 
   expect(await screen.findByText('Message 1999')).toBeOnTheScreen();
-  const results = await Promise.all(getRecords.mock.results.map(({ value }) => value));
-  expect(Math.max(...results.map((rows) => rows.length))).toBe(40);
+  const messageQueries = query.mock.calls.filter(([{ table }]) => table === 'messages');
+  expect(messageQueries.map(([{ description }]) => description.take)).toEqual([40]);
 });

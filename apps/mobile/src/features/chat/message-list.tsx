@@ -1,6 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { observeMessages } from '@/database/messages';
 import { useLiveQuery } from '@/state/use-live-query';
 import { useServerHealth } from '@/state/use-server-health';
@@ -29,8 +29,10 @@ export function MessageList({ conversationId, onSend }: MessageListProps): React
     () => buildThreadItems(messages ?? [], requestByMessageId),
     [messages, requestByMessageId],
   );
-  const { listRef, isLatestHidden, scrollToLatest, handleScroll, handleLayout } = useThreadScroll(items);
+  const { listRef, isLatestHidden, scrollToLatest, handleScroll, followLatest } = useThreadScroll(items);
   const canReport = useServerHealth()?.acceptsAnswerReports ?? false;
+  // Health can arrive after the messages, and the report button makes the answers taller.
+  useEffect(() => followLatest(), [followLatest, canReport]);
   if (!messages) return null;
 
   function renderContent(item: ThreadItem): ReactNode {
@@ -54,7 +56,7 @@ export function MessageList({ conversationId, onSend }: MessageListProps): React
   }
 
   return (
-    <Column fill onLayout={handleLayout}>
+    <Column fill onLayout={followLatest}>
       <FlashList
         ref={listRef}
         data={items}

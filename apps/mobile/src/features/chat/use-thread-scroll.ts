@@ -11,7 +11,8 @@ interface ThreadScroll {
   isLatestHidden: boolean;
   scrollToLatest(): void;
   handleScroll(): void;
-  handleLayout(): void;
+  /** Restores the position after a change of layout, unless the user has scrolled away. */
+  followLatest(): void;
 }
 
 /** Keeps the latest message in view, and the start of an answer that is taller than the list. */
@@ -48,11 +49,11 @@ export function useThreadScroll(items: readonly ThreadItem[]): ThreadScroll {
 
   const latestItem = items.at(-1);
   const latestText = latestItem?.kind === 'stream' ? latestItem.text : undefined;
-  useEffect(followLatest, [followLatest, latestItem?.key, latestText]);
+  useEffect(() => followLatest(), [followLatest, latestItem?.key, latestText]);
 
   // Sending or retrying a question returns to the end from anywhere in the thread.
   const latestQuestionTime = items.findLast((item) => item.kind === 'question')?.message.createdAt;
-  useEffect(scrollToLatest, [scrollToLatest, latestQuestionTime]);
+  useEffect(() => scrollToLatest(), [scrollToLatest, latestQuestionTime]);
 
-  return { listRef, isLatestHidden, scrollToLatest, handleScroll, handleLayout: followLatest };
+  return { listRef, isLatestHidden, scrollToLatest, handleScroll, followLatest };
 }
