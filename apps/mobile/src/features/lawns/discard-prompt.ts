@@ -1,8 +1,8 @@
 import { useNavigation } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useRef } from 'react';
-import { useUnloadWarning } from '@/platform/use-unload-warning';
-import { confirmAction } from '@/ui';
+import { useBrowserExitGuard } from '@/platform/use-browser-exit-guard';
+import { confirmAction, navigateBack } from '@/ui';
 
 export function confirmDiscard(): Promise<boolean> {
   return confirmAction({
@@ -18,7 +18,7 @@ export function confirmDiscard(): Promise<boolean> {
 export function useDiscardPrompt(isDirty: boolean): () => void {
   const navigation = useNavigation();
   const isDisabledRef = useRef(false);
-  useUnloadWarning(isDirty);
+  useBrowserExitGuard(isDirty, navigateBack);
   usePreventRemove(isDirty, async ({ data }) => {
     if (isDisabledRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
   });

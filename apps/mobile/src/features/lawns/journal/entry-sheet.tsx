@@ -6,7 +6,7 @@ import { JOURNAL_KINDS } from '@/components/journal-entry-row';
 import { createJournalEntry, deleteJournalEntry, updateJournalEntry } from '@/database/journal-entries';
 import type { JournalEntry } from '@/database/records';
 import { formatLocalDate } from '@/platform/clock';
-import { useUnloadWarning } from '@/platform/use-unload-warning';
+import { useBrowserExitGuard } from '@/platform/use-browser-exit-guard';
 import { useServices } from '@/services/services';
 import { useToday } from '@/state/use-today';
 import {
@@ -44,7 +44,7 @@ export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () 
     defaultValues: { kind, note, date: occurredAt === undefined ? today : formatLocalDate(occurredAt) },
   });
   const { errors, isDirty } = formState;
-  useUnloadWarning(isDirty);
+  useBrowserExitGuard(isDirty, requestClose);
 
   async function saveEntry(fields: EntryFields): Promise<void> {
     if (id) await updateJournalEntry(database, id, fields);
