@@ -25,21 +25,33 @@ import { JobPhoto } from './job-photo';
 import { useScanJob, type ScanJob } from './scan-job';
 import { useAnalysis, type AnalysisFailure } from './use-analysis';
 
-function AnalysisProgress({ loadingProgress }: { loadingProgress: number | null }): ReactNode {
+interface AnalysisProgressProps {
+  loadingProgress: number | null;
+  onCancel: () => void;
+}
+
+/** Cancel is off centre, where the second tap of a double tap on the shutter cannot hit it. */
+function AnalysisProgress({ loadingProgress, onCancel }: AnalysisProgressProps): ReactNode {
+  const [title, text] =
+    loadingProgress === null
+      ? ['Identifying your plant…', 'This takes a few seconds.']
+      : [
+          `Getting ready… ${Math.floor(loadingProgress * 100)}%`,
+          'The server is loading its models. Your photo is next.',
+        ];
   return (
-    <Column gap="sm" align="center" aria-live="polite">
+    <Row gap="md" style={styles.progress}>
       <ActivityIndicator aria-label="Analysing your photo" size="large" color={useColors().primary} />
-      <Text variant="heading" isCentered>
-        {loadingProgress === null
-          ? 'Identifying your plant…'
-          : `Getting ready… ${Math.floor(loadingProgress * 100)}%`}
-      </Text>
-      <Text color="textMuted" isCentered>
-        {loadingProgress === null
-          ? 'This usually takes a few seconds.'
-          : 'The server is loading its models. Your photo will be analysed as soon as it finishes.'}
-      </Text>
-    </Column>
+      <Column fill gap="none" aria-live="polite">
+        <Text variant="heading" maxFontSizeMultiplier={1.5}>
+          {title}
+        </Text>
+        <Text variant="caption" color="textMuted">
+          {text}
+        </Text>
+      </Column>
+      <Button label="Cancel" variant="secondary" onPress={onCancel} />
+    </Row>
   );
 }
 
@@ -50,7 +62,7 @@ function FailureMessage({ failure }: { failure: AnalysisFailure }): ReactNode {
       ? ['No free scans left today', 'Save this photo for later, and analyse it after midnight.']
       : [isOffline ? MESSAGES.offline : describeError(failure.error), 'This did not use up a scan.'];
   return (
-    <Column accessible role="alert" gap="sm" align="center">
+    <Column accessible role="alert" gap="sm" align="center" style={styles.message}>
       <Icon glyph={CircleAlert} color="caution" size={36} />
       <Text variant="heading" isCentered>
         {title}
@@ -73,25 +85,32 @@ function JobAnalysis({ job }: { job: ScanJob }): ReactNode {
     else navigateBack();
   }
 
+  const failureActions = (
+    <>
+      <Button label="Retry" icon={RotateCw} onPress={retryAnalysis} />
+      <Row wrap>
+        {job.kind === 'new' && (
+          <Button
+            label="Save for later"
+            variant="secondary"
+            onPress={() => saveForLater(services, job.scan, job.photo)}
+            style={styles.grow}
+          />
+        )}
+        <Button label="Cancel" variant="secondary" onPress={discardAnalysis} style={styles.grow} />
+      </Row>
+    </>
+  );
   return (
     <Screen
       title="Analysing"
       onBack={discardAnalysis}
       footer={
-        <>
-          {!isRunning && <Button label="Retry" icon={RotateCw} onPress={retryAnalysis} />}
-          <Row wrap>
-            {!isRunning && job.kind === 'new' && (
-              <Button
-                label="Save for later"
-                variant="secondary"
-                onPress={() => saveForLater(services, job.scan, job.photo)}
-                style={styles.grow}
-              />
-            )}
-            <Button label="Cancel" variant="secondary" onPress={discardAnalysis} style={styles.grow} />
-          </Row>
-        </>
+        isRunning ? (
+          <AnalysisProgress loadingProgress={state.loadingProgress} onCancel={discardAnalysis} />
+        ) : (
+          failureActions
+        )
       }
     >
       <ScrollView contentContainerStyle={[layoutStyles.contentWidth, styles.grow]}>
@@ -99,13 +118,7 @@ function JobAnalysis({ job }: { job: ScanJob }): ReactNode {
           <JobPhoto job={job} />
           <CornerMarks />
         </View>
-        <View style={styles.message}>
-          {isRunning ? (
-            <AnalysisProgress loadingProgress={state.loadingProgress} />
-          ) : (
-            <FailureMessage failure={state} />
-          )}
-        </View>
+        {!isRunning && <FailureMessage failure={state} />}
       </ScrollView>
     </Screen>
   );
@@ -119,5 +132,6 @@ export function AnalysisScreen(): ReactNode {
 const styles = StyleSheet.create({
   grow: { flexGrow: 1 },
   photo: { flexGrow: 1, minHeight: 140 },
+  progress: { paddingVertical: SPACING.md },
   message: { padding: SPACING.xl },
 });

@@ -6,7 +6,7 @@ import { ScanBadges } from '@/components/scan-badges';
 import type { Scan } from '@/database/records';
 import { getScanName } from '@/state/scan-guide';
 import { useSettings } from '@/state/use-settings';
-import { Column, Heading, layoutStyles, MESSAGES, Row, SPACING, Text } from '@/ui';
+import { CATEGORY_LABELS, Column, Heading, layoutStyles, MESSAGES, Row, SPACING, Text } from '@/ui';
 
 const PHOTO_HEIGHT_RATIO = 0.28;
 
@@ -37,7 +37,7 @@ function ScanName({ scan }: { scan: Scan }): ReactNode {
           {scan.scientificName}
         </Text>
       ) : null}
-      {!isNamed && !scan.unclearPhoto && scan.features.length === 0 && (
+      {scan.commonName === CATEGORY_LABELS.other && !scan.unclearPhoto && scan.features.length === 0 && (
         <Text color="textMuted">{UNNAMED_PLANT_TEXT}</Text>
       )}
     </View>
