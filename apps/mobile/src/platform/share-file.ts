@@ -7,8 +7,7 @@ function getExportDirectory(): Directory {
   return new Directory(Paths.cache, 'exports');
 }
 
-/** Deletes the app's copy of the last shared file. */
-export function deleteSharedFiles(): void {
+function deleteSharedFiles(): void {
   const directory = getExportDirectory();
   if (directory.exists) directory.delete();
 }

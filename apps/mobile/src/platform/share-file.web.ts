@@ -3,9 +3,6 @@ import type { SharedFile } from './shared-file';
 /** The browser reads the object URL some time after the click, and reports no end of the download. */
 const OBJECT_URL_LIFETIME_MS = 60_000;
 
-/** Does nothing in a browser, where the app keeps no copy of a download. */
-export function deleteSharedFiles(): void {}
-
 /** Downloads `chunks` as one file. */
 export async function shareFile({ fileName, mimeType, chunks }: SharedFile): Promise<void> {
   // A Blob moves its chunk out of the JavaScript heap, into storage that the browser can page to disk.

@@ -128,5 +128,5 @@ export function HistoryScreen(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  headerButton: { maxWidth: '32%', borderWidth: 0, paddingHorizontal: SPACING.sm },
+  headerButton: { maxWidth: '35%', borderWidth: 0, paddingHorizontal: SPACING.sm },
 });
