@@ -1,25 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { expectAccessibleScreen } from './support/accessibility';
 import { expectHeadings, getButton, getVisibleText, launchApp, openTab } from './support/app';
+import { downloadFile, openBackupScreen, restoreFile } from './support/backup';
 import { expect, test } from './support/fixtures';
 import { saveFakeScan } from './support/history';
-
-async function downloadFile(page, buttonName) {
-  const download = page.waitForEvent('download');
-  await getButton(page, buttonName).click();
-  return readFile(await (await download).path());
-}
-
-async function restoreFile(page, buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await getButton(page, 'Restore a backup').click();
-  await (await fileChooser).setFiles({ name: 'backup.zip', mimeType: 'application/zip', buffer });
-}
-
-async function openBackupScreen(page) {
-  await openTab(page, 'Settings');
-  await page.getByRole('button', { name: 'Backup and export' }).click();
-}
 
 test('a backup brings back what Delete all data removed', async ({ page }) => {
   await launchApp(page);
