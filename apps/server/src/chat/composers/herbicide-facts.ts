@@ -14,9 +14,11 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { hasCue } from '../understanding/words';
 import { formatBullets, joinSentences, type Composer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
-import { composeHerbicideVerdict, formatMix, isTolerated, listActives } from './herbicide-verdict';
+import { UNCERTAIN_SCAN_TEXT } from './herbicide-options';
+import { describeGrassDoubt, formatMix, isTolerated, listActives } from './herbicide-tolerance';
+import { composeHerbicideVerdict } from './herbicide-verdict';
+import { composePassage, getPassage } from './passage';
 import { sortByPrevalence } from './prevalence';
-import { UNCERTAIN_SCAN_TEXT } from './weed-control';
 
 const MAX_EXAMPLE_WEED_COUNT = 4;
 
@@ -79,6 +81,8 @@ export const composeHerbicideSeeding: Composer = (conversation) => {
   const intervals = actives.flatMap(({ seeding }) => seeding ?? []);
   const isAsked =
     hasCue(conversation.question.words, 'seed') || hasCue(conversation.question.words, 'youngGrass');
+  if (isAsked && formatMix(actives) === 'glyphosate')
+    return composePassage(getPassage('planting-after-glyphosate'), conversation);
   if (!isAsked || intervals.length === 0 || intervals.length < actives.length) return undefined;
   const weeksBefore = Math.max(...intervals.map((interval) => interval.weeksBefore));
   const weeksAfter = Math.max(...intervals.map((interval) => interval.weeksAfter));
@@ -92,7 +96,8 @@ export const composeHerbicideSeeding: Composer = (conversation) => {
   return { paragraphs: [text], sources: getHerbicideVerdict(name, conversation.lawnContext).sources };
 };
 
-export const composeGrassHerbicides: Composer = ({ grasses, lawnContext, target, isGrassUncertain }) => {
+export const composeGrassHerbicides: Composer = (conversation) => {
+  const { grasses, lawnContext, target } = conversation;
   if (grasses.length === 0) return undefined;
   if (target?.confidence === 'low') return { paragraphs: [UNCERTAIN_SCAN_TEXT] };
   const lawn = formatGrassNames(grasses, lawnContext.country);
@@ -122,7 +127,7 @@ export const composeGrassHerbicides: Composer = ({ grasses, lawnContext, target,
         ...new Set(
           suitable.filter(({ verdict }) => verdict === 'check_label').flatMap(({ reasons }) => reasons),
         ),
-        isGrassUncertain && 'The scan was not certain of your grass, so confirm it first.',
+        describeGrassDoubt(conversation),
         'Tell me the weed and I can narrow it down.',
       ),
     ],

@@ -10,7 +10,7 @@ import {
 } from './dialogue';
 import * as grassCare from './grass-care';
 import { composeGrassHerbicides, composeHerbicideSeeding, composeHerbicideSummary } from './herbicide-facts';
-import { composeHerbicideVerdict } from './herbicide-verdict';
+import { composeHerbicideVerdict, composeLocalLaw } from './herbicide-verdict';
 import { composePlantComparison } from './plant-comparison';
 import * as plantFacts from './plant-facts';
 import { composeSuspectedExposure } from './safety';
@@ -44,6 +44,7 @@ export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
   herbicideVerdict: composeHerbicideVerdict,
   herbicideSummary: composeHerbicideSummary,
   herbicideSeeding: composeHerbicideSeeding,
+  localLaw: composeLocalLaw,
   monthTasks: composeMonthTasks,
   diagnosis: composeDiagnosisQuestion,
   unknownPlant: composeUnknownPlant,

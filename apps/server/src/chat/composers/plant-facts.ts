@@ -11,6 +11,7 @@ import {
   type Composer,
 } from './answer';
 import { comparePlants } from './plant-comparison';
+import { countTopicMatches } from './plant-detail';
 
 const LIFE_CYCLES: Record<WeedGuide['lifeCycle'], string> = {
   summer_annual:
@@ -93,6 +94,14 @@ export const composePlantIdentity: Composer = (conversation) => {
   if (!guide) return undefined;
   if (scan?.guide && scan.guide !== guide && scan.guide.category === guide.category)
     return comparePlants(scan.guide, guide, conversation);
+  const distinctions = guide.species.flatMap(({ distinction }) => distinction ?? []);
+  const mentionCount = conversation.question.plants.filter((mention) => mention.guide === guide).length;
+  if (mentionCount > 1 && distinctions.length > 1) {
+    return {
+      paragraphs: [joinSentences(...distinctions), 'They are close relatives, and are treated alike.'],
+      sources: guide.sources,
+    };
+  }
   const kind =
     guide.category === 'weed'
       ? `${LIFE_CYCLES[guide.lifeCycle].split(':')[0]} weed`
@@ -102,8 +111,16 @@ export const composePlantIdentity: Composer = (conversation) => {
       ? `The scan says ${formatName(guide, conversation)}, ${kind}, with ${scan.confidence} confidence. To confirm it, ${scan.confidence === 'high' ? '' : 'rescan it close up or '}look for:`
       : `${formatCapitalizedName(guide, conversation)} is ${kind}. Look for:`;
   const dangers = listDangers(guide);
+  const [lookAlike] = guide.lookAlikes.toSorted(
+    (first, second) =>
+      countTopicMatches(second.difference, conversation) - countTopicMatches(first.difference, conversation),
+  );
   return {
-    paragraphs: [lead, formatBullets(guide.features), joinSentences(...dangers, guide.handCheck)],
+    paragraphs: [
+      lead,
+      formatBullets(guide.features),
+      joinSentences(...dangers, guide.handCheck, lookAlike?.difference),
+    ],
     sources: guide.sources,
   };
 };

@@ -61,6 +61,7 @@ export const composeEdibility: Composer = (conversation) => {
     target ||
     scan ||
     hasCue(question.words, 'wildPlant') ||
+    hasCue(question.words, 'lawnProduce') ||
     (hasCue(question.words, 'anaphor') && hasCue(threadWords, 'wildPlant'));
   const isEaten =
     Boolean(isFungus || target) && hasCue(question.words, 'eating') && !hasCue(question.words, 'animal');

@@ -20,7 +20,9 @@ export function getAskedMonth(conversation: Conversation): number | undefined {
   const months = questions
     .map(({ times }) => times.flatMap(({ month }) => month ?? []))
     .findLast((list) => list.length > 0);
-  if (months) return months.length === 1 ? months[0] : undefined;
+  // In "they say August, so when is it here?" the month is no proposal.
+  const isProposal = replies.length > 0 || !question.words.includes('when');
+  if (months) return months.length === 1 && isProposal ? months[0] : undefined;
   return questions.some(({ words }) => hasCue(words, 'now')) ? getCurrentMonth(conversation) : undefined;
 }
 

@@ -17,6 +17,8 @@ export interface Intent {
   id: IntentId;
   subject: 'target' | 'grass' | 'plant' | 'plantPair' | 'herbicide' | 'none';
   questions: string[];
+  /** Phrases, such as a question word, that the encoder gives too little weight. */
+  keywords?: string[];
   /** General passages that this intent replaces when the conversation has its subject. */
   passageIds: string[];
 }
@@ -61,7 +63,9 @@ export const DOCUMENTS: readonly Document[] = [
       passage.keywords,
     ),
   ),
-  ...INTENTS.map((intent) => createDocument({ kind: 'intent', intent }, intent.questions)),
+  ...INTENTS.map((intent) =>
+    createDocument({ kind: 'intent', intent }, intent.questions, undefined, intent.keywords),
+  ),
   ...GUIDES.filter((guide) => guide.category === 'weed').map((guide) =>
     createDocument(
       { kind: 'description', guide },

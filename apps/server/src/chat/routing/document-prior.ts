@@ -2,7 +2,7 @@ import { formatText, type Guide } from '@lawn/agronomy';
 import { PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
 import { hasChemicalTerm, listDangers, takeSentences } from '../composers/answer';
 import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
-import { listActives } from '../composers/herbicide-verdict';
+import { listActives } from '../composers/herbicide-tolerance';
 import { meetsCondition } from '../composers/passage';
 import { getPrevalence } from '../composers/prevalence';
 import type { Document, Intent } from '../retrieval/documents';
@@ -10,7 +10,7 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience } from '../understanding/salience';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
 import { listThreadWords } from '../understanding/resolve-thread';
-import { hasCue, splitWords } from '../understanding/words';
+import { hasCue, hasPhrase, splitWords } from '../understanding/words';
 
 /** Score offsets for weak and strong evidence. The runner-up usually trails a right match by about 0.1. */
 const WEAK = 0.03;
@@ -129,7 +129,10 @@ export function createPrior(conversation: Conversation): (document: Document) =>
       case 'passage':
         return getPassagePrior(document.passage);
       case 'intent':
-        return getIntentPrior(document.intent, conversation);
+        return (
+          getIntentPrior(document.intent, conversation) +
+          (hasPhrase(conversation.question.words, document.keywords) ? STRONG : 0)
+        );
       case 'description':
         // A user who names a plant is not asking which plant it is.
         return isAboutTarget ? -Infinity : getDescriptionPrior(document.guide, document, conversation);

@@ -2,7 +2,9 @@ import { composeFirst, type Answer, type Composer } from '../composers/answer';
 import { composeCalculation } from '../composers/calculation';
 import { composeDiagnosisQuestion, composeDiagnosisReply, isDiagnosing } from '../composers/diagnosis';
 import { composeUnknownGrass, OFF_TOPIC_ANSWER, UNKNOWN_ANSWER } from '../composers/dialogue';
-import { addHerbicideRisk, composeHerbicideVerdict } from '../composers/herbicide-verdict';
+import { addHerbicideRisk } from '../composers/herbicide-tolerance';
+import { composeHerbicideVerdict } from '../composers/herbicide-verdict';
+import { addPlantDetail } from '../composers/plant-detail';
 import { addPlantDanger, composeEdibility, composeEmergency } from '../composers/safety';
 import type { Retriever } from '../retrieval/retriever';
 import type { Conversation } from '../understanding/resolve-conversation';
@@ -51,5 +53,8 @@ export async function selectAnswer(conversation: Conversation, retrieve: Retriev
   const ranking = await rankDocuments(conversation, retrieve);
   if (isOffTopic(ranking, conversation)) return OFF_TOPIC_ANSWER;
   const answer = composeFirst(listRankedComposers(ranking, conversation), conversation) ?? UNKNOWN_ANSWER;
-  return addPlantDanger(addHerbicideRisk(answer, conversation), conversation);
+  return [addPlantDetail, addHerbicideRisk, addPlantDanger].reduce(
+    (result, extend) => extend(result, conversation),
+    answer,
+  );
 }

@@ -1,5 +1,6 @@
 import { stemmer } from 'stemmer';
 import { listDangers } from '../composers/answer';
+import { OFF_TOPIC_ANSWER } from '../composers/dialogue';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { hasCue, splitWords, startsWithCue } from '../understanding/words';
 import type { RankedDocument, Ranking } from './rank-documents';
@@ -13,7 +14,10 @@ const REFERENCE_MARGIN = 0.12;
 const FOREIGN_WORD_BONUS = 0.12;
 
 function refersToConversation({ latest, history, replies, scan, previousAnswers }: Conversation): boolean {
-  const isElliptical = hasCue(latest.words, 'anaphor') || latest.topicWords.length <= 1;
+  if (previousAnswers.at(-1) === OFF_TOPIC_ANSWER.paragraphs[0]) return false;
+  const isElliptical =
+    hasCue(latest.words, 'anaphor') ||
+    latest.topicWords.length <= (startsWithCue(latest.words, 'connective') ? 4 : 1);
   const isReply = previousAnswers.at(-1)?.endsWith('?')
     ? !startsWithCue(latest.words, 'question')
     : startsWithCue(latest.words, 'reply');

@@ -1,14 +1,14 @@
 import { getTaxon, GUIDES, type Guide, type Region } from '@lawn/agronomy';
 import plantNames from '../data/plant-names.json';
 import { createNameMatcher, getNameKey, getPrecedingWords, type Span } from './name-matcher';
-import { hasCue } from './words';
+import { endsWithCue, hasCue } from './words';
 
 export interface PlantMention extends Span {
   guide: Guide;
   /** Other plants that the name can denote, such as fine fescue for "fescue". */
   alternatives: Guide[];
-  /** `target` is a weed or an unwanted grass. `foreign` is a grass that the user says is not theirs. */
-  role: 'lawn' | 'target' | 'foreign';
+  /** `target` is a weed or an unwanted grass. `foreign` is someone else's grass, and `denied` one that the lawn is not. */
+  role: 'lawn' | 'target' | 'foreign' | 'denied';
   isOwned: boolean;
 }
 
@@ -45,7 +45,10 @@ function isInvader(words: readonly string[], mention: Span, host?: Span): boolea
   return (
     Boolean(host) &&
     followingWords.length <= MAX_INVASION_DISTANCE &&
-    hasCue(followingWords.slice(-3), 'invasion')
+    endsWithCue(
+      followingWords.filter((word) => !hasCue([word], 'determiner')),
+      'invasion',
+    )
   );
 }
 
@@ -68,9 +71,8 @@ function getGrassRole(words: readonly string[], mention: Span, nextGrass?: Span)
     !hasCue(getPrecedingWords(words, mention, 3), 'preservation');
   if (isRemoved || isInvader(words, mention, nextGrass)) return 'target';
   const precedingWords = getPrecedingWords(words, mention, 2);
-  return hasCue(precedingWords, 'foreignOwner') &&
-    !hasCue(precedingWords.slice(-1), 'ownership') &&
-    !hasCue(precedingWords, 'harm')
+  if (hasCue(precedingWords.slice(-1), 'denial')) return 'denied';
+  return hasCue(precedingWords, 'foreignOwner') && !hasCue(precedingWords.slice(-1), 'ownership')
     ? 'foreign'
     : 'lawn';
 }

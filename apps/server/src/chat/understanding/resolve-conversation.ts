@@ -3,15 +3,14 @@ import {
   getDefaultClimate,
   getDefaultUnits,
   getRegion,
-  resolveLawnGrasses,
-  type GrassGuide,
   type Guide,
 } from '@lawn/agronomy';
 import { confidenceSchema, type ChatRequest, type Confidence, type LawnContext } from '@lawn/contract';
 import { parseQuestion, type Question } from './parse-question';
 import type { HerbicideMention } from './recognize-herbicides';
 import { recognizePlaces } from './recognize-places';
-import { recognizePlants, type PlantMention } from './recognize-plants';
+import { recognizePlants } from './recognize-plants';
+import { resolveGrasses, type LawnGrasses } from './resolve-grasses';
 import { listThreadQuestions, resolveThread, type Thread } from './resolve-thread';
 import type { SpellingCorrector } from './spelling-corrector';
 import { hasCue, splitWords } from './words';
@@ -23,18 +22,12 @@ export interface Subject {
 }
 
 /** The dialogue state, derived from the request alone. */
-export interface Conversation extends Thread {
+export interface Conversation extends Thread, LawnGrasses {
   /** Every user message, oldest first. */
   questions: Question[];
   previousAnswers: string[];
   /** The request's context, completed and corrected by the messages and the scan. */
   lawnContext: LawnContext;
-  /** The grasses that the question is about. */
-  grasses: GrassGuide[];
-  /** Grasses that the user may also have or mean. */
-  alternativeGrasses: GrassGuide[];
-  /** True when `grasses` rests on a scan below High confidence. */
-  isGrassUncertain: boolean;
   scan?: Partial<Subject> & { confidence: Confidence; careSummary: string };
   /** The weed or unwanted grass under discussion. */
   target?: Subject;
@@ -71,12 +64,6 @@ function findLastMentions<Mention>(
   return questions.map(select).findLast((mentions) => mentions.length > 0) ?? [];
 }
 
-function listLawnMentions({ plants }: Question): PlantMention[] {
-  const mentions = plants.filter(({ role }) => role === 'lawn');
-  const firstOwnedIndex = mentions.findIndex(({ isOwned }) => isOwned);
-  return mentions.slice(Math.max(0, firstOwnedIndex));
-}
-
 /** Returns the plant that the expert named from the user's description, which is no firm identification. */
 function findSuggestedPlant(
   previousAnswers: readonly string[],
@@ -88,8 +75,11 @@ function findSuggestedPlant(
   return plant && { guide: plant.guide, confidence: 'low' };
 }
 
-export function listScientificNames(guides: readonly Guide[]): string[] {
-  return guides.map(({ species }) => species[0]!.scientificName);
+function asksToRemoveScan({ words, topicWords }: Question): boolean {
+  return (
+    hasCue(words, 'scanRemoval') &&
+    topicWords.every((word) => hasCue([word], 'removal') || word === 'without')
+  );
 }
 
 export function resolveConversation(request: ChatRequest, correctSpelling: SpellingCorrector): Conversation {
@@ -113,28 +103,20 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
     confidence,
     careSummary: request.scanContext.careSummary,
   };
-  const savedGrasses = resolveLawnGrasses(location);
-  const isScanUnwanted = questions.some(
-    ({ words, topicWords }) =>
-      hasCue(words, 'scanRemoval') &&
-      topicWords.every((word) => hasCue([word], 'removal') || word === 'without'),
-  );
-  const scannedGrasses =
-    confidence === 'low' || isScanUnwanted ? [] : scanGuides.filter((guide) => guide.category === 'grass');
-  const lawnMentions = findLastMentions(questions, listLawnMentions);
-  const namedGrasses = lawnMentions.length > 0 ? lawnMentions.map(({ guide }) => guide) : scannedGrasses;
+  const isScanUnwanted = questions.some(asksToRemoveScan);
+  const { scientificNames, ...lawnGrasses } = resolveGrasses(questions, location, {
+    guides: isScanUnwanted ? [] : scanGuides,
+    confidence,
+  });
   const lawnContext: LawnContext = {
     ...location,
-    grassScientificNames:
-      namedGrasses.length > 0 ? listScientificNames(namedGrasses) : location.grassScientificNames,
+    grassScientificNames: scientificNames,
     climate: location.climate ?? getDefaultClimate(location),
     units:
       location.units ??
       questions.findLast(({ quantities }) => quantities.units)?.quantities.units ??
       defaultUnits,
   };
-  const grasses = resolveLawnGrasses(lawnContext);
-  const alternatives = [...lawnMentions.flatMap((mention) => mention.alternatives), ...savedGrasses];
 
   const [targetMention] = findLastMentions(questions, ({ plants }) =>
     plants.filter(({ role }) => role === 'target'),
@@ -150,14 +132,7 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
     questions,
     previousAnswers,
     lawnContext,
-    grasses,
-    alternativeGrasses: [...new Set(alternatives)]
-      .filter((guide) => guide.category === 'grass')
-      .filter((guide) => !grasses.includes(guide)),
-    isGrassUncertain:
-      lawnMentions.length === 0 &&
-      confidence !== 'high' &&
-      scannedGrasses.some((grass) => !savedGrasses.includes(grass)),
+    ...lawnGrasses,
     scan,
     target: target ?? findSuggestedPlant(previousAnswers, location),
     herbicides: findLastMentions(listThreadQuestions(thread), ({ herbicides }) => herbicides),

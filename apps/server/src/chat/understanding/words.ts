@@ -29,12 +29,21 @@ export function isContentWord(word: string): boolean {
   return !STOP_WORDS.has(word) && !/^\d|^.$/.test(word);
 }
 
-export function hasCue(words: readonly string[], cue: Cue): boolean {
+export function hasPhrase(words: readonly string[], phrases: readonly string[]): boolean {
   const text = ` ${words.join(' ')} `;
-  return cues[cue].some((phrase) => text.includes(` ${phrase} `));
+  return phrases.some((phrase) => text.includes(` ${phrase} `));
+}
+
+export function hasCue(words: readonly string[], cue: Cue): boolean {
+  return hasPhrase(words, cues[cue]);
 }
 
 export function startsWithCue(words: readonly string[], cue: Cue): boolean {
   const text = `${words.join(' ')} `;
   return cues[cue].some((phrase) => text.startsWith(`${phrase} `));
+}
+
+export function endsWithCue(words: readonly string[], cue: Cue): boolean {
+  const text = ` ${words.join(' ')}`;
+  return cues[cue].some((phrase) => text.endsWith(` ${phrase}`));
 }
