@@ -11,8 +11,6 @@ export type Condition = NonNullable<Passage['variants']>[number]['when'];
 
 /** Topics whose wording a generative model may not change. */
 const SAFETY_TOPICS = ['pesticide-safety', 'pets-and-children', 'home-remedies', 'equipment'];
-/** A passage reads best in its own order, so only a much closer sentence may lead. */
-const PROMOTION_MARGIN = 0.28;
 const SEASON_PATTERN = /\b(?:spring|summer|autumn|winter)\b/;
 
 export function getPassage(passageId: string): Passage {
@@ -62,23 +60,16 @@ function describeTiming(
   return asksAboutTime && SEASON_PATTERN.test(text) ? describeAskedMonth(conversation) : undefined;
 }
 
-/** Moves a later sentence to the front when it, and not the first, answers the question. */
-function promoteSentence(text: string, scoreSentence: SentenceScorer, conversation: Conversation): string {
-  const [firstSentence = '', ...laterSentences] = splitSentences(text);
-  const isRepeated = isRepetition(text, conversation);
-  const [bestSentence] = laterSentences
+/** When a follow-up leads back to a passage, moves the sentence that answers it to the front. */
+function promoteSentence(text: string, scoreSentence: SentenceScorer): string {
+  const sentences = splitSentences(text);
+  const [bestSentence] = sentences
     .filter((sentence) => !startsWithCue(splitWords(sentence), 'dependentOpening'))
-    .filter((sentence) => isRepeated || !hasCue(splitWords(sentence), 'backReference'))
     .sort((first, second) => scoreSentence(second) - scoreSentence(first));
-  const margin = isRepeated ? 0 : PROMOTION_MARGIN;
-  const isProhibition = startsWithCue(splitWords(firstSentence), 'negation');
-  if (!bestSentence || isProhibition || scoreSentence(bestSentence) <= scoreSentence(firstSentence) + margin)
-    return text;
-  return joinSentences(
-    bestSentence,
-    firstSentence,
-    ...laterSentences.filter((sentence) => sentence !== bestSentence),
-  );
+  const isProhibition = startsWithCue(splitWords(text), 'negation');
+  return isProhibition
+    ? text
+    : joinSentences(bestSentence, ...sentences.filter((sentence) => sentence !== bestSentence));
 }
 
 export function composePassage(
@@ -87,7 +78,10 @@ export function composePassage(
   scoreSentence?: SentenceScorer,
 ): Answer {
   const selectedText = selectPassageText(passage, conversation);
-  const text = scoreSentence ? promoteSentence(selectedText, scoreSentence, conversation) : selectedText;
+  const text =
+    scoreSentence && isRepetition(selectedText, conversation)
+      ? promoteSentence(selectedText, scoreSentence)
+      : selectedText;
   const timing = describeTiming(passage, text, conversation);
   return {
     paragraphs: getAskedMonth(conversation) ? [joinSentences(timing, text)] : [joinSentences(text, timing)],

@@ -13,6 +13,8 @@ import {
 import { comparePlants } from './plant-comparison';
 import { countTopicMatches } from './plant-detail';
 
+export const FEATURE_LIST_HEADING = 'Look for:';
+
 const LIFE_CYCLES: Record<WeedGuide['lifeCycle'], string> = {
   summer_annual:
     'a summer annual: it sprouts in spring and dies with the first frosts, roots and all, then returns from seed',
@@ -108,8 +110,8 @@ export const composePlantIdentity: Composer = (conversation) => {
       : `a ${guide.category === 'grass' ? 'lawn grass' : 'garden plant'}`;
   const lead =
     scan?.guide === guide
-      ? `The scan says ${formatName(guide, conversation)}, ${kind}, with ${scan.confidence} confidence. To confirm it, ${scan.confidence === 'high' ? '' : 'rescan it close up or '}look for:`
-      : `${formatCapitalizedName(guide, conversation)} is ${kind}. Look for:`;
+      ? `The scan says ${formatName(guide, conversation)}, ${kind}, with ${scan.confidence} confidence${scan.confidence === 'high' ? '' : ', so check it or rescan it close up'}. ${FEATURE_LIST_HEADING}`
+      : `${formatCapitalizedName(guide, conversation)} is ${kind}. ${FEATURE_LIST_HEADING}`;
   const dangers = listDangers(guide);
   const [lookAlike] = guide.lookAlikes.toSorted(
     (first, second) =>

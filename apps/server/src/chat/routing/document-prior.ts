@@ -4,12 +4,13 @@ import { hasChemicalTerm, listDangers, takeSentences } from '../composers/answer
 import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
 import { listActives } from '../composers/herbicide-tolerance';
 import { meetsCondition } from '../composers/passage';
+import { FEATURE_LIST_HEADING } from '../composers/plant-facts';
 import { getPrevalence } from '../composers/prevalence';
 import type { Document, Intent } from '../retrieval/documents';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience } from '../understanding/salience';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
-import { listThreadWords } from '../understanding/resolve-thread';
+import { isStatement, listThreadWords } from '../understanding/resolve-thread';
 import { hasCue, hasPhrase, splitWords } from '../understanding/words';
 
 /** Score offsets for weak and strong evidence. The runner-up usually trails a right match by about 0.1. */
@@ -65,6 +66,13 @@ function getIntentPrior({ id, subject }: Intent, conversation: Conversation): nu
   if (id === 'weedControl' && salience === 'focus') return STRONG + WEAK / 2;
   if (id === 'plantHazard' && isAfterChemicalAdvice(conversation) && question.words.includes('safe'))
     return -2 * STRONG;
+  // A further observation after a list of features is still about identity.
+  if (
+    id === 'plantIdentity' &&
+    isStatement(question) &&
+    conversation.previousAnswers.at(-1)?.includes(FEATURE_LIST_HEADING)
+  )
+    return 2 * STRONG;
   const isIncidental = id === 'herbicideVerdict' && hasCue(question.words, 'applied');
   return salience === 'focus' && !isIncidental ? STRONG : -WEAK;
 }

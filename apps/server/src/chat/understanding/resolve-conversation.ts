@@ -92,7 +92,7 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
     parseQuestion(text, wordLists[index]!, { ...location, units: defaultUnits }),
   );
   const previousAnswers = listTexts('assistant');
-  const thread = resolveThread(questions, previousAnswers.at(-1));
+  const thread = resolveThread(questions);
 
   const scanGuides = listScanGuides(request);
   const confidence = confidenceSchema

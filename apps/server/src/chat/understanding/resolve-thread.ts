@@ -35,28 +35,31 @@ function isDetailOnly(
   return hasDetail && topicWords.length === 0 && !OPEN_QUESTION.test(words.join(' '));
 }
 
-function isFollowUp({ text, words, topicWords }: Question): boolean {
-  const isStatement = !text.includes('?') && !startsWithCue(words, 'question');
+export function isStatement({ text, words }: Question): boolean {
+  return !text.includes('?') && !startsWithCue(words, 'question');
+}
+
+function isFollowUp(question: Question): boolean {
+  const { words, topicWords } = question;
   return (
-    isStatement ||
+    isStatement(question) ||
     topicWords.length <= MAX_ELLIPTICAL_TOPIC_WORD_COUNT ||
     startsWithCue(words, 'connective') ||
     hasCue(words, 'anaphor')
   );
 }
 
-export function resolveThread(questions: readonly Question[], previousAnswer = ''): Thread {
+export function resolveThread(questions: readonly Question[]): Thread {
   const questionIndex = Math.max(
     0,
     questions.findLastIndex((question, index) => !isDetailOnly(question, questions.slice(0, index))),
   );
-  const continuesTopic = (index: number): boolean =>
-    isFollowUp(questions[index]!) ||
-    (index === questions.length - 1 &&
-      previousAnswer.endsWith('?') &&
-      !startsWithCue(questions[index]!.words, 'question'));
   let startIndex = questionIndex;
-  while (startIndex > 0 && questionIndex - startIndex < MAX_HISTORY_LENGTH && continuesTopic(startIndex))
+  while (
+    startIndex > 0 &&
+    questionIndex - startIndex < MAX_HISTORY_LENGTH &&
+    isFollowUp(questions[startIndex]!)
+  )
     startIndex -= 1;
   return {
     history: questions.slice(startIndex, questionIndex),

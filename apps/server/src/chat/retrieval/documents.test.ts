@@ -1,0 +1,25 @@
+import { getTaxon } from '@lawn/agronomy';
+import { PASSAGES } from '@lawn/agronomy/knowledge';
+import { describe, expect, it } from 'vitest';
+import diagnosis from '../data/diagnosis.json';
+import plantDescriptions from '../data/plant-descriptions.json';
+import plantNames from '../data/plant-names.json';
+import { INTENTS } from './documents';
+
+describe('chat data files', () => {
+  it('refer only to existing passages', () => {
+    const passageIds = [
+      ...INTENTS.flatMap((intent) => intent.passageIds),
+      ...Object.keys(diagnosis.causeNames),
+    ];
+    expect(passageIds.filter((passageId) => !PASSAGES.some(({ id }) => id === passageId))).toEqual([]);
+  });
+
+  it('refer only to existing guides', () => {
+    const guideIds = [
+      ...Object.keys(plantDescriptions),
+      ...Object.values(plantNames.ambiguous).flatMap(Object.values).flat(),
+    ];
+    expect(guideIds.filter((guideId) => !getTaxon(guideId))).toEqual([]);
+  });
+});
