@@ -1,11 +1,10 @@
-import { interpretCandidates } from '@lawn/agronomy';
 import type { IdentifyResponse } from '@lawn/contract';
 import { completePendingScan } from '@/database/pending-scans';
 import type { Scan } from '@/database/records';
 import { buildScan, convertResultToFields, saveAdditionalView, saveScan } from '@/database/scans';
 import type { Services } from '@/services/services';
 import { getLawnContext } from '@/state/lawn-context';
-import { listScanCandidates } from '@/state/scan-guide';
+import { interpretScan } from '@/state/scan-guide';
 import { ensureQuota } from '@/state/use-quota';
 import { UserFacingError } from '@/ui';
 import { identifyJob, type IdentifyOptions } from './identify-job';
@@ -23,10 +22,9 @@ async function saveFusedResult(
   if (result.unclearReason === 'no_plant') throw new UserFacingError('No plant found in that photo');
   const fields = convertResultToFields(result);
   const hasAnswers = Object.values(scan.traitAnswers).some(Boolean) && fields.candidates.length > 0;
-  const candidates = listScanCandidates({ ...scan, ...fields });
   await saveAdditionalView(services, scan, image, {
     ...fields,
-    ...(hasAnswers && interpretCandidates(candidates, await getLawnContext(services, scan.lawnId))),
+    ...(hasAnswers && interpretScan({ ...scan, ...fields }, await getLawnContext(services, scan.lawnId))),
   });
 }
 
