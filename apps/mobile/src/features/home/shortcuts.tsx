@@ -28,7 +28,8 @@ export function Shortcuts(): ReactNode {
 const useStyles = createThemedStyles((colors) => ({
   shortcut: {
     flexGrow: 1,
-    minWidth: '31%',
+    minWidth: '28%',
+    paddingHorizontal: SPACING.xs,
     alignItems: 'center',
     gap: SPACING.xs,
     paddingVertical: SPACING.md,

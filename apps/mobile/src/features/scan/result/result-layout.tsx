@@ -51,20 +51,11 @@ interface ResultLayoutProps {
   photo: ReactNode;
   /** Shown beside the badges. */
   badgeAction?: ReactNode;
-  /** Shown below the badges. */
-  details?: ReactNode;
   children: ReactNode;
 }
 
 /** What every result shows, saved or not: the photo, name and hazards above `children`, and the disclaimer. */
-export function ResultLayout({
-  scan,
-  hazards,
-  photo,
-  badgeAction,
-  details,
-  children,
-}: ResultLayoutProps): ReactNode {
+export function ResultLayout({ scan, hazards, photo, badgeAction, children }: ResultLayoutProps): ReactNode {
   const photoHeight = Math.round(useWindowDimensions().height * PHOTO_HEIGHT_RATIO);
   return (
     // A new name starts at the top, where it and its hazards are.
@@ -76,7 +67,7 @@ export function ResultLayout({
     >
       <View style={{ height: photoHeight }}>{photo}</View>
       <Column gap="lg" style={styles.content}>
-        <Column gap="none">
+        <Column gap="none" style={styles.summary}>
           <ScanName scan={scan} />
           <Row wrap gap="none" justify="space-between">
             <View style={styles.badges}>
@@ -84,7 +75,6 @@ export function ResultLayout({
             </View>
             {badgeAction}
           </Row>
-          {details}
         </Column>
         <HazardCards hazards={hazards} />
         {children}
@@ -98,5 +88,7 @@ export function ResultLayout({
 
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg },
+  // The badge row has padding of its own.
+  summary: { marginBottom: -SPACING.sm },
   badges: { maxWidth: '100%', paddingVertical: SPACING.sm, paddingRight: SPACING.sm },
 });

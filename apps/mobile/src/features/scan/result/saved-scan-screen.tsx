@@ -49,16 +49,14 @@ function ScanContent({ scan, onEditNote }: { scan: Scan; onEditNote: () => void 
           style={styles.badgeAction}
         />
       }
-      details={
-        <Row wrap gap="none" justify="space-between">
-          <Row gap="xs" style={styles.savedState}>
-            <Icon glyph={Check} color="primary" size={16} />
-            <Text variant="caption" color="textMuted">{`Saved · ${formatDateTime(scan.createdAt)}`}</Text>
-          </Row>
-          <LawnPicker label="Lawn" lawnId={scan.lawnId} onChange={assignLawn} />
-        </Row>
-      }
     >
+      <Row wrap gap="none" justify="space-between" style={styles.details}>
+        <Row gap="xs" style={styles.savedState}>
+          <Icon glyph={Check} color="primary" size={16} />
+          <Text variant="caption" color="textMuted">{`Saved · ${formatDateTime(scan.createdAt)}`}</Text>
+        </Row>
+        <LawnPicker label="Lawn" lawnId={scan.lawnId} onChange={assignLawn} />
+      </Row>
       <CorrectionNotice scan={scan} />
       <NextSteps scan={scan} lawn={lawn} />
       {scan.note ? (
@@ -116,7 +114,8 @@ export function SavedScanScreen({ title, scanId }: { title: string; scanId: stri
 
 const styles = StyleSheet.create({
   badgeAction: { paddingHorizontal: 0 },
-  savedState: { maxWidth: '100%', marginRight: SPACING.lg },
+  details: { marginVertical: -SPACING.sm },
+  savedState: { maxWidth: '100%', marginRight: SPACING.sm, paddingVertical: SPACING.xs },
   note: { marginVertical: -SPACING.sm },
   noteButton: { maxWidth: '32%', paddingHorizontal: SPACING.sm, flexGrow: 1 },
   chatButton: { flexGrow: 2, flexShrink: 1, paddingHorizontal: SPACING.xs },
