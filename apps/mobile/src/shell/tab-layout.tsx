@@ -4,10 +4,11 @@ import House from 'lucide-react-native/icons/house';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import Settings from 'lucide-react-native/icons/settings';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Icon, TYPOGRAPHY, useColors } from '@/ui';
+import { Icon, TEXT_STYLES, TYPOGRAPHY, useColors } from '@/ui';
 
-const TAB_BAR_HEIGHT = 58;
+const TAB_ICON_AREA_HEIGHT = 40;
 const TABS = [
   { name: 'index', title: 'Home', icon: House },
   { name: 'history', title: 'History', icon: Clock },
@@ -17,6 +18,7 @@ const TABS = [
 
 export function TabLayout(): ReactNode {
   const colors = useColors();
+  const { fontScale } = useWindowDimensions();
   return (
     <Tabs
       screenOptions={{
@@ -24,8 +26,10 @@ export function TabLayout(): ReactNode {
         tabBarActiveTintColor: colors.primary,
         tabBarInactiveTintColor: colors.textMuted,
         tabBarActiveBackgroundColor: colors.primarySoft,
-        tabBarStyle: { height: TAB_BAR_HEIGHT + useSafeAreaInsets().bottom },
-        tabBarLabelStyle: { ...TYPOGRAPHY.label, fontSize: 12 },
+        tabBarStyle: {
+          height: TAB_ICON_AREA_HEIGHT + TYPOGRAPHY.label.lineHeight * fontScale + useSafeAreaInsets().bottom,
+        },
+        tabBarLabelStyle: { ...TEXT_STYLES.label, fontSize: 12 },
       }}
     >
       {TABS.map(({ name, title, icon }) => (

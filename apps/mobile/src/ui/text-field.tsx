@@ -8,7 +8,7 @@ import { formatDate } from './format-date';
 import { Icon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
-import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, SPACING, TYPOGRAPHY, useColors } from './theme';
+import { createThemedStyles, MIN_TARGET_SIZE, RADIUS, SPACING, TEXT_STYLES, useColors } from './theme';
 
 interface InputProps extends TextInputProps {
   /** The accessible name. */
@@ -125,8 +125,8 @@ export function SearchField(props: SearchFieldProps): ReactNode {
 
 const useStyles = createThemedStyles((colors) => ({
   input: {
-    fontFamily: TYPOGRAPHY.body.fontFamily,
-    fontSize: TYPOGRAPHY.body.fontSize,
+    fontFamily: TEXT_STYLES.body.fontFamily,
+    fontSize: TEXT_STYLES.body.fontSize,
     minHeight: 48,
     padding: SPACING.md,
     borderWidth: 1,

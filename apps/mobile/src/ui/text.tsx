@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { TYPOGRAPHY, useColors, type ColorName } from './theme';
+import { TEXT_STYLES, useColors, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
-  variant?: keyof typeof TYPOGRAPHY;
+  variant?: keyof typeof TEXT_STYLES;
   color?: ColorName;
   isCentered?: boolean;
 }
@@ -19,7 +19,13 @@ export function Text({
   return (
     <NativeText
       {...props}
-      style={[styles.base, styles[variant], { color: colors[color] }, isCentered && styles.centered, style]}
+      style={[
+        styles.base,
+        TEXT_STYLES[variant],
+        { color: colors[color] },
+        isCentered && styles.centered,
+        style,
+      ]}
     />
   );
 }
@@ -32,7 +38,6 @@ export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3
 }
 
 const styles = StyleSheet.create({
-  ...TYPOGRAPHY,
   base: { flexShrink: 1 },
   centered: { textAlign: 'center' },
 });

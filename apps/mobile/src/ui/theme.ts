@@ -1,4 +1,5 @@
 import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { getFontFamily } from '@/platform/font-family';
 
 export const LIGHT_COLORS = {
   pitch: '#0F5132',
@@ -93,6 +94,16 @@ export const TYPOGRAPHY = {
   italic: { fontFamily: 'Barlow_400Regular_Italic', fontSize: 17, lineHeight: 24 },
   caption: { fontFamily: 'Barlow_400Regular', fontSize: 14, lineHeight: 19 },
 } as const satisfies Record<string, TextStyle>;
+
+/** TYPOGRAPHY as styles for the screen. */
+export const TEXT_STYLES = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(TYPOGRAPHY).map(([variant, style]) => [
+      variant,
+      { ...style, fontFamily: getFontFamily(style.fontFamily) },
+    ]),
+  ) as Record<keyof typeof TYPOGRAPHY, TextStyle>,
+);
 
 export function useColors(): Colors {
   return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;

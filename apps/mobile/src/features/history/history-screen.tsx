@@ -14,6 +14,7 @@ import {
   Button,
   Column,
   EmptyState,
+  FilterBar,
   FixedContent,
   IconButton,
   MESSAGES,
@@ -22,7 +23,7 @@ import {
   SearchField,
   SPACING,
 } from '@/ui';
-import { HISTORY_FILTERS, HistoryFilters, type FilterName } from './history-filters';
+import { HISTORY_FILTERS, type FilterName } from './history-filters';
 import { ScanList } from './scan-list';
 import { SelectionActions } from './selection-actions';
 import { useScanSelection, type ScanSelection } from './use-scan-selection';
@@ -87,7 +88,7 @@ function PopulatedHistory(): ReactNode {
       }
     >
       <FixedContent>
-        <HistoryFilters filterName={filterName} onChange={setFilterName} />
+        <FilterBar filters={HISTORY_FILTERS} value={filterName} onChange={setFilterName} />
         <ScanList
           filter={filter}
           selection={selection}
