@@ -1,8 +1,8 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { observeSettings } from '@/database/settings';
+import { KeyboardProvider } from '@/platform/keyboard';
 import { ServicesContext, type Services } from '@/services/services';
 import { useLiveQuery } from '@/state/use-live-query';
 import { SettingsContext } from '@/state/use-settings';

@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { describeLawnGrasses } from '@/components/describe-lawn-grasses';
 import { LawnPicker } from '@/components/lawn-picker';
 import { ScanBadges } from '@/components/scan-badges';
 import { StoredPhoto } from '@/components/stored-photo';
 import { observeLawns } from '@/database/lawns';
 import type { Scan } from '@/database/records';
+import { useIsKeyboardVisible } from '@/platform/keyboard';
 import { getScanName } from '@/state/scan-guide';
 import { useLiveQuery } from '@/state/use-live-query';
 import { useSettings } from '@/state/use-settings';
@@ -26,7 +26,7 @@ export function ChatContextHeader({ scan, lawnId, onLawnChange }: ChatContextHea
   const { country } = useSettings();
   const lawns = useLiveQuery(observeLawns);
   const lawn = lawns?.find(({ id }) => id === lawnId);
-  const isKeyboardVisible = useKeyboardState(({ isVisible }) => isVisible);
+  const isKeyboardVisible = useIsKeyboardVisible();
   return (
     <View style={isKeyboardVisible && styles.collapsed}>
       {scan && (

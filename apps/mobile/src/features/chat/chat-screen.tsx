@@ -1,11 +1,11 @@
 import { useLocalSearchParams, useNavigation } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useEffect, useState, type ReactNode } from 'react';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { observeConversation, updateConversation } from '@/database/conversations';
 import { createId } from '@/database/create-id';
 import { observeScan } from '@/database/scans';
+import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { useIsOffline } from '@/platform/network';
 import { useServices } from '@/services/services';
 import { useLiveQuery } from '@/state/use-live-query';
