@@ -1,8 +1,10 @@
-import type { Database } from '@nozbe/watermelondb';
+import { Q, type Database } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
 import type { PhotoStore } from '@/platform/photo-store';
-import { queryTable } from './read';
+import { getRecords, queryTable } from './read';
 import type { PendingScan, Scan } from './records';
+
+const VIEW_INFIX = '.view-';
 
 /** Everything that the app keeps on the device. */
 export interface LocalStore {
@@ -16,7 +18,7 @@ export function getPhotoPaths(recordId: string): { imagePath: string; thumbPath:
 
 /** `viewIndex` is 1 for the first additional view. */
 export function getAdditionalImagePath(recordId: string, viewIndex: number): string {
-  return `${recordId}.view-${viewIndex}.jpg`;
+  return `${recordId}${VIEW_INFIX}${viewIndex}.jpg`;
 }
 
 export function getPhotoOwnerId(photoPath: string): string {
@@ -34,29 +36,71 @@ export function listRecordPhotoPaths(record: PendingScan | Scan): string[] {
 /** A photo in base64, or a function that reads its bytes, so that only one is in memory at a time. */
 export type PhotoSource = string | (() => Promise<Uint8Array>);
 
-/** Writes the files before the rows, so that no row names a missing file, and removes them after a failure. */
-export async function saveWithPhotos<Result>(
+const queueTailByStore = new WeakMap<PhotoStore, Promise<unknown>>();
+
+/** Runs one `work` at a time, because the files of a save in progress look like orphans. */
+function runExclusively<Result>(photoStore: PhotoStore, work: () => Promise<Result>): Promise<Result> {
+  const result = (queueTailByStore.get(photoStore) ?? Promise.resolve()).then(work, work);
+  queueTailByStore.set(photoStore, result);
+  return result;
+}
+
+async function writePhotosAndRecords<Result>(
   photoStore: PhotoStore,
-  sourceByPath: Record<string, PhotoSource>,
+  photos: [string, PhotoSource][],
   saveRecords: () => Promise<Result>,
 ): Promise<Result> {
   try {
-    for (const [path, source] of Object.entries(sourceByPath)) {
+    for (const [path, source] of photos) {
       await photoStore.writePhoto(path, typeof source === 'string' ? toByteArray(source) : await source());
     }
     return await saveRecords();
   } catch (error) {
-    await photoStore.deletePhotos(Object.keys(sourceByPath));
+    await photoStore.deletePhotos(photos.map(([path]) => path));
     throw error;
   }
 }
 
-/** Removes the files of an interrupted save or deletion. No save may be in progress when it starts. */
-export async function deleteOrphanedPhotos({ database, photoStore }: LocalStore): Promise<void> {
-  const paths = await photoStore.listPhotoPaths();
-  const ownerIds = new Set([
-    ...(await queryTable(database, 'pending_scans').fetchIds()),
-    ...(await queryTable(database, 'scans').fetchIds()),
-  ]);
-  await photoStore.deletePhotos(paths.filter((path) => !ownerIds.has(getPhotoOwnerId(path))));
+/** Writes the files before the rows, so that no row names a missing file, and removes them after a failure. */
+export function saveWithPhotos<Result>(
+  photoStore: PhotoStore,
+  sourceByPath: Record<string, PhotoSource>,
+  saveRecords: () => Promise<Result>,
+): Promise<Result> {
+  return runExclusively(photoStore, () =>
+    writePhotosAndRecords(photoStore, Object.entries(sourceByPath), saveRecords),
+  );
+}
+
+/** Like `saveWithPhotos`, but a photo that is already stored is neither replaced nor removed. */
+export function saveWithMissingPhotos<Result>(
+  photoStore: PhotoStore,
+  sourceByPath: Record<string, PhotoSource>,
+  saveRecords: () => Promise<Result>,
+): Promise<Result> {
+  return runExclusively(photoStore, async () => {
+    const storedPaths = new Set(await photoStore.listPhotoPaths());
+    const missingPhotos = Object.entries(sourceByPath).filter(([path]) => !storedPaths.has(path));
+    return writePhotosAndRecords(photoStore, missingPhotos, saveRecords);
+  });
+}
+
+/** Removes the files of an interrupted save or deletion. */
+export function deleteOrphanedPhotos({ database, photoStore }: LocalStore): Promise<void> {
+  return runExclusively(photoStore, async () => {
+    const paths = await photoStore.listPhotoPaths();
+    const ownerIds = new Set([
+      ...(await queryTable(database, 'pending_scans').fetchIds()),
+      ...(await queryTable(database, 'scans').fetchIds()),
+    ]);
+    // An additional view is written after its scan, so only the scan's row shows whether it was saved.
+    const unsavedViewPaths = new Set(paths.filter((path) => path.includes(VIEW_INFIX)));
+    const viewOwnerIds = [...unsavedViewPaths].map(getPhotoOwnerId);
+    for (const scan of await getRecords(database, 'scans', [Q.where('id', Q.oneOf(viewOwnerIds))])) {
+      for (const path of listRecordPhotoPaths(scan)) unsavedViewPaths.delete(path);
+    }
+    await photoStore.deletePhotos(
+      paths.filter((path) => !ownerIds.has(getPhotoOwnerId(path)) || unsavedViewPaths.has(path)),
+    );
+  });
 }

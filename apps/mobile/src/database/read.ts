@@ -1,5 +1,5 @@
 import { Q, type Database, type Query } from '@nozbe/watermelondb';
-import { distinctUntilChanged, switchMap, type Observable } from 'rxjs';
+import { distinctUntilChanged, merge, Subject, switchMap, type Observable } from 'rxjs';
 import type { BaseModel } from './models';
 import { RECORD_SCHEMAS, type RecordOf, type TableName } from './records';
 
@@ -43,13 +43,23 @@ export async function getRecord<Table extends TableName>(
   return record ?? null;
 }
 
+const rollbacks = new Subject<void>();
+
+/** Makes every observer read again, because one that read during a failed commit has seen its changes. */
+export function notifyRollback(): void {
+  rollbacks.next();
+}
+
 /** Emits the result of `getValue` at once, and again after each write to one of `tables`. */
 export function observeTables<Value>(
   database: Database,
   tables: TableName[],
   getValue: () => Promise<Value>,
 ): Observable<Value> {
-  return database.withChangesForTables(tables).pipe(switchMap(getValue), distinctUntilChanged());
+  return merge(database.withChangesForTables(tables), rollbacks).pipe(
+    switchMap(getValue),
+    distinctUntilChanged(),
+  );
 }
 
 export function observeRecords<Table extends TableName>(

@@ -1,7 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import { createId } from './create-id';
 import type { BaseModel } from './models';
-import { convertModelToRecord, invalidateRecord, queryTable } from './read';
+import { convertModelToRecord, invalidateRecord, notifyRollback, queryTable } from './read';
 import type { NewRecord, RecordOf, TableName } from './records';
 
 /** A row id, or the conditions that rows must meet. */
@@ -63,6 +63,7 @@ export class Transaction {
       // WatermelonDB leaves the changes of a failed batch in its cached models.
       for (const [model, previousRow] of previousRows) model._raw = previousRow;
       existingModels.forEach(invalidateRecord);
+      notifyRollback();
       throw error;
     }
   }

@@ -6,6 +6,7 @@ import { completePendingScan, savePendingScan } from '@/database/pending-scans';
 import { deleteOrphanedPhotos } from '@/database/photos';
 import { buildScan, getScan, updateScan } from '@/database/scans';
 import { getQuota } from '@/database/usage';
+import { createPhotoStore } from '@/platform/photo-store';
 import { buildFakeResult, FAKE_PROBABILITIES } from '../../../dev/fake-ai-client';
 import { createBackupBytes, dumpStore, restoreBackupBytes, rewriteArchive } from '../../../test/archives';
 import { createTestServices, seedScan, TEST_PHOTO } from '../../../test/create-test-services';
@@ -199,7 +200,7 @@ describe('with a backup of two scans and a device that has one', () => {
         replaceWriteStep(stepIndex, () => new Promise(() => resolve()));
         void restoreBackupBytes(target, bytes);
       });
-      await deleteOrphanedPhotos(target);
+      await deleteOrphanedPhotos({ ...target, photoStore: createPhotoStore() });
       expect(await dumpStore(target)).toEqual(initialContent);
     },
   );

@@ -1,4 +1,4 @@
-import { saveWithPhotos, type LocalStore, type PhotoSource } from '@/database/photos';
+import { saveWithMissingPhotos, type LocalStore, type PhotoSource } from '@/database/photos';
 import { listSnapshotPhotoPaths, mergeSnapshot, type MergeCounts } from '@/database/snapshot';
 import type { PickedFile } from '@/platform/file-picker';
 import { PHOTO_DIRECTORY, type ProgressListener } from './archive-format';
@@ -11,17 +11,15 @@ export async function restoreBackup(
   onProgress?: ProgressListener,
 ): Promise<MergeCounts> {
   const { snapshot, entries } = await readArchive(file);
-  // A stored photo is never replaced, so undoing a restore only has to delete the new ones.
-  const storedPaths = new Set(await photoStore.listPhotoPaths());
-  const newPaths = listSnapshotPhotoPaths(snapshot).filter(
-    (path) => !storedPaths.has(path) && entries.has(PHOTO_DIRECTORY + path),
-  );
-  const sources = newPaths.map((path, index): [string, PhotoSource] => [
+  const paths = listSnapshotPhotoPaths(snapshot).filter((path) => entries.has(PHOTO_DIRECTORY + path));
+  const sources = paths.map((path, index): [string, PhotoSource] => [
     path,
     () => {
-      onProgress?.(index / newPaths.length);
+      onProgress?.(index / paths.length);
       return readEntry(entries.get(PHOTO_DIRECTORY + path)!);
     },
   ]);
-  return saveWithPhotos(photoStore, Object.fromEntries(sources), () => mergeSnapshot(database, snapshot));
+  return saveWithMissingPhotos(photoStore, Object.fromEntries(sources), () =>
+    mergeSnapshot(database, snapshot),
+  );
 }
