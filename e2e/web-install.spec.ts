@@ -74,7 +74,9 @@ test('any route reloads offline with its fonts, and no API response is cached', 
     await page.goto(origin.url + route);
     await expect(page.getByRole('heading', { name: title }).first()).toBeVisible();
   }
-  const fontStatuses = await page.evaluate(() => [...document.fonts].map(({ status }) => status));
+  const fontStatuses = await page.evaluate(() =>
+    Promise.all([...document.fonts].map(async (font) => (await font.load()).status)),
+  );
   expect(new Set(fontStatuses)).toEqual(new Set(['loaded']));
   await expect(fetchHealth()).rejects.toThrow('Failed to fetch');
 });
