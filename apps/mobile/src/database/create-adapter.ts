@@ -4,5 +4,8 @@ import { migrations, schema } from './schema';
 
 export function createAdapter(dbName: string): DatabaseAdapter {
   // WatermelonDB's JSI mode needs manual linking on Android and lacks 16 KB page alignment.
-  return new SQLiteAdapter({ dbName, schema, migrations, jsi: false });
+  const adapter = new SQLiteAdapter({ dbName, schema, migrations, jsi: false });
+  // After a failed set-up every query rejects too, which is what reports it.
+  adapter.initializingPromise.catch(() => {});
+  return adapter;
 }

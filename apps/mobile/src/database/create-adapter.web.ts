@@ -3,6 +3,7 @@ import LokiJSAdapter from '@nozbe/watermelondb/adapters/lokijs';
 import type { BatchOperation } from '@nozbe/watermelondb/adapters/type';
 import { sanitizedRaw } from '@nozbe/watermelondb/RawRecord';
 import { fromPromise, toPromise, type ResultCallback } from '@nozbe/watermelondb/utils/fp/Result';
+import { LokiPersistenceAdapter } from './loki-persistence-adapter';
 import { migrations, schema } from './schema';
 
 /**
@@ -66,12 +67,13 @@ class DurableLokiAdapter extends LokiJSAdapter {
 }
 
 export function createAdapter(dbName: string): DatabaseAdapter {
+  const extraLokiOptions = { autosave: false, adapter: new LokiPersistenceAdapter() };
   return new DurableLokiAdapter({
     dbName,
     schema,
     migrations,
     useWebWorker: false,
     useIncrementalIndexedDB: true,
-    extraLokiOptions: { autosave: false },
+    extraLokiOptions,
   });
 }
