@@ -43,7 +43,7 @@ function AnalysisProgress({ loadingProgress, onCancel }: AnalysisProgressProps):
     <Row gap="md" style={styles.progress}>
       <ActivityIndicator aria-label="Analysing your photo" size="large" color={useColors().primary} />
       <Column fill gap="none" aria-live="polite">
-        <Text variant="heading" maxFontSizeMultiplier={1.5}>
+        <Text variant="button" maxFontSizeMultiplier={1.5}>
           {title}
         </Text>
         <Text variant="caption" color="textMuted">
