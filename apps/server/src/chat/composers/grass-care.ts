@@ -12,6 +12,7 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
 import { formatBullets, formatCapitalizedName, formatName, joinSentences, type Composer } from './answer';
+import { composePassage, getPassage } from './passage';
 import { describeAskedMonth, formatTiming } from './timing';
 
 interface LawnFacts {
@@ -127,7 +128,7 @@ export const composeGrassShade = createGrassComposer((_, conversation) => [
   ),
 ]);
 
-export const composeGrassPlanting = createGrassComposer(({ grass }, conversation) => {
+const composeEstablishment = createGrassComposer(({ grass }, conversation) => {
   const { periods, seedGramsPerM2, text } = grass.establishment;
   return [
     describeClimateMismatch(grass, conversation),
@@ -138,6 +139,13 @@ export const composeGrassPlanting = createGrassComposer(({ grass }, conversation
     ),
   ];
 });
+
+/** Sowing a cool-season grass into a warm-season one is winter overseeding, which has its own season. */
+export const composeGrassPlanting: Composer = (conversation) =>
+  new Set(conversation.grasses.map(({ growthSeason }) => growthSeason)).size > 1 &&
+  conversation.grasses.some(({ id }) => id.endsWith('ryegrass'))
+    ? composePassage(getPassage('winter-overseeding'), conversation)
+    : composeEstablishment(conversation);
 
 export const composeGrassOverview = createGrassComposer(({ grass, height, water }, conversation) => [
   describeClimateMismatch(grass, conversation),

@@ -16,6 +16,9 @@ export type Retriever = (words: readonly string[]) => Promise<Retrieval>;
 /** Fitted by maximum likelihood on labelled questions that were not in the index. */
 const WEIGHTS = { nearestExample: 0.45, centroid: 0.33, keywords: 0.22 };
 
+/** Bounds the time to encode a long message, which has its topic at the start and its question at the end. */
+const QUERY_END_WORD_COUNT = 32;
+
 function listBodySentences({ body = '' }: Document): string[] {
   return splitSentences(body).map(formatIndexedText);
 }
@@ -37,7 +40,11 @@ export async function createRetriever(
     };
   });
 
-  return async (words) => {
+  return async (allWords) => {
+    const words =
+      allWords.length > 2 * QUERY_END_WORD_COUNT
+        ? [...allWords.slice(0, QUERY_END_WORD_COUNT), ...allWords.slice(-QUERY_END_WORD_COUNT)]
+        : allWords;
     const query = await encoder.encodeText(words.join(' '));
     const keywordScores = scoreKeywords(words);
     const getSimilarity = (embedding?: Float32Array): number =>

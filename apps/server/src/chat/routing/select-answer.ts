@@ -25,7 +25,7 @@ const RULE_COMPOSERS: Composer[] = [
 /** Below this score the best document is more often wrong than right. */
 const MIN_ANSWER_SCORE = 0.43;
 /** A follow-up or a question about a scan leaves most of its topic unsaid, so every document scores lower. */
-const MIN_FOLLOW_UP_SCORE = 0.37;
+const MIN_FOLLOW_UP_SCORE = 0.35;
 /** A weak match costs a diagnostic dialogue only one more question. */
 const MIN_DIAGNOSIS_SCORE = 0.48;
 

@@ -22,7 +22,7 @@ describe('parseQuestion', () => {
 
   it.each([
     ['24D or round up', ['2,4-D', 'glyphosate']],
-    ['can I use Celsius on it', ['thiencarbazone']],
+    ['can I use Celsius on it', ['dicamba', 'thiencarbazone']],
     ['it is 30 degrees celsius on the lawn', []],
     ['rake the moss out', []],
   ])('finds the herbicides of "%s"', (text, expected) => {
