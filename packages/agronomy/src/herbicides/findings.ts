@@ -116,13 +116,14 @@ function assessSeeding({ seeding }: Herbicide, lawnContext: LawnContext): Findin
     );
   }
   if (dayCount >= weeksAfter * 7) return [];
-  if (dayCount >= 0) {
+  // An active with `weeksBefore` of 0 is labelled for the day of sowing.
+  if (dayCount > 0) {
     return createFindings(
       'avoid',
       `Your new grass is too young. Wait at least ${formatWeeks(weeksAfter)} after sowing.`,
     );
   }
-  const reason = `You plan to sow, and grass seed can fail for ${formatWeeks(weeksBefore)} after treatment.`;
+  const reason = `You plan to sow, and grass seed can fail for ${formatWeeks(weeksBefore)} or more after treatment.`;
   if (-dayCount < weeksBefore * 7) return createFindings('avoid', reason);
   return weeksBefore >= RESIDUAL_INTERVAL_WEEKS ? createFindings('check_label', reason) : [];
 }

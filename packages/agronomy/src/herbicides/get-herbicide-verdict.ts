@@ -12,7 +12,7 @@ import {
   type VerdictLevel,
 } from './findings';
 import { findHerbicides, getPrecautions, getSources } from './herbicide-catalog';
-import { formatGrassNames } from './lawn-grasses';
+import { formatGrassNames, resolveLawnGrasses } from './lawn-grasses';
 import type { Herbicide } from './schema';
 
 export interface HerbicideVerdict {
@@ -88,7 +88,10 @@ export function getHerbicideVerdict(activeIngredient: string, lawnContext?: Lawn
   const causes = [...new Set(decisiveFindings.map(({ cause }) => cause))];
   const statedFindings = decisiveFindings.filter((finding) => !isRedundant(finding, decisiveFindings));
   const usableHerbicides = verdict === 'avoid' ? [] : herbicides;
-  const precautions = getPrecautions(usableHerbicides);
+  const growthSeasons = resolveLawnGrasses(context).map(({ growthSeason }) => growthSeason);
+  const precautions = getPrecautions(usableHerbicides).filter(
+    ({ growthSeason }) => !growthSeason || growthSeasons.includes(growthSeason),
+  );
   return {
     activeIngredient: [...herbicides.map(({ name }) => name), ...unknownNames].join(' + '),
     verdict,

@@ -9,7 +9,7 @@ import type { GeneralRestriction, Herbicide, Precaution } from './schema';
 // The tests validate these files and their references, which keeps validation out of app start-up.
 export const HERBICIDES = herbicideFiles as readonly Herbicide[];
 export const GENERAL_RESTRICTIONS = generalRestrictionFile as readonly GeneralRestriction[];
-const PRECAUTIONS: Record<string, Precaution> = precautionFile;
+const PRECAUTIONS = precautionFile as Record<string, Precaution>;
 const SOURCES: Record<string, Source> = sourceFile;
 
 export function getSources(sourceIds: readonly string[]): Source[] {

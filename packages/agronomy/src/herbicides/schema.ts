@@ -29,7 +29,12 @@ export const restrictionSchema = z.strictObject({
 
 export const generalRestrictionSchema = restrictionSchema.extend({ scope: z.enum(['synthetic', 'all']) });
 
-export const precautionSchema = z.strictObject({ text: textSchema, sourceIds: sourceIdsSchema });
+export const precautionSchema = z.strictObject({
+  text: textSchema,
+  /** Limits the precaution to lawns that have a grass of this growth season. */
+  growthSeason: z.enum(['cool', 'warm']).optional(),
+  sourceIds: sourceIdsSchema,
+});
 
 export const herbicideSourcesSchema = z.record(z.string(), sourceSchema);
 

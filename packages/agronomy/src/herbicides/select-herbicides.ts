@@ -35,6 +35,13 @@ function getControl({ taxonId, lawnContext }: HerbicideQuery): Control | undefin
     : guide.control;
 }
 
+/** Post-emergents come first for a perennial, because a pre-emergent stops only its seedlings. */
+function listTimingsByPriority({ taxonId }: HerbicideQuery): readonly HerbicideTiming[] {
+  const guide = getTaxon(taxonId)?.guide;
+  const isPerennial = guide?.category === 'weed' && guide.lifeCycle === 'perennial';
+  return isPerennial ? ['postEmergent', 'preEmergent'] : HERBICIDE_TIMINGS;
+}
+
 const ratedHerbicidesByName = new Map(
   HERBICIDES.filter(({ tolerance }) => tolerance.length > 0).map((herbicide) => [herbicide.name, herbicide]),
 );
@@ -62,12 +69,11 @@ export function createUsabilityCheck(lawnContext: LawnContext): (activeIngredien
 export function selectHerbicides(query: HerbicideQuery): HerbicideSelection {
   const control = getControl(query);
   const listActives = (timing: HerbicideTiming): string[] => control?.[timing]?.activeIngredients ?? [];
-  const options = [...new Set(HERBICIDE_TIMINGS.flatMap(listActives))]
-    .filter(getRatedComponents)
-    .map((name) => ({
-      ...getHerbicideVerdict(name, query.lawnContext),
-      timings: HERBICIDE_TIMINGS.filter((timing) => listActives(timing).includes(name)),
-    }));
+  const timings = listTimingsByPriority(query);
+  const options = [...new Set(timings.flatMap(listActives))].filter(getRatedComponents).map((name) => ({
+    ...getHerbicideVerdict(name, query.lawnContext),
+    timings: timings.filter((timing) => listActives(timing).includes(name)),
+  }));
   const listOptions = (level: VerdictLevel): HerbicideOption[] =>
     options.filter(({ verdict }) => verdict === level);
   const hasKnownLawn = isLawnKnown(query.lawnContext);
