@@ -1,10 +1,11 @@
-import type { HerbicideOption, HerbicideSelection } from '../herbicides/select-herbicides';
-import { HERBICIDE_TIMINGS, type HerbicideTiming } from '../herbicides/timing';
+import type { HerbicideOption } from '../herbicides/select-herbicides';
+import type { HerbicideTiming } from '../herbicides/timing';
 import { capitalizeText, formatList } from '../quantities/format-list';
 import type { GuideList, GuideListItem } from './guide-card';
+import { hasAlternative, type TreatmentOptions } from './treatment-options';
 
 export const READ_LABEL_TEXT =
-  'Read the product label first and follow it. Keep children and pets off the lawn for as long as it says.';
+  'Read the product label first and follow it. Keep children and pets off the lawn for as long as it says. Wear gloves, and cover your arms and legs.';
 
 const TIMING_LABELS: Record<HerbicideTiming, string> = {
   preEmergent: 'before it sprouts',
@@ -16,15 +17,24 @@ function formatActives(options: readonly HerbicideOption[]): string {
   return capitalizeText(formatList(names, 'or'));
 }
 
+function isComponentOf(option: HerbicideOption, mix: HerbicideOption): boolean {
+  const names = option.activeIngredient.split(' + ');
+  const mixNames = mix.activeIngredient.split(' + ');
+  return mixNames.length > names.length && names.every((name) => mixNames.includes(name));
+}
+
 /** Drops an option that a larger mix in the same list already names, under the same conditions. */
 function omitMixComponents(options: readonly HerbicideOption[]): HerbicideOption[] {
-  const listComponents = ({ activeIngredient }: HerbicideOption): string[] => activeIngredient.split(' + ');
   const isCoveredBy = (option: HerbicideOption, mix: HerbicideOption): boolean =>
-    listComponents(mix).length > listComponents(option).length &&
+    isComponentOf(option, mix) &&
     mix.conditions.length === option.conditions.length &&
-    option.timings.every((timing) => mix.timings.includes(timing)) &&
-    listComponents(option).every((name) => listComponents(mix).includes(name));
+    option.timings.every((timing) => mix.timings.includes(timing));
   return options.filter((option) => !options.some((mix) => isCoveredBy(option, mix)));
+}
+
+/** Drops a mix that has a listed component, because a warning on the component covers every product with it. */
+function omitImpliedMixes(options: readonly HerbicideOption[]): HerbicideOption[] {
+  return options.filter((mix) => !options.some((option) => isComponentOf(option, mix)));
 }
 
 function groupOptions(
@@ -64,7 +74,7 @@ function listConditionalItems(options: readonly HerbicideOption[]): GuideListIte
 
 /** Lays a selection out so that each active and each sentence appears in as few places as possible. */
 export function buildHerbicideLists(
-  selection: HerbicideSelection,
+  selection: TreatmentOptions,
   formatTiming: (timing: HerbicideTiming) => string,
 ): GuideList[] {
   const isTolerated = ({ causes }: HerbicideOption): boolean => !causes.includes('tolerance');
@@ -73,22 +83,18 @@ export function buildHerbicideLists(
   const conditional = omitMixComponents(selection.checkLabel.filter((option) => !isTolerated(option)));
   const usable = [...recommended, ...tolerated, ...conditional];
   const listTimingItems = (options: readonly HerbicideOption[]): GuideListItem[] =>
-    HERBICIDE_TIMINGS.flatMap((timing) => {
+    [...new Set(options.flatMap(({ timings }) => timings))].map((timing) => {
       const group = options.filter(({ timings }) => timings.includes(timing));
-      if (group.length === 0) return [];
       return {
         title: capitalizeText(TIMING_LABELS[timing]),
         text: `${formatActives(group)}, in ${formatTiming(timing)}.`,
       };
     });
   // Beside a better option, a conditional one is only a warning and needs no directions for use.
-  const hasBetterOption = usable.length > conditional.length;
+  const outranked = conditional.filter((option) => hasAlternative(option, [...recommended, ...tolerated]));
   const precautionItems = listSharedTextItems(
     usable,
-    (option) => [
-      ...option.conditions,
-      ...(hasBetterOption && conditional.includes(option) ? [] : option.precautions),
-    ],
+    (option) => [...option.conditions, ...(outranked.includes(option) ? [] : option.precautions)],
     (group) => (group.length > 1 && group.length === usable.length ? undefined : formatActives(group)),
   );
   return [
@@ -104,9 +110,14 @@ export function buildHerbicideLists(
       items: listConditionalItems(conditional),
     },
     {
+      title: 'Avoid on the lawn, spot-treat only',
+      tone: 'caution',
+      items: listSharedTextItems(selection.spotOnly, ({ reasons }) => reasons),
+    },
+    {
       title: 'Avoid',
       tone: 'danger',
-      items: listSharedTextItems(omitMixComponents(selection.avoid), ({ reasons }) => reasons),
+      items: listSharedTextItems(omitImpliedMixes(selection.avoid), ({ reasons }) => reasons),
     },
     { title: 'Before you treat', tone: 'neutral', items: [{ text: READ_LABEL_TEXT }, ...precautionItems] },
   ];

@@ -1,31 +1,29 @@
 import type { Confidence, LawnContext } from '@lawn/contract';
 import type { GrassGuide, WeedGuide } from '../catalog/schema';
 import { formatGrassNames, resolveLawnGrasses } from '../herbicides/lawn-grasses';
-import { selectHerbicides, type HerbicideSelection } from '../herbicides/select-herbicides';
 import { HERBICIDE_TIMINGS, listHerbicidePeriods } from '../herbicides/timing';
 import { formatPeriods } from '../regions/format-periods';
 import { createCard, type GuideCard, type GuideContent } from './guide-card';
 import { buildHerbicideLists } from './herbicide-lists';
+import { selectTreatmentOptions, type TreatmentOptions } from './treatment-options';
 
 export const LOW_CONFIDENCE_TEXT =
   'We are not sure enough of this plant to suggest a weedkiller. Confirm what it is before you spray.';
 
-function describeSelection(
-  selection: HerbicideSelection,
-  confidence: Confidence,
-  lawnContext: LawnContext,
-): string {
-  if (confidence === 'low') return LOW_CONFIDENCE_TEXT;
+function describeSelection(selection: TreatmentOptions, lawnContext: LawnContext): string {
   if (!selection.isLawnKnown) {
     return 'A weedkiller that suits one grass can kill another, so tell us your lawn’s grass to see which are safe on it.';
   }
-  const grassNames = formatGrassNames(resolveLawnGrasses(lawnContext), lawnContext.country);
-  if (selection.recommended.length + selection.checkLabel.length > 0) {
-    return `We checked these active ingredients against your lawn of ${grassNames}.`;
+  const lawn = `your lawn of ${formatGrassNames(resolveLawnGrasses(lawnContext), lawnContext.country)}`;
+  const timings = [...selection.recommended, ...selection.checkLabel].flatMap((option) => option.timings);
+  if (timings.includes('postEmergent')) return `We checked these active ingredients against ${lawn}.`;
+  const nextStep = `${selection.spotOnly.length > 0 ? 'spot-treat or ' : ''}use the steps under Remove`;
+  if (timings.length > 0) {
+    return `Only a preventer can be spread over ${lawn}. For plants that are already up, ${nextStep}.`;
   }
-  return selection.avoid.some(({ causes }) => !causes.includes('availability'))
-    ? `We know of no weedkiller for it that you can spread over your lawn of ${grassNames} now, so start with the steps under Remove.`
-    : 'We know of no such weedkiller on sale for home lawns in your country, so use the steps under Remove.';
+  return [...selection.spotOnly, ...selection.avoid].some(({ causes }) => !causes.includes('availability'))
+    ? `We know of no weedkiller for it that you can spread over ${lawn} now, so ${nextStep}.`
+    : `We know of no such weedkiller on sale for home lawns in your country, so ${nextStep}.`;
 }
 
 type Treatment = { card: GuideCard } & Pick<GuideContent, 'recommendedActiveIngredients' | 'sources'>;
@@ -36,22 +34,15 @@ export function buildTreatment(
   lawnContext: LawnContext,
 ): Treatment {
   const { control } = guide;
-  const fullSelection = selectHerbicides({ taxonId: guide.id, confidence, lawnContext });
-  const { recommended, checkLabel } = fullSelection;
-  // An active that the reader cannot buy is worth a warning only if it injures the lawn.
-  const avoid = fullSelection.avoid.filter(
-    ({ causes }) => causes.includes('tolerance') || !causes.includes('availability'),
-  );
-  const selection = { ...fullSelection, avoid };
+  const selection = selectTreatmentOptions(guide.id, confidence, lawnContext);
+  const { recommended, checkLabel, spotOnly, avoid } = selection;
+  const summary = confidence === 'low' ? LOW_CONFIDENCE_TEXT : describeSelection(selection, lawnContext);
   const hasHerbicides = HERBICIDE_TIMINGS.some((timing) => control[timing]);
   const card = createCard(
     {
       id: 'treat',
       section: guide.category === 'grass' ? 'removal' : 'main',
-      paragraphs: [
-        control.treat,
-        ...(hasHerbicides ? [describeSelection(selection, confidence, lawnContext)] : []),
-      ],
+      paragraphs: [control.treat, ...(hasHerbicides ? [summary] : [])],
       lists: buildHerbicideLists(selection, (timing) =>
         formatPeriods(listHerbicidePeriods(guide, timing, lawnContext)),
       ),
@@ -61,6 +52,6 @@ export function buildTreatment(
   return {
     card,
     recommendedActiveIngredients: recommended.map(({ activeIngredient }) => activeIngredient),
-    sources: [...recommended, ...checkLabel, ...avoid].flatMap(({ sources }) => sources),
+    sources: [...recommended, ...checkLabel, ...spotOnly, ...avoid].flatMap(({ sources }) => sources),
   };
 }
