@@ -83,6 +83,9 @@ test('a second view, a correction and an unfinished note survive a reload', asyn
   await getButton(page, 'Replace the saved grass').click();
   await getButton(page, 'Add note').click();
   await page.getByRole('textbox', { name: 'Note' }).pressSequentially('By the north fence');
+  await expect(page.getByRole('group', { name: 'Your note', includeHidden: true })).toContainText(
+    'By the north fence',
+  );
   await expectAccessibleScreen(page);
 
   await page.reload();

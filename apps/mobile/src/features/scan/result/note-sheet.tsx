@@ -2,14 +2,39 @@ import { formatNumber } from '@lawn/agronomy';
 import { LIMITS } from '@lawn/contract';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import type { Database } from '@/database/create-database';
 import type { Scan } from '@/database/records';
 import { updateScan } from '@/database/scans';
 import { useServices } from '@/services/services';
 import { Button, confirmAction, describeError, Sheet, SheetBody, TextField } from '@/ui';
 
+/** Edits made during a write share the next write, so that slow storage builds no backlog. */
+function createNoteWriter(database: Database, scanId: string): (note: string) => Promise<void> {
+  let latestNote: string;
+  let pendingWrite: Promise<void> | null = null;
+
+  async function writeLatestNote(): Promise<void> {
+    let note;
+    try {
+      while (note !== latestNote) {
+        note = latestNote;
+        await updateScan(database, scanId, { note });
+      }
+    } finally {
+      pendingWrite = null;
+    }
+  }
+
+  return (note) => {
+    latestNote = note;
+    return (pendingWrite ??= writeLatestNote());
+  };
+}
+
 /** Saves each edit at once, because a closed tab or a killed app gives no chance to save later. */
 export function NoteSheet({ scan, onClose }: { scan: Scan; onClose: () => void }): ReactNode {
   const { database } = useServices();
+  const [writeNote] = useState(() => createNoteWriter(database, scan.id));
   const [text, setText] = useState(scan.note);
   const [saveError, setSaveError] = useState<string>();
   const excessLength = text.length - LIMITS.noteLength;
@@ -23,7 +48,7 @@ export function NoteSheet({ scan, onClose }: { scan: Scan; onClose: () => void }
   async function saveNote(note: string): Promise<boolean> {
     if (note.length > LIMITS.noteLength) return false;
     try {
-      await updateScan(database, scan.id, { note: note.trim() });
+      await writeNote(note.trim());
       setSaveError(undefined);
       return true;
     } catch (cause) {

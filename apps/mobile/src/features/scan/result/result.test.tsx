@@ -76,6 +76,17 @@ test('the favourite and an unfinished note survive a restart', async () => {
   expect(screen.getByRole('switch', { name: 'Favourite' })).toBeChecked();
 });
 
+test('edits made during a write are saved together in the next one', async () => {
+  const { services } = await renderScanDetail();
+  await pressControl('Add note');
+  const writeBatch = jest.spyOn(services.database.adapter, 'batch');
+
+  for (const text of ['G', 'Ga', 'Gat', 'Gate']) fireEvent.changeText(screen.getByLabelText('Note'), text);
+
+  expect(await screen.findByText('Gate')).toBeOnTheScreen();
+  expect(writeBatch).toHaveBeenCalledTimes(2);
+});
+
 test('a paste over the limit is kept whole in the editor, and is discarded only after a question', async () => {
   const { services, scan } = await renderScanDetail({ note: 'Old note' });
   const longText = 'x'.repeat(2_005);
