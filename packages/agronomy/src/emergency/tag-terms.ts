@@ -33,6 +33,7 @@ for (const [termClass, phrases] of [...Object.entries(vocabulary), ['chemical', 
   }
 }
 
+const firstWords = new Set([...classesByPhrase.keys()].map((phrase) => phrase.split(' ')[0]));
 const correctableWords = [...classesByPhrase]
   .filter(([phrase]) => phrase.length >= MIN_CORRECTABLE_LENGTH && !phrase.includes(' '))
   .filter(([, classes]) => classes.some((termClass) => CORRECTABLE_CLASSES.includes(termClass)))
@@ -40,17 +41,17 @@ const correctableWords = [...classesByPhrase]
 
 /** Accepts one insertion, deletion or transposition, and in a long word one substitution. */
 function isMisspelling(typedWord: string, word: string): boolean {
-  let index = 0;
+  if (typedWord[0] !== word[0] || Math.abs(typedWord.length - word.length) > 1) return false;
+  let index = 1;
   while (index < word.length && typedWord[index] === word[index]) index += 1;
   const hasEqualSuffix = (typedOffset: number, offset: number): boolean =>
     typedWord.slice(index + typedOffset) === word.slice(index + offset);
   const isTransposed = typedWord[index] === word[index + 1] && typedWord[index + 1] === word[index];
   return (
-    index > 0 &&
-    (hasEqualSuffix(1, 0) ||
-      hasEqualSuffix(0, 1) ||
-      (isTransposed && hasEqualSuffix(2, 2)) ||
-      (word.length > MIN_CORRECTABLE_LENGTH + 1 && hasEqualSuffix(1, 1)))
+    hasEqualSuffix(1, 0) ||
+    hasEqualSuffix(0, 1) ||
+    (isTransposed && hasEqualSuffix(2, 2)) ||
+    (word.length > MIN_CORRECTABLE_LENGTH + 1 && hasEqualSuffix(1, 1))
   );
 }
 
@@ -69,7 +70,10 @@ export function tagTerms(text: string): Term[] {
   const words = splitWords(text);
   const terms: Term[] = [];
   for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
-    const maxEndIndex = Math.min(words.length, startIndex + MAX_PHRASE_WORD_COUNT);
+    const maxEndIndex = Math.min(
+      words.length,
+      startIndex + (firstWords.has(words[startIndex]!) ? MAX_PHRASE_WORD_COUNT : 1),
+    );
     for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex -= 1) {
       const classes = findClasses(words.slice(startIndex, endIndex).join(' '));
       if (!classes) continue;

@@ -85,7 +85,7 @@ export function createAnswerGenerator({ baseUrl, model, apiKey }: GenerativeSett
       }
     }
     if (finishReason !== 'stop')
-      throw new RejectedAnswerError('The stream ended without finish_reason "stop"');
+      throw new RejectedAnswerError('The stream timed out or ended without finish_reason "stop"');
     acceptSentence(text.length - acceptedLength);
     if (!coversVerdict(text, facts)) throw new RejectedAnswerError('The generated text omits the verdict');
     return text.trim();

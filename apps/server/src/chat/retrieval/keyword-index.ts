@@ -27,11 +27,20 @@ export function createKeywordIndex(
     })),
   );
 
+  // Bounded by the vocabulary of the index, because a word with no result is not kept.
+  const resultsByStem = new Map<string, { id: number; score: number }[]>();
+  function searchWord(word: string): { id: number; score: number }[] {
+    const results =
+      resultsByStem.get(stemmer(word)) ?? index.search(word).map(({ id, score }) => ({ id, score }));
+    if (results.length > 0) resultsByStem.set(stemmer(word), results);
+    return results;
+  }
+
   return (words) => {
     const scores = new Float32Array(documents.length);
     let totalWeight = Number.EPSILON;
     for (const word of new Set(words.filter(isContentWord))) {
-      const results = index.search(word);
+      const results = searchWord(word);
       const weight = Math.log(documents.length / (results.length + 2));
       totalWeight += weight;
       for (const { id, score } of results) scores[id]! += weight * Math.sqrt(score / results[0]!.score);

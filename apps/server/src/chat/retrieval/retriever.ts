@@ -17,7 +17,10 @@ export type Retriever = (words: readonly string[]) => Promise<Retrieval>;
 const WEIGHTS = { nearestExample: 0.45, centroid: 0.33, keywords: 0.22 };
 
 /** Bounds the time to encode a long message, which has its topic at the start and its question at the end. */
-const QUERY_END_WORD_COUNT = 32;
+const QUERY_END_WORD_COUNT = 24;
+
+/** Only this many documents are compared example by example. The centroid stands in for the rest. */
+const SHORTLIST_LENGTH = 40;
 
 function listBodySentences({ body = '' }: Document): string[] {
   return splitSentences(body).map(formatIndexedText);
@@ -49,12 +52,19 @@ export async function createRetriever(
     const keywordScores = scoreKeywords(words);
     const getSimilarity = (embedding?: Float32Array): number =>
       embedding ? computeDotProduct(query, embedding) : 0;
+    const centroidSimilarities = entries.map(({ centroid }) => getSimilarity(centroid));
+    const computeScore = (nearestSimilarity: number, index: number): number =>
+      WEIGHTS.nearestExample * nearestSimilarity +
+      WEIGHTS.centroid * centroidSimilarities[index]! +
+      WEIGHTS.keywords * keywordScores[index]!;
+    const estimates = centroidSimilarities.map(computeScore);
+    const minEstimate = Float64Array.from(estimates).sort().at(-SHORTLIST_LENGTH) ?? -Infinity;
     return {
-      scores: entries.map(
-        ({ examples, centroid }, index) =>
-          WEIGHTS.nearestExample * Math.max(...examples.map(getSimilarity)) +
-          WEIGHTS.centroid * getSimilarity(centroid) +
-          WEIGHTS.keywords * keywordScores[index]!,
+      // A prior can lift an intent from far down the ranking, so intents are always scored in full.
+      scores: estimates.map((estimate, index) =>
+        estimate >= minEstimate || documents[index]!.kind === 'intent'
+          ? computeScore(Math.max(...entries[index]!.examples.map(getSimilarity)), index)
+          : estimate,
       ),
       scoreSentence: (sentence) => getSimilarity(embeddings.get(formatIndexedText(sentence))),
     };

@@ -8,7 +8,7 @@ export interface Span {
 
 export type NameMatch<Value> = Span & { value: Value };
 
-const MAX_NAME_WORD_COUNT = 6;
+const MIN_PLURALIZED_LENGTH = 4;
 
 /** Ignores spacing, so that "crab grass" equals "crabgrass" and "24D" equals "2,4-D". */
 export function getNameKey(name: string): string {
@@ -19,21 +19,28 @@ export function getNameKey(name: string): string {
 export function createNameMatcher<Value>(
   entries: readonly (readonly [name: string, value: Value])[],
 ): (words: readonly string[]) => NameMatch<Value>[] {
-  const valuesByKey = new Map(entries.map(([name, value]) => [getNameKey(name), value]));
-  const findValue = (key: string): Value | undefined =>
-    valuesByKey.get(key) ?? valuesByKey.get(key.replace(/(?<=.{3})ies$/, 'y').replace(/(?<=.{4})s$/, ''));
+  const keyEntries = entries.map(([name, value]) => [getNameKey(name), value] as const);
+  const pluralEntries = keyEntries
+    .filter(([key]) => key.length >= MIN_PLURALIZED_LENGTH)
+    .flatMap(([key, value]) =>
+      [`${key}s`, key.replace(/y$/, 'ies')].map((plural) => [plural, value] as const),
+    );
+  const valuesByKey = new Map([...pluralEntries, ...keyEntries]);
+  const prefixes = new Set(
+    [...valuesByKey.keys()].flatMap((key) => Array.from(key, (_, index) => key.slice(0, index + 1))),
+  );
 
   return (words) => {
     const matches: NameMatch<Value>[] = [];
-    for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
-      const maxEndIndex = Math.min(words.length, startIndex + MAX_NAME_WORD_COUNT);
-      for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex -= 1) {
-        const value = findValue(words.slice(startIndex, endIndex).join(''));
-        if (value === undefined) continue;
-        matches.push({ value, startIndex, endIndex });
-        startIndex = endIndex - 1;
-        break;
+    for (let startIndex = 0; startIndex < words.length;) {
+      let match: NameMatch<Value> | undefined;
+      let key = '';
+      for (let index = startIndex; index < words.length && prefixes.has((key += words[index])); index += 1) {
+        const value = valuesByKey.get(key);
+        if (value !== undefined) match = { value, startIndex, endIndex: index + 1 };
       }
+      if (match) matches.push(match);
+      startIndex = match?.endIndex ?? startIndex + 1;
     }
     return matches;
   };
