@@ -41,6 +41,8 @@ const herbicideUseSchema = z.strictObject({
 const controlSchema = z.strictObject({
   remove: textSchema,
   removalPeriods: periodsSchema,
+  /** The plan then schedules a contractor, never the owner's own work. */
+  requiresContractor: z.literal(true).optional(),
   /** Timing and kind of product. It names no active ingredient, because those depend on the lawn. */
   treat: textSchema,
   preEmergent: herbicideUseSchema.optional(),

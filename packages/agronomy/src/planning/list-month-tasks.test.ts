@@ -112,3 +112,9 @@ it('points to the warning of a dangerous weed', () => {
 it('rejects a zero-based month', () => {
   expect(() => listMonthTasks({ month: 0 })).toThrow('month must be an integer from 1 to 12');
 });
+
+it('schedules only a contractor for a weed that the owner must not clear', () => {
+  expect(listDueMonths('hire-weeds', FESCUE, ['giant-hogweed'])).not.toEqual([]);
+  expect(listDueMonths('remove-weeds', FESCUE, ['giant-hogweed'])).toEqual([]);
+  expect(listDueMonths('treat-weeds', FESCUE, ['japanese-knotweed'])).toEqual([]);
+});

@@ -7,6 +7,10 @@ import { isNearSeeding, type LawnMonth } from './lawn-month';
 import type { MonthTask } from './schema';
 
 const WEED_ACTIONS = {
+  hire: {
+    verb: 'Get help with',
+    formatAdvice: (names: string) => `Leave ${names} to a specialist contractor, and book one now.`,
+  },
   prevent: {
     verb: 'Prevent',
     formatAdvice: (names: string) =>
@@ -47,6 +51,8 @@ function getWeedAction(
   isUsable: (activeIngredient: string) => boolean,
 ): WeedAction | undefined {
   const { climate, stage, period } = lawnMonth;
+  if (weed.control.requiresContractor)
+    return weed.control.removalPeriods.includes(period) ? 'hire' : undefined;
   if (climate === 'cool' && period.endsWith('winter')) return undefined;
   if (weed.lifeCycle !== 'perennial' && listDueActives(weed, 'preEmergent', lawnMonth).some(isUsable))
     return 'prevent';
@@ -75,7 +81,7 @@ export function listWeedTasks(lawnMonth: LawnMonth, weedTaxonIds: readonly strin
     );
     const warning =
       dangerousWeeds.length > 0
-        ? ` Read the safety warning before you touch ${formatPlantNames(dangerousWeeds, country, 'or')}.`
+        ? ` Read the safety warning before you go near ${formatPlantNames(dangerousWeeds, country, 'or')}.`
         : '';
     const title = `${verb} ${dueWeeds.length > 2 ? `${dueWeeds.length} weeds` : names}`;
     const text = formatAdvice(names) + warning;
