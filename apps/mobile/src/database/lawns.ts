@@ -1,15 +1,15 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import { map, type Observable } from 'rxjs';
 import { stagePreference } from './preferences';
-import { getRecord, observeRecord, observeRecords } from './read';
+import { getRecord, getRecords, observeRecord, observeRecords } from './read';
 import type { BaseRecord, Lawn } from './records';
 import { getSettings, SETTINGS } from './settings';
 import { runTransaction, type Transaction } from './transaction';
 
 export type LawnFields = Omit<Lawn, keyof BaseRecord>;
 
-const DEFAULT_LAWN_FIELDS: LawnFields = {
-  name: 'My lawn',
+const DEFAULT_LAWN_NAME = 'My lawn';
+const DEFAULT_LAWN_FIELDS: Omit<LawnFields, 'name'> = {
   grassTaxonIds: [],
   isGrassConfirmed: false,
   areaSquareMetres: null,
@@ -33,8 +33,16 @@ export function observeLawns(database: Database): Observable<Lawn[]> {
   );
 }
 
+async function findUnusedLawnName(database: Database): Promise<string> {
+  const usedNames = new Set((await getRecords(database, 'lawns')).map(({ name }) => name.toLowerCase()));
+  let name = DEFAULT_LAWN_NAME;
+  for (let suffix = 2; usedNames.has(name.toLowerCase()); suffix++) name = `${DEFAULT_LAWN_NAME} ${suffix}`;
+  return name;
+}
+
 async function stageActiveLawn(transaction: Transaction, fields: Partial<LawnFields>): Promise<Lawn> {
-  const lawn = transaction.createRecord('lawns', { ...DEFAULT_LAWN_FIELDS, ...fields });
+  const name = fields.name ?? (await findUnusedLawnName(transaction.database));
+  const lawn = transaction.createRecord('lawns', { ...DEFAULT_LAWN_FIELDS, ...fields, name });
   await stagePreference(transaction, SETTINGS, { activeLawnId: lawn.id });
   return lawn;
 }

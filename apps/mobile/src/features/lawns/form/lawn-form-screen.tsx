@@ -20,8 +20,9 @@ import {
   Screen,
   ScrollContent,
   TextField,
+  useExitPrompt,
 } from '@/ui';
-import { useDiscardPrompt } from '../discard-prompt';
+import { confirmDiscard } from '../confirm-discard';
 import { AreaField } from '../quantity-field';
 import { SUN_LABELS } from '../sun-labels';
 import { useRouteLawn } from '../use-route-lawn';
@@ -41,7 +42,7 @@ function LawnFormScreen({ lawn }: { lawn: Lawn | null }): ReactNode {
     defaultValues: buildFormValues(lawn, units),
   });
   const { errors, isDirty } = formState;
-  const disableDiscardPrompt = useDiscardPrompt(isDirty);
+  const disableDiscardPrompt = useExitPrompt(isDirty, confirmDiscard);
 
   async function saveLawn(fields: LawnFields): Promise<void> {
     if (lawn) {

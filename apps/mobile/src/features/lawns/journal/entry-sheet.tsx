@@ -21,7 +21,7 @@ import {
   Text,
   TextField,
 } from '@/ui';
-import { confirmDiscard } from '../discard-prompt';
+import { confirmDiscard } from '../confirm-discard';
 import { createEntryFormSchema, ENTRY_KINDS, type EntryFields } from './entry-form-schema';
 
 const KIND_OPTIONS = ENTRY_KINDS.map((value) => ({ value, label: JOURNAL_KINDS[value].label }));

@@ -1,5 +1,3 @@
-import { useNavigation } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import HardDrive from 'lucide-react-native/icons/hard-drive';
 import type { ReactNode } from 'react';
 import { CareGuideView } from '@/components/care-guide-view';
@@ -7,7 +5,7 @@ import { isStorageFullError } from '@/platform/storage-error';
 import { useServices } from '@/services/services';
 import { useLawnContext } from '@/state/lawn-context';
 import { buildScanGuide } from '@/state/scan-guide';
-import { Banner, Button, confirmAction, describeError, Screen, Text } from '@/ui';
+import { Banner, Button, confirmAction, describeError, Screen, Text, useExitPrompt } from '@/ui';
 import { JobPhoto } from '../analysis/job-photo';
 import { saveJobScan } from '../analysis/run-scan-job';
 import type { UnsavedResult } from '../analysis/scan-job';
@@ -24,18 +22,16 @@ export function UnsavedResultScreen({
   onSaved,
 }: UnsavedResultScreenProps): ReactNode {
   const services = useServices();
-  const navigation = useNavigation();
   const guide = buildScanGuide(scan, useLawnContext(scan.lawnId).lawnContext);
 
-  usePreventRemove(true, async ({ data }) => {
-    const isConfirmed = await confirmAction({
+  useExitPrompt(true, () =>
+    confirmAction({
       title: 'Leave without saving?',
       message: 'This result will be lost.',
       confirmLabel: 'Leave',
       isDestructive: true,
-    });
-    if (isConfirmed) navigation.dispatch(data.action);
-  });
+    }),
+  );
 
   async function retrySave(): Promise<void> {
     await saveJobScan(services, job, scan);
