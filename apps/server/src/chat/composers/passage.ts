@@ -4,6 +4,7 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { hasCue, splitSentences, splitWords, startsWithCue } from '../understanding/words';
 import { isRepetition, joinSentences, type Answer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
+import { countTopicMatches } from './plant-detail';
 import { describeAskedMonth, formatTiming, getAskedMonth } from './timing';
 
 type SentenceScorer = (sentence: string) => number;
@@ -34,7 +35,7 @@ export function meetsCondition(
   );
 }
 
-export function selectPassageText({ variants, answer }: Passage, conversation: Conversation): string {
+function selectPassageText({ variants, answer }: Passage, conversation: Conversation): string {
   return variants?.find(({ when }) => meetsCondition(when, conversation))?.answer ?? answer;
 }
 
@@ -61,10 +62,11 @@ function describeTiming(
 }
 
 /** When a follow-up leads back to a passage, moves the sentence that answers it to the front. */
-function promoteSentence(text: string, scoreSentence: SentenceScorer): string {
+function promoteSentence(text: string, scoreSentence: SentenceScorer, conversation: Conversation): string {
   const sentences = splitSentences(text);
   const [bestSentence] = sentences
     .filter((sentence) => !startsWithCue(splitWords(sentence), 'dependentOpening'))
+    .filter((sentence) => countTopicMatches(sentence, conversation) > 0)
     .sort((first, second) => scoreSentence(second) - scoreSentence(first));
   const isProhibition = startsWithCue(splitWords(text), 'negation');
   return isProhibition
@@ -80,7 +82,7 @@ export function composePassage(
   const selectedText = selectPassageText(passage, conversation);
   const text =
     scoreSentence && isRepetition(selectedText, conversation)
-      ? promoteSentence(selectedText, scoreSentence)
+      ? promoteSentence(selectedText, scoreSentence, conversation)
       : selectedText;
   const timing = describeTiming(passage, text, conversation);
   return {

@@ -2,12 +2,12 @@ import type { Guide } from '@lawn/agronomy';
 import { stemmer } from 'stemmer';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience } from '../understanding/salience';
-import { splitWords } from '../understanding/words';
-import { formatCapitalizedName, isRepetition, takeSentences, type Answer } from './answer';
+import { splitSentences, splitWords } from '../understanding/words';
+import { formatCapitalizedName, isRepetition, type Answer } from './answer';
 
 const MIN_MATCH_COUNT = 2;
 /** In characters. A longer answer has no room for a detail. */
-const MAX_EXTENDED_LENGTH = 560;
+const MAX_EXTENDED_LENGTH = 440;
 
 /** Counts the topic words of the question that `text` contains. */
 export function countTopicMatches(text: string, { question }: Conversation): number {
@@ -21,7 +21,7 @@ function listDetails(guide: Guide): string[] {
   return guide.category === 'weed' ? [guide.cause, ...Object.values(guide.prevention), ...hazards] : hazards;
 }
 
-/** Appends a text from the plant's own guide when it covers words of the question that the answer lacks. */
+/** Appends a sentence from the plant's own guide when it covers words of the question that the answer lacks. */
 export function addPlantDetail(answer: Answer, conversation: Conversation): Answer {
   const { target, grasses } = conversation;
   const guide = target?.guide ?? grasses[0];
@@ -29,7 +29,7 @@ export function addPlantDetail(answer: Answer, conversation: Conversation): Answ
   const hasRoom = Boolean(answer.sources) && !answer.hasVerdict && answerText.length < MAX_EXTENDED_LENGTH;
   if (!guide || !hasRoom || getSalience(target ? 'target' : 'grass', conversation) !== 'focus') return answer;
   const [detail] = listDetails(guide)
-    .map((text) => takeSentences(text, 2))
+    .flatMap(splitSentences)
     .filter(
       (text) => countTopicMatches(text, conversation) >= MIN_MATCH_COUNT && !isRepetition(text, conversation),
     )

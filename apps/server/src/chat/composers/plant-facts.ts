@@ -1,4 +1,4 @@
-import type { Guide, WeedGuide } from '@lawn/agronomy';
+import type { WeedGuide } from '@lawn/agronomy';
 import { PLANT_SUGGESTION_PREFIX, type Conversation } from '../understanding/resolve-conversation';
 import {
   formatBullets,

@@ -1,9 +1,9 @@
 import type { WeedGuide } from '@lawn/agronomy';
 import type { Passage } from '@lawn/agronomy/knowledge';
-import { composeFirst, listDangers, takeSentences, type Answer } from '../composers/answer';
+import { composeFirst, listDangers, type Answer } from '../composers/answer';
 import { composeDiagnosis, isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
 import { INTENT_COMPOSERS } from '../composers/intent-composers';
-import { composePassage, selectPassageText } from '../composers/passage';
+import { composePassage } from '../composers/passage';
 import { composeDescribedPlant } from '../composers/plant-facts';
 import { INTENTS } from '../retrieval/documents';
 import type { Conversation } from '../understanding/resolve-conversation';
@@ -13,8 +13,7 @@ import type { RankedDocument, Ranking } from './rank-documents';
 /** A dangerous plant that fits a description within this score of the best match is named too. */
 const DANGER_MARGIN = 0.06;
 /** A match is doubtful when its score plus its lead over the runner-up is below this. */
-const MIN_CONFIDENT_SCORE = 0.53;
-const TIE_MARGIN = 0.02;
+const MIN_CONFIDENT_SCORE = 0.56;
 const ALTERNATIVE_COUNT = 3;
 
 function findDangerousMatch({ candidates }: Ranking, bestScore: number): WeedGuide | undefined {
@@ -35,36 +34,19 @@ function composeSpecificAnswer({ id }: Passage, conversation: Conversation): Ans
   return composeFirst(composers, conversation);
 }
 
-/** Says so when the match is weak, and adds the verdict of the runner-up when the two are tied. */
-function addDoubt(
-  answer: Answer,
-  best: RankedDocument,
-  { candidates }: Ranking,
-  conversation: Conversation,
-): Answer {
+/** Says that a doubtful match may miss the question, and offers the next topics as replies. */
+function addDoubt(answer: Answer, best: RankedDocument, { candidates }: Ranking): Answer {
   const alternatives = candidates
     .flatMap(({ document, score }) =>
-      document.kind === 'passage' && score < best.score ? { ...document, score } : [],
+      document.kind === 'passage' && score < best.score ? { title: document.passage.title, score } : [],
     )
     .slice(0, ALTERNATIVE_COUNT);
-  const { passage, score } = alternatives[0]!;
-  const lead = best.score - score;
-  const isTied = lead < TIE_MARGIN;
-  const prompt = {
-    text: 'If that doesn’t fit your case, can you tell me more?',
-    suggestedReplies: alternatives.map((alternative) => alternative.passage.title),
-  };
+  const lead = best.score - alternatives[0]!.score;
+  if (best.score + lead >= MIN_CONFIDENT_SCORE) return answer;
+  const suggestedReplies = alternatives.map(({ title }) => title);
   return {
     ...answer,
-    ...(isTied && {
-      paragraphs: [
-        ...answer.paragraphs,
-        `**${passage.title}:** ${takeSentences(selectPassageText(passage, conversation), 1)}`,
-      ],
-      sources: [...(answer.sources ?? []), ...passage.sources],
-      isRewritable: false,
-    }),
-    ...(best.score + lead < MIN_CONFIDENT_SCORE && { prompt }),
+    prompt: { text: 'If that doesn’t fit your case, can you tell me more?', suggestedReplies },
   };
 }
 
@@ -88,12 +70,7 @@ export function composeDocument(
         return composeDiagnosis(passage.id, conversation);
       return (
         composeSpecificAnswer(passage, conversation) ??
-        addDoubt(
-          composePassage(passage, conversation, ranking.scoreSentence),
-          candidate,
-          ranking,
-          conversation,
-        )
+        addDoubt(composePassage(passage, conversation, ranking.scoreSentence), candidate, ranking)
       );
     }
   }

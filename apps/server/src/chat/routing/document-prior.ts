@@ -2,7 +2,7 @@ import { formatText, type Guide } from '@lawn/agronomy';
 import { PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
 import { hasChemicalTerm, listDangers, takeSentences } from '../composers/answer';
 import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
-import { listActives } from '../composers/herbicide-tolerance';
+import { getVerdict, isNonSelective, listActives } from '../composers/herbicide-tolerance';
 import { meetsCondition } from '../composers/passage';
 import { FEATURE_LIST_HEADING } from '../composers/plant-facts';
 import { getPrevalence } from '../composers/prevalence';
@@ -39,6 +39,16 @@ function isAfterChemicalAdvice({ history, question, previousAnswers }: Conversat
   return history.length > 0 && question.plants.length === 0 && hasChemicalTerm(previousAnswers.at(-1) ?? '');
 }
 
+/** Advice on how to apply a herbicide is moot when the lawn must not have it. */
+function isRuledOut(conversation: Conversation): boolean {
+  return (
+    listActives(conversation).length > 0 &&
+    !isNonSelective(conversation) &&
+    conversation.grasses.length > 0 &&
+    getVerdict(conversation).verdict === 'avoid'
+  );
+}
+
 function getHerbicideFit({ id, title }: Passage, conversation: Conversation): number {
   const actives = listActives(conversation);
   const titleActives =
@@ -61,7 +71,8 @@ function getIntentPrior({ id, subject }: Intent, conversation: Conversation): nu
     return (namesGrass || scan?.guide?.category === 'grass') && question.topicWords.length <= 2
       ? WEAK
       : -WEAK;
-  if (id === 'herbicideVerdict' && !namesGrass && question.topicWords.length > 1) return -WEAK;
+  if (id === 'herbicideVerdict' && !namesGrass && question.topicWords.length > 1 && !isRuledOut(conversation))
+    return -WEAK;
   // The control answer includes a little of most other answers about a weed, so it wins a near tie.
   if (id === 'weedControl' && salience === 'focus') return STRONG + WEAK / 2;
   if (id === 'plantHazard' && isAfterChemicalAdvice(conversation) && question.words.includes('safe'))

@@ -1,12 +1,12 @@
 import { getRegion } from '@lawn/agronomy';
 import type { LawnContext } from '@lawn/contract';
+import { listImpliedWords } from './implied-words';
 import { replaceSpans, type NameMatch, type Span } from './name-matcher';
 import { recognizeHerbicides, type HerbicideMention } from './recognize-herbicides';
 import { recognizePlaces } from './recognize-places';
 import { recognizePlants, type PlantMention } from './recognize-plants';
 import { recognizeQuantities, type Quantities } from './recognize-quantities';
 import { recognizeTimes, type TimeMention } from './recognize-time';
-import { listWeatherWords } from './recognize-weather';
 import { hasCue, isContentWord } from './words';
 
 export interface Question {
@@ -40,7 +40,7 @@ export function parseQuestion(
 ): Question {
   const quantities = recognizeQuantities(text, units);
   const impliedWords = [
-    ...listWeatherWords(text, units === 'metric'),
+    ...listImpliedWords(text, units === 'metric'),
     ...(quantities.nitrogenPercent ? ['fertiliser'] : []),
   ];
   const words = [...typedWords, ...impliedWords];

@@ -3,8 +3,9 @@ const TEMPERATURE_PATTERN = /(?<![\d.,])(\d{1,3})(?:s\b| ?(?:°|degrees|deg\b) ?
 const BARE_HEAT_PATTERN =
   /\b(?:be|it['’]?s|hit|hits|hitting|over|high of) (?:8[5-9]|9\d|1[01]\d)(?:\+|[,.?!]\s|$| (?:out|all|here|today|tomorrow|this|next|for|and|every)\b)/i;
 
-/** Returns words for a stated temperature, because a sentence encoder does not know that 98 is hot. */
-export function listWeatherWords(text: string, isMetric: boolean): string[] {
+const PH_PATTERN = /\bph\b\D{0,20}(\d(?:\.\d+)?)(?!\d)/i;
+
+function listWeatherWords(text: string, isMetric: boolean): string[] {
   const match = TEMPERATURE_PATTERN.exec(text);
   if (!match) return BARE_HEAT_PATTERN.test(text) ? ['in', 'the', 'heat'] : [];
   const value = Number(match[1]);
@@ -12,4 +13,15 @@ export function listWeatherWords(text: string, isMetric: boolean): string[] {
   const celsius = scale === 'c' ? value : (value - 32) / 1.8;
   if (celsius >= 29) return ['in', 'the', 'heat'];
   return celsius <= 10 && (isMetric || value >= 40 || scale === 'c') ? ['in', 'the', 'cold'] : [];
+}
+
+function listSoilWords(text: string): string[] {
+  const ph = Number(PH_PATTERN.exec(text)?.[1]);
+  if (ph >= 7.5) return ['alkaline', 'soil'];
+  return ph < 6 ? ['acid', 'soil'] : [];
+}
+
+/** Returns words for the figures in `text`, because a sentence encoder does not know that 98 is hot. */
+export function listImpliedWords(text: string, isMetric: boolean): string[] {
+  return [...listWeatherWords(text, isMetric), ...listSoilWords(text)];
 }
