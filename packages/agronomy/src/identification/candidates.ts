@@ -16,3 +16,7 @@ export function sumProbabilitiesBy<Key>(
   }
   return [...sums].sort(([, first], [, second]) => second - first);
 }
+
+export function getGenus({ scientificName }: Pick<Taxon, 'scientificName'>): string {
+  return scientificName.split(' ')[0]!;
+}

@@ -1,7 +1,8 @@
 import type { Category, Confidence, LawnContext } from '@lawn/contract';
 import { getCommonName, getTaxon } from '../catalog/catalog';
 import { resolveLocation } from '../regions/jurisdiction';
-import { sumProbabilitiesBy, type CompactCandidate } from './candidates';
+import { sumProbabilities } from '../traits/arithmetic';
+import { getGenus, sumProbabilitiesBy, type CompactCandidate } from './candidates';
 
 export interface Interpretation {
   taxonId: string | null;
@@ -11,8 +12,10 @@ export interface Interpretation {
   confidence: Confidence;
 }
 
-export const HIGH_CONFIDENCE_PROBABILITY = 0.85;
-const MEDIUM_CONFIDENCE_PROBABILITY = 0.55;
+/** The probabilities reserve a share for plants outside the catalog. docs/model-card.md has each band's precision. */
+const HIGH_CONFIDENCE_PROBABILITY = 0.8;
+const MEDIUM_CONFIDENCE_PROBABILITY = 0.45;
+const OTHER_PLANT_PROBABILITY = 0.65;
 
 function getConfidence(probability: number): Confidence {
   if (probability >= HIGH_CONFIDENCE_PROBABILITY) return 'high';
@@ -21,7 +24,7 @@ function getConfidence(probability: number): Confidence {
 
 /** An unnamed plant is never High, because it may be a catalog plant in an unfamiliar view. */
 function interpretOtherPlant(probability: number): Interpretation {
-  const confidence = getConfidence(probability) === 'low' ? 'low' : 'medium';
+  const confidence = getConfidence(probability) === 'high' ? 'medium' : 'low';
   return { taxonId: null, commonName: 'Other plant', scientificName: null, category: 'other', confidence };
 }
 
@@ -35,9 +38,9 @@ export function interpretCandidates(
 ): Interpretation {
   const [bestCategory] = sumProbabilitiesBy(candidates, ({ guide }) => guide.category);
   if (!bestCategory) return interpretOtherPlant(0);
-  const [category, categoryProbability] = bestCategory;
-  const unassignedProbability = candidates.reduce((rest, { probability }) => rest - probability, 1);
-  if (unassignedProbability > categoryProbability) return interpretOtherPlant(unassignedProbability);
+  const [category] = bestCategory;
+  const unassignedProbability = 1 - sumProbabilities(candidates);
+  if (unassignedProbability >= OTHER_PLANT_PROBABILITY) return interpretOtherPlant(unassignedProbability);
 
   // The category is decided first: mown turf spreads its probability over many grasses.
   const [guide, guideProbability] = sumProbabilitiesBy(candidates, (taxon) => taxon.guide).find(
@@ -46,16 +49,16 @@ export function interpretCandidates(
   const [species, speciesProbability] = sumProbabilitiesBy(candidates, (taxon) => taxon).find(
     ([taxon]) => taxon.guide === guide,
   )!;
-  const confidence = getConfidence(guideProbability);
   const isSpeciesCertain =
-    getConfidence(speciesProbability) === confidence &&
+    getConfidence(speciesProbability) === getConfidence(guideProbability) &&
     getConfidence(speciesProbability / guideProbability) === 'high';
-  const taxon = isSpeciesCertain || guide.species.length === 1 ? species : getTaxon(guide.id)!;
+  const isGenusNamed = !isSpeciesCertain && guide.scientificName === getGenus(species);
+  const taxon = isGenusNamed ? getTaxon(guide.id)! : species;
   return {
     taxonId: taxon.id,
     commonName: getCommonName(taxon, resolveLocation(lawnContext).country),
     scientificName: taxon.scientificName,
     category,
-    confidence,
+    confidence: getConfidence(isGenusNamed ? guideProbability : speciesProbability),
   };
 }

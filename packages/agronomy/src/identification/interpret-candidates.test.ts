@@ -1,0 +1,84 @@
+import { expect, test } from 'vitest';
+import { interpretCandidates } from './interpret-candidates';
+
+const interpretProbabilities = (probabilities, lawnContext) =>
+  interpretCandidates(
+    Object.entries(probabilities).map(([taxonId, probability]) => ({ taxonId, probability })),
+    lawnContext,
+  );
+
+test.each([
+  [0.95, 'high'],
+  [0.6, 'medium'],
+  [0.4, 'low'],
+])('probability %f is %s', (probability, confidence) => {
+  expect(interpretProbabilities({ 'trifolium-repens': probability })).toEqual({
+    taxonId: 'trifolium-repens',
+    commonName: 'White clover',
+    scientificName: 'Trifolium repens',
+    category: 'weed',
+    confidence,
+  });
+});
+
+test.each([
+  [
+    'a certain species',
+    { 'digitaria-sanguinalis': 0.9, 'digitaria-ischaemum': 0.05 },
+    'Digitaria sanguinalis',
+    'high',
+  ],
+  [
+    'relatives that share a guide',
+    { 'digitaria-sanguinalis': 0.5, 'digitaria-ischaemum': 0.45 },
+    'Digitaria',
+    'high',
+  ],
+  ['relatives whose advice differs', { 'poa-pratensis': 0.45, 'poa-annua': 0.5 }, 'Poa annua', 'medium'],
+  [
+    'a guide of several genera',
+    { 'convolvulus-arvensis': 0.55, 'calystegia-sepium': 0.4 },
+    'Convolvulus arvensis',
+    'medium',
+  ],
+  ['an id from a newer catalog', { 'unknown-id': 0.7, 'poa-annua': 0.2 }, 'Poa annua', 'low'],
+])('names %s', (_, probabilities, scientificName, confidence) => {
+  expect(interpretProbabilities(probabilities)).toMatchObject({ scientificName, confidence });
+});
+
+test('uncertain turf is still a grass when one weed outranks each grass', () => {
+  const probabilities = {
+    'poa-annua': 0.3,
+    'lolium-perenne': 0.25,
+    'poa-pratensis': 0.2,
+    'festuca-rubra': 0.2,
+  };
+  expect(interpretProbabilities(probabilities)).toMatchObject({
+    taxonId: 'lolium-perenne',
+    category: 'grass',
+    confidence: 'low',
+  });
+});
+
+test.each([
+  [{ 'bellis-perennis': 0.01 }, 'medium'],
+  [{ 'bellis-perennis': 0.3 }, 'low'],
+  [{}, 'low'],
+])('%o is an unnamed plant with %s confidence', (probabilities, confidence) => {
+  expect(interpretProbabilities(probabilities)).toEqual({
+    taxonId: null,
+    commonName: 'Other plant',
+    scientificName: null,
+    category: 'other',
+    confidence,
+  });
+});
+
+test.each([
+  [{ country: 'US' }, /Augustine/],
+  [{ subdivision: 'AU-NSW' }, /buffalo/i],
+])('uses the regional name for %o', (lawnContext, expectedName) => {
+  expect(interpretProbabilities({ 'stenotaphrum-secundatum': 0.9 }, lawnContext).commonName).toMatch(
+    expectedName,
+  );
+});
