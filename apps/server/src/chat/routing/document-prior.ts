@@ -11,7 +11,7 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience } from '../understanding/salience';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
 import { isStatement, listThreadWords } from '../understanding/resolve-thread';
-import { hasCue, hasPhrase, splitWords } from '../understanding/words';
+import { hasCue, hasPhrase, splitWords, type Cue } from '../understanding/words';
 
 /** Score offsets for weak and strong evidence. The runner-up usually trails a right match by about 0.1. */
 const WEAK = 0.03;
@@ -33,6 +33,17 @@ const PROBLEM_TOPICS = ['diseases', 'insects', 'animals', 'alternatives'];
 const SPRAYING_PASSAGES = new Set(
   PASSAGES.filter(({ id }) => hasChemicalTerm(id) || hasCue(splitWords(id), 'spraying')),
 );
+
+/** A passage with one of these words in its id presumes a subject that the thread should mention. */
+const PRESUMED_SUBJECTS: [cue: Cue, idWords: string[]][] = [
+  ['fertilizer', ['fertilizer', 'feed', 'feeding']],
+  ['seed', ['seed', 'seeding']],
+  ['sod', ['sod']],
+];
+
+function isGrassChoice({ id }: Passage): boolean {
+  return id.startsWith('grass-for-') || id === 'best-grass';
+}
 
 /** After advice to spray, "is it safe for dogs?" asks about the spray and not about the weed. */
 function isAfterChemicalAdvice({ history, question, previousAnswers }: Conversation): boolean {
@@ -122,6 +133,11 @@ export function createPrior(conversation: Conversation): (document: Document) =>
     hasChemicalTerm(threadWords.join(' '));
   const sprayingPrior = isAboutSpraying ? 0 : -STRONG;
 
+  const absentSubjects = PRESUMED_SUBJECTS.flatMap(([cue, idWords]) =>
+    hasCue(threadWords, cue) ? [] : idWords,
+  );
+  const asksForGrass = hasCue(conversation.question.words, 'grassChoice');
+  const asksForTime = hasCue(conversation.question.words, 'timing');
   const latestAnswer = conversation.history.length > 0 ? conversation.previousAnswers.at(-1) : undefined;
 
   /** Once a disease or pest is named, a follow-up such as "will it recover?" is still about it. */
@@ -136,6 +152,9 @@ export function createPrior(conversation: Conversation): (document: Document) =>
     return (
       (isCurrentProblem(passage) ? STRONG + WEAK : 0) +
       getLawnFit(passage, conversation) +
+      (asksForTime && passage.id.endsWith('-timing') ? WEAK : 0) +
+      (hasPhrase(passage.id.split('-'), absentSubjects) ? -WEAK : 0) +
+      (asksForGrass && isGrassChoice(passage) ? STRONG : 0) +
       getHerbicideFit(passage, conversation) +
       (SPRAYING_PASSAGES.has(passage) ? sprayingPrior : 0) +
       (isDiagnosisOpen && isDiagnosisCause(passage.id) ? STRONG : 0) -

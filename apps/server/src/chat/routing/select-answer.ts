@@ -27,7 +27,7 @@ const MIN_ANSWER_SCORE = 0.43;
 /** A follow-up or a question about a scan leaves most of its topic unsaid, so every document scores lower. */
 const MIN_FOLLOW_UP_SCORE = 0.35;
 /** A weak match costs a diagnostic dialogue only one more question. */
-const MIN_DIAGNOSIS_SCORE = 0.48;
+const MIN_DIAGNOSIS_SCORE = 0.45;
 
 function getMinScore(conversation: Conversation): number {
   if (isDiagnosing(conversation)) return MIN_DIAGNOSIS_SCORE;
