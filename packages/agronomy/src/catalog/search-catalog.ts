@@ -7,7 +7,7 @@ function compactName(name: string): string {
   return normalizeSearchText(name).replaceAll(' ', '');
 }
 
-/** The only species of a guide also has the guide's names. */
+/** Returns one spelling of each name. The only species of a guide also has the guide's names. */
 export function listCommonNames(taxon: Taxon): string[] {
   const namedItems = taxon.guide.species.length === 1 ? [taxon, taxon.guide] : [taxon];
   const names = namedItems.flatMap(({ commonName, regionalNames = {}, aliases = [] }) => [
@@ -15,7 +15,8 @@ export function listCommonNames(taxon: Taxon): string[] {
     ...Object.values(regionalNames),
     ...aliases,
   ]);
-  return [...new Set(names)];
+  const compactNames = names.map(compactName);
+  return names.filter((_, index) => compactNames.indexOf(compactNames[index]!) === index);
 }
 
 function buildSearchIndex(): { taxon: Taxon; names: string[] }[] {

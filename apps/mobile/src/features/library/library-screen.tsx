@@ -1,11 +1,11 @@
-import { searchCatalog, type Guide } from '@lawn/agronomy';
-import { FlashList } from '@shopify/flash-list';
+import { searchCatalog, type Guide, type Taxon } from '@lawn/agronomy';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { NoMatchingTaxon, TaxonRow } from '@/components/taxon-row';
 import { isDanger } from '@/state/scan-guide';
 import { useSettings } from '@/state/use-settings';
-import { FilterBar, FixedContent, Screen, SearchField } from '@/ui';
+import { FilterBar, FixedContent, LIST_DRAW_DISTANCE, Screen, SearchField } from '@/ui';
 
 const FILTERS = {
   All: () => true,
@@ -17,15 +17,21 @@ const FILTERS = {
 
 type FilterName = keyof typeof FILTERS;
 
+/** Browsing lists each guide once, by name. A search also finds the species within a guide. */
+function listTaxa(searchText: string, country?: string): Taxon[] {
+  if (searchText.trim()) return searchCatalog(searchText, country);
+  return GUIDES.map(({ id }) => getTaxon(id)!).sort((first, second) =>
+    getCommonName(first, country) < getCommonName(second, country) ? -1 : 1,
+  );
+}
+
 export function LibraryScreen(): ReactNode {
   const { country } = useSettings();
   const [searchText, setSearchText] = useState('');
   const [filterName, setFilterName] = useState<FilterName>('All');
-  const isSearching = searchText.trim() !== '';
-  const taxa = searchCatalog(searchText, country ?? undefined)
-    // Browsing lists each guide once. A search also finds the species within a guide.
-    .filter(({ guide, species }) => isSearching || !species || guide.species.length === 1)
-    .filter(({ guide }) => FILTERS[filterName](guide));
+  const listRef = useRef<FlashListRef<Taxon>>(null);
+  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterName, searchText]);
+  const taxa = listTaxa(searchText, country ?? undefined).filter(({ guide }) => FILTERS[filterName](guide));
   return (
     <Screen
       title="Plant library"
@@ -36,8 +42,9 @@ export function LibraryScreen(): ReactNode {
       <FixedContent>
         <FilterBar filters={FILTERS} value={filterName} onChange={setFilterName} />
         <FlashList
-          // A new query starts at the top of its results.
-          key={filterName + searchText}
+          ref={listRef}
+          drawDistance={LIST_DRAW_DISTANCE}
+          maintainVisibleContentPosition={{ disabled: true }}
           data={taxa}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"
