@@ -1,41 +1,84 @@
 import {
+  applyRegionalPrior,
   buildCareGuide,
   getCommonName,
+  getTaxon,
   interpretCandidates,
   resolveLocation,
   SPECIES_TAXA,
+  type Interpretation,
 } from '@lawn/agronomy';
 import type { Candidate, IdentifyResponse, LawnContext } from '@lawn/contract';
-import type { QualityDefect } from './assess-quality';
+import { sumValues } from '../models/vector-math';
 import { ARTIFICIAL_TURF, NO_PLANT, type Distribution } from './classifier';
+import type { Evidence } from './fuse-views';
 
-export function buildResponse(
-  distribution: Distribution,
-  defect: QualityDefect | null,
-  lawnContext?: LawnContext,
-): IdentifyResponse {
+const MIN_CANDIDATE_COUNT = 10;
+const MIN_CANDIDATE_PROBABILITY = 5e-4;
+/** From this probability of a grass-like plant, the device may re-rank every turf grass. */
+const MIN_GRASS_LIKE_PROBABILITY = 0.1;
+const MIN_PATCHY_PROBABILITY = 0.6;
+
+function isTurf({ taxonId }: Candidate): boolean {
+  return getTaxon(taxonId)!.guide.category === 'grass';
+}
+
+function isGrassLike(candidate: Candidate): boolean {
+  const { guide } = getTaxon(candidate.taxonId)!;
+  return guide.category === 'weed'
+    ? ['grass', 'sedge', 'grass_like'].includes(guide.weedType)
+    : isTurf(candidate);
+}
+
+function selectCandidates(distribution: Distribution, lawnContext?: LawnContext): Candidate[] {
   const { country } = resolveLocation(lawnContext);
-  const candidates: Candidate[] = SPECIES_TAXA.map((taxon) => ({
+  const species = SPECIES_TAXA.map((taxon) => ({
     taxonId: taxon.id,
     commonName: getCommonName(taxon, country),
     scientificName: taxon.scientificName,
-    probability: Math.min(1, distribution.get(taxon.id) ?? 0),
-  }))
-    .sort((first, second) => second.probability - first.probability)
-    .filter(({ probability }, index) => index < 10 || probability > 5e-4);
-  const isNoPlant = distribution.get(NO_PLANT)! + distribution.get(ARTIFICIAL_TURF)! > 0.5;
-  const interpretation = isNoPlant
-    ? { ...interpretCandidates([]), commonName: 'No plant found' }
-    : interpretCandidates(candidates, lawnContext);
-  if (defect) interpretation.confidence = 'low';
+    probability: distribution.get(taxon.id) ?? 0,
+  }));
+  const ranked = applyRegionalPrior(species, lawnContext);
+  const mayBeGrass =
+    sumValues(ranked.filter(isGrassLike).map(({ probability }) => probability)) >= MIN_GRASS_LIKE_PROBABILITY;
+  return ranked.filter(
+    (candidate, index) =>
+      index < MIN_CANDIDATE_COUNT ||
+      candidate.probability >= MIN_CANDIDATE_PROBABILITY ||
+      (mayBeGrass && isTurf(candidate)),
+  );
+}
+
+/** Returns undefined when the photo probably shows a living plant. */
+function interpretNonPlant(distribution: Distribution): Interpretation | undefined {
+  const artificialProbability = distribution.get(ARTIFICIAL_TURF)!;
+  const noPlantProbability = distribution.get(NO_PLANT)!;
+  if (artificialProbability + noPlantProbability < 0.5) return undefined;
+  const commonName = artificialProbability > noPlantProbability ? 'Artificial turf' : 'No plant found';
+  return { taxonId: null, commonName, scientificName: null, category: 'other', confidence: 'low' };
+}
+
+export function buildResponse(
+  { distribution, patchyProbability, defect }: Evidence,
+  lawnContext?: LawnContext,
+): IdentifyResponse {
+  const candidates = selectCandidates(distribution, lawnContext);
+  const nonPlant = interpretNonPlant(distribution);
+  const interpretation = nonPlant ?? interpretCandidates(candidates, lawnContext);
+  // The probabilities are calibrated on clear photos only.
+  const confidence = defect ? 'low' : interpretation.confidence;
   const { features, care, hazards, recommendedActiveIngredients } = buildCareGuide({
     ...interpretation,
+    confidence,
     candidates,
     lawnContext,
   });
-  const unclearReason = defect ?? (isNoPlant ? 'no_plant' : null);
+  const unclearReason = defect ?? (nonPlant ? 'no_plant' : null);
+  const isPatchy =
+    !defect && interpretation.category === 'grass' && patchyProbability >= MIN_PATCHY_PROBABILITY;
   return {
     ...interpretation,
+    confidence,
     unclearPhoto: unclearReason !== null,
     unclearReason,
     features,
@@ -43,6 +86,6 @@ export function buildResponse(
     candidates,
     hazards,
     recommendedActiveIngredients,
-    lawnCondition: null,
+    lawnCondition: isPatchy ? 'patchy' : null,
   };
 }

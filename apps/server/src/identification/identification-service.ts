@@ -4,8 +4,10 @@ import { createImageEncoder, type EncoderOptions } from '../models/image-encoder
 import type { ModelFile } from '../models/model-store';
 import { assessQuality } from './assess-quality';
 import { buildResponse } from './build-response';
-import { classifyEmbeddings, loadClassifier, normalizeDistribution, type Distribution } from './classifier';
+import { classifyEmbeddings } from './classifier';
+import { loadClassifier } from './classifier-file';
 import { decodeImage, parseImageUpload } from './decode-image';
+import { fuseViews, type View } from './fuse-views';
 
 export const IDENTIFICATION_MODEL_FILES: ModelFile[] = [DINOV2_WEIGHTS, SIGLIP_HEADER, SIGLIP_IMAGE_TOWER];
 
@@ -22,22 +24,21 @@ export async function createIdentificationService(options: EncoderOptions): Prom
   const classifier = await loadClassifier();
   const encoder = await createImageEncoder(options);
 
+  async function analyzeUploads(uploads: Buffer[]): Promise<View[]> {
+    const views: View[] = [];
+    // One image at a time, because each inference uses every thread.
+    for (const image of await Promise.all(uploads.map(decodeImage))) {
+      const embeddings = await encoder.encodeImage(image);
+      views.push({ ...classifyEmbeddings(classifier, embeddings), embeddings, defect: assessQuality(image) });
+    }
+    return views;
+  }
+
   return {
     async identify({ image, additionalImages = [], lawnContext }, schedule) {
       const uploads = await Promise.all([image, ...additionalImages].map(parseImageUpload));
-      return schedule(async () => {
-        const images = await Promise.all(uploads.map(decodeImage));
-        const views: Distribution[] = [];
-        for (const decoded of images)
-          views.push(classifyEmbeddings(classifier, await encoder.encodeImage(decoded)));
-        const fused = normalizeDistribution(
-          [...views[0]!.keys()].map((label) => [
-            label,
-            views.reduce((product, view) => product * view.get(label)! ** (views.length ** -0.5), 1),
-          ]),
-        );
-        return buildResponse(fused, assessQuality(images[0]!), lawnContext);
-      }, uploads.length);
+      const views = await schedule(() => analyzeUploads(uploads), uploads.length);
+      return buildResponse(fuseViews(views), lawnContext);
     },
     close: encoder.close,
   };

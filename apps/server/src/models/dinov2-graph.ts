@@ -9,6 +9,7 @@ const LAYER_COUNT = 24;
 const PATCH_SIZE = 14;
 const GRID_SIZE = INPUT_SIZE / PATCH_SIZE;
 const PRETRAINED_GRID_SIZE = 37;
+const PENULTIMATE_LAYER_WEIGHT = 0.7;
 const POSITIONS_TENSOR_NAME = 'embeddings.position_embeddings';
 
 /** Folds DINOv2's per-channel layer scale into the layer that precedes it. */
@@ -74,12 +75,14 @@ function addInputTokens(graph: GraphBuilder): TokenSequence {
   };
 }
 
+/** `tokenCountByLayer` gives the number of tokens that remain after merging, by zero-based layer index. */
 export function createDinov2Graph(
   precision: Precision,
   tokenCountByLayer: Record<number, number>,
 ): GraphBuilder {
   const graph = new GraphBuilder();
   const options = { width: WIDTH, headCount: 16, activation: 'Gelu', precision } as const;
+  const layerOutputs: string[] = [];
   let tokens = addInputTokens(graph);
   for (let layerIndex = 0; layerIndex < LAYER_COUNT; layerIndex++) {
     tokens = addTransformerBlock(
@@ -89,25 +92,17 @@ export function createDinov2Graph(
       options,
       tokenCountByLayer[layerIndex],
     );
-    if ([3, 7, 12, 15, 17, 19, 20, 21, 22, 23].includes(layerIndex)) {
-      const normalized = addLayerNorm(graph, tokens.values, 'layernorm', WIDTH);
-      graph.addOutput(`class${layerIndex}`, graph.addSlice(normalized, 1, 0, 1));
-      graph.addOutput(
-        `patch${layerIndex}`,
-        graph.addNode(
-          'ReduceMean',
-          [
-            graph.addSlice(
-              tokens.sizes ? graph.addNode('Mul', [normalized, tokens.sizes]) : normalized,
-              1,
-              1,
-              tokens.count,
-            ),
-          ],
-          { axes: [1] },
-        ),
-      );
-    }
+    layerOutputs.push(tokens.values);
   }
+  const [penultimateToken, classToken] = layerOutputs
+    .slice(-2)
+    .map((values) =>
+      graph.addNode('LpNormalization', [
+        addLayerNorm(graph, graph.addSlice(values, 1, 0, 1), 'layernorm', WIDTH),
+      ]),
+    ) as [string, string];
+  const weightedToken = graph.addNode('Mul', [penultimateToken, graph.addFloats([PENULTIMATE_LAYER_WEIGHT])]);
+  graph.addOutput('classToken', classToken);
+  graph.addOutput('blendedClassToken', graph.addNode('Add', [classToken, weightedToken]));
   return graph;
 }

@@ -12,7 +12,7 @@ import { createTensorReader } from './safetensors';
 import { createSiglipImageGraph } from './siglip-graph';
 
 /** One image's embeddings, by graph output name. */
-export type Embeddings = Record<string, Float32Array>;
+export type Embeddings = Record<'classToken' | 'blendedClassToken' | 'siglip', Float32Array>;
 
 export interface ImageEncoder {
   encodeImage(image: DecodedImage): Promise<Embeddings>;
@@ -96,14 +96,14 @@ export async function createImageEncoder({
   return {
     async encodeImage(image) {
       const inputs = await Promise.all(definitions.map((definition) => prepareInput(image, definition)));
-      const embeddings: Embeddings = {};
+      const embeddings: Record<string, Float32Array> = {};
       for (const [index, session] of sessions.entries()) {
         const outputs = await session.run({
           [PIXEL_INPUT_NAME]: { data: inputs[index]!, dims: [INPUT_SIZE, INPUT_SIZE, 3] },
         });
         for (const [name, { data }] of Object.entries(outputs)) embeddings[name] = data;
       }
-      return embeddings;
+      return embeddings as Embeddings;
     },
     async close() {
       await Promise.all(sessions.map((session) => session.release()));

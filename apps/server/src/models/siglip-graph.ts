@@ -66,7 +66,6 @@ function definePoolingProjection(partIndex: number): LinearLayer {
 function addAttentionPooling(graph: GraphBuilder, tokens: TokenSequence): string {
   const prefix = 'vision_model.head';
   const normalized = addLayerNorm(graph, tokens.values, 'vision_model.post_layernorm', SIGLIP_WIDTH);
-  graph.addOutput('spatch', graph.addNode('ReduceMean', [normalized], { axes: [1] }));
   const probe = graph.addFloatWeight([1, 1, SIGLIP_WIDTH], (readTensor) => readTensor(`${prefix}.probe`));
   const context = graph.addNode(
     'MultiHeadAttention',
@@ -74,9 +73,6 @@ function addAttentionPooling(graph: GraphBuilder, tokens: TokenSequence): string
       addLinear(graph, probe, definePoolingProjection(0), 'fp32'),
       addLinear(graph, normalized, definePoolingProjection(1), 'fp32'),
       addLinear(graph, normalized, definePoolingProjection(2), 'fp32'),
-      ...(tokens.sizes
-        ? ['', '', graph.addReshape(graph.addNode('Log', [tokens.sizes]), [1, 1, 1, tokens.count])]
-        : []),
     ],
     { num_heads: ARCHITECTURE.headCount },
   );
