@@ -9,7 +9,8 @@ const PRELOAD_DELAY_MS = 500;
 export function usePdfPreload(): void {
   const isOffline = useIsOffline();
   useEffect(() => {
-    if (isOffline) return undefined;
+    // A service worker has the files already, and evaluating them would delay the user's first tap.
+    if (isOffline || navigator.serviceWorker?.controller) return undefined;
     // An export repeats a failed download and reports the error.
     const timer = setTimeout(() => loadPdfResources().catch(() => {}), PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
