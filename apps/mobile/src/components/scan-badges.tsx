@@ -1,6 +1,6 @@
 import type { Category, Confidence } from '@lawn/contract';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Scan } from '@/database/records';
 import {
@@ -19,7 +19,7 @@ export const CATEGORY_TONES: Record<Category, Tone> = { grass: 'primary', weed: 
 export const FILLED_BAR_COUNTS: Record<Confidence, number> = { high: 3, medium: 2, low: 1 };
 const BAR_HEIGHTS = [6, 10, 14];
 
-export function CategoryBadge({ category }: { category: Category }): ReactNode {
+export const CategoryBadge = memo(function CategoryBadge({ category }: { category: Category }): ReactNode {
   const tone = CATEGORY_TONES[category];
   return (
     <View style={[styles.badge, { backgroundColor: useColors()[`${tone}Soft`] }]}>
@@ -28,9 +28,9 @@ export function CategoryBadge({ category }: { category: Category }): ReactNode {
       </Text>
     </View>
   );
-}
+});
 
-function ConfidenceBars({ confidence }: { confidence: Confidence }): ReactNode {
+const ConfidenceBars = memo(function ConfidenceBars({ confidence }: { confidence: Confidence }): ReactNode {
   const colors = useColors();
   const fillColor = confidence === 'high' ? colors.primary : colors.caution;
   return (
@@ -48,7 +48,7 @@ function ConfidenceBars({ confidence }: { confidence: Confidence }): ReactNode {
       ))}
     </View>
   );
-}
+});
 
 interface ScanBadgesProps {
   scan: Pick<Scan, 'category' | 'confidence' | 'isUserChosen'>;

@@ -1,11 +1,12 @@
 import { useFonts } from 'expo-font';
 import AppWindow from 'lucide-react-native/icons/app-window';
 import { useEffect, useState, type ReactNode } from 'react';
+import { useColorScheme } from 'react-native';
 import { deleteOrphanedPhotos } from '@/database/photos';
 import { acquireInstanceLock } from '@/platform/instance-lock';
 import { activatePendingUpdate } from '@/platform/service-worker';
 import type { Services } from '@/services/services';
-import { APP_NAME, showErrorToast } from '@/ui';
+import { APP_NAME, ColorsContext, DARK_COLORS, LIGHT_COLORS, showErrorToast } from '@/ui';
 import { FONT_ASSETS } from '@/ui/fonts';
 import { AppProviders } from './app-providers';
 import { ErrorBoundary } from './error-boundary';
@@ -59,8 +60,10 @@ function ServiceLoader({ createServices, children }: AppLoaderProps): ReactNode 
 /** Renders `children` once this is the only instance, and the services and fonts are ready. */
 export function AppLoader(props: AppLoaderProps): ReactNode {
   return (
-    <ErrorBoundary>
-      <ServiceLoader {...props} />
-    </ErrorBoundary>
+    <ColorsContext value={useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS}>
+      <ErrorBoundary>
+        <ServiceLoader {...props} />
+      </ErrorBoundary>
+    </ColorsContext>
   );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useColors, type ColorName } from './theme';
 
@@ -14,11 +14,16 @@ interface IconProps {
 }
 
 /** Decorative: the text or control beside it carries the meaning. */
-export function Icon({ glyph: Glyph, color = 'text', size = 22, isFilled }: IconProps): ReactNode {
+export const Icon = memo(function Icon({
+  glyph: Glyph,
+  color = 'text',
+  size = 22,
+  isFilled,
+}: IconProps): ReactNode {
   const value = useColors()[color];
   return (
     <View aria-hidden>
       <Glyph color={value} size={size} fill={isFilled ? value : 'none'} />
     </View>
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useWindowDimensions, View, type ViewProps } from 'react-native';
 import { createThemedStyles } from './theme';
 
@@ -6,17 +6,23 @@ const STRIPE_WIDTH = 52;
 /** Covers the corners that the slant would leave bare on a full-height screen. */
 const OVERHANG = 4 * STRIPE_WIDTH;
 
-/** A view whose background is a mown pitch. */
-export function Stripes({ style, children, ...props }: ViewProps): ReactNode {
+const StripePattern = memo(function StripePattern(): ReactNode {
   const styles = useStyles();
   const stripeCount = Math.ceil((useWindowDimensions().width + 2 * OVERHANG) / (2 * STRIPE_WIDTH));
   return (
-    <View {...props} style={[styles.pitch, style]}>
-      <View aria-hidden style={styles.clip}>
-        {Array.from({ length: stripeCount }, (_, index) => (
-          <View key={index} style={[styles.stripe, { left: 2 * index * STRIPE_WIDTH - OVERHANG }]} />
-        ))}
-      </View>
+    <View aria-hidden style={styles.clip}>
+      {Array.from({ length: stripeCount }, (_, index) => (
+        <View key={index} style={[styles.stripe, { left: 2 * index * STRIPE_WIDTH - OVERHANG }]} />
+      ))}
+    </View>
+  );
+});
+
+/** A view whose background is a mown pitch. */
+export function Stripes({ style, children, ...props }: ViewProps): ReactNode {
+  return (
+    <View {...props} style={[useStyles().pitch, style]}>
+      <StripePattern />
       {children}
     </View>
   );

@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, type TextStyle } from 'react-native';
 import { getFontFamily } from '@/platform/font-family';
 
 export const LIGHT_COLORS = {
@@ -76,6 +77,8 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { badge: 4, panel: 6 } as const;
 export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
+/** FlashList's `drawDistance`. A new filter renders the off-screen rows again too, and its web default is 500. */
+export const LIST_DRAW_DISTANCE = 150;
 
 export const TYPOGRAPHY = {
   display: { fontFamily: 'BarlowSemiCondensed_700Bold', fontSize: 34, lineHeight: 38 },
@@ -105,8 +108,11 @@ export const TEXT_STYLES = StyleSheet.create(
   ) as Record<keyof typeof TYPOGRAPHY, TextStyle>,
 );
 
+/** A context, because `useColorScheme` would add a system listener for each text and icon. */
+export const ColorsContext = createContext(LIGHT_COLORS);
+
 export function useColors(): Colors {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(ColorsContext);
 }
 
 /** Returns a hook that yields the style sheet of the current colour scheme. */
@@ -116,6 +122,6 @@ export function createThemedStyles<Styles extends StyleSheet.NamedStyles<Styles>
   const lightStyles = StyleSheet.create(buildStyles(LIGHT_COLORS));
   const darkStyles = StyleSheet.create(buildStyles(DARK_COLORS));
   return function useStyles() {
-    return useColorScheme() === 'dark' ? darkStyles : lightStyles;
+    return useColors() === DARK_COLORS ? darkStyles : lightStyles;
   };
 }

@@ -1,14 +1,13 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { ScanRow } from '@/components/scan-row';
 import type { Scan } from '@/database/records';
 import { observeScans, type ScanFilter } from '@/database/scans';
 import { useLiveQuery } from '@/state/use-live-query';
+import { LIST_DRAW_DISTANCE } from '@/ui';
 import type { ScanSelection } from './use-scan-selection';
 
-const PAGE_SIZE = 50;
-/** A new filter renders the off-screen rows again too, and the default on web is 500. */
-const DRAW_DISTANCE = 150;
+const PAGE_SIZE = 30;
 
 interface ScanListProps {
   filter: ScanFilter;
@@ -29,6 +28,19 @@ export function ScanList({
   const scans = useLiveQuery(observeScans, { ...filter, limit: paging.limit });
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
+  const renderScan = useCallback(
+    ({ item }: { item: Scan }) => (
+      <ScanRow
+        scan={item}
+        isSelected={checkedIds?.has(item.id)}
+        isNoteShown
+        onPress={checkedIds ? toggleScan : undefined}
+        onLongPress={toggleScan}
+      />
+    ),
+    [checkedIds, toggleScan],
+  );
+
   function loadNextPage(): void {
     if (scans?.length === paging.limit) setPaging({ filterKey, limit: paging.limit + PAGE_SIZE });
   }
@@ -39,17 +51,9 @@ export function ScanList({
       ref={listRef}
       data={scans}
       keyExtractor={({ id }) => id}
-      renderItem={({ item }) => (
-        <ScanRow
-          scan={item}
-          isSelected={checkedIds?.has(item.id)}
-          isNoteShown
-          onPress={checkedIds ? toggleScan : undefined}
-          onLongPress={toggleScan}
-        />
-      )}
+      renderItem={renderScan}
       ListEmptyComponent={emptyState}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={LIST_DRAW_DISTANCE}
       onEndReached={loadNextPage}
       onEndReachedThreshold={2}
       // Anchoring would leave a new scan hidden above the first visible row.
