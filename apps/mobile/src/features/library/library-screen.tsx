@@ -1,4 +1,4 @@
-import { searchCatalog, type Guide, type Taxon } from '@lawn/agronomy';
+import { getCommonName, getTaxon, GUIDES, searchCatalog, type Guide, type Taxon } from '@lawn/agronomy';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
