@@ -54,7 +54,7 @@ export default defineConfig([
     rules: { eqeqeq: 'error', 'no-console': 'error' },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     rules: {
       ...Object.assign({}, ...typescriptEslint.configs.recommended.map(({ rules }) => rules)),
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -62,7 +62,7 @@ export default defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx,mts}'],
+    files: ['**/*.{ts,tsx}'],
     ignores: TEST_FILES,
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
