@@ -3,5 +3,10 @@ export * from './get-herbicide-verdict';
 export { findHerbicides, HERBICIDES } from './herbicide-catalog';
 export * from './lawn-grasses';
 export type { Herbicide } from './schema';
-export { selectHerbicides, type HerbicideOption, type HerbicideSelection } from './select-herbicides';
+export {
+  createUsabilityCheck,
+  selectHerbicides,
+  type HerbicideOption,
+  type HerbicideSelection,
+} from './select-herbicides';
 export * from './timing';
