@@ -3,29 +3,25 @@ import { limitImageSize, THUMBNAIL_LONG_EDGE_PIXELS } from './image-size';
 import { PhotoDecodeError, type PreparedPhoto, type ResizedPhoto } from './types';
 
 const HEIC_SIGNATURE = /ftyp(hei|hev|mif1)/;
-const SIGNATURE_BASE64_LENGTH = 16;
+const SIGNATURE_BYTE_COUNT = 12;
 
-/** Reads the file's signature, because the media type of `dataUri` comes from the file name. */
-function isHeic(dataUri: string): boolean {
-  const [, base64 = ''] = dataUri.split(',');
-  return HEIC_SIGNATURE.test(atob(base64.slice(0, SIGNATURE_BASE64_LENGTH)));
-}
-
-async function decodeImage(dataUri: string): Promise<HTMLImageElement> {
-  const source = Object.assign(new Image(), { src: dataUri });
+/** Decodes off the main thread, which drawing an image element does not. */
+async function decodeImage(uri: string): Promise<ImageBitmap> {
+  const blob = await (await fetch(uri)).blob();
   try {
-    await source.decode();
+    return await createImageBitmap(blob);
   } catch (error) {
-    throw new PhotoDecodeError(isHeic(dataUri) ? 'unsupported_heic' : 'invalid_image', error);
+    // A picked file's media type comes from its name, so only the signature is reliable.
+    const isHeic = HEIC_SIGNATURE.test(await blob.slice(0, SIGNATURE_BYTE_COUNT).text());
+    throw new PhotoDecodeError(isHeic ? 'unsupported_heic' : 'invalid_image', error);
   }
-  return source;
 }
 
-function encodeJpeg(
-  source: HTMLImageElement | ImageBitmap,
+function drawReducedImage(
+  source: ImageBitmap | HTMLCanvasElement,
   longEdge: number,
-  smoothingQuality: ImageSmoothingQuality = 'high',
-): string {
+  smoothingQuality: ImageSmoothingQuality,
+): HTMLCanvasElement {
   const canvas = Object.assign(document.createElement('canvas'), limitImageSize(source, longEdge));
   const context = canvas.getContext('2d')!;
   // Transparent pixels would otherwise turn black, which reads as a dark photo.
@@ -33,29 +29,33 @@ function encodeJpeg(
   context.fillRect(0, 0, canvas.width, canvas.height);
   context.imageSmoothingQuality = smoothingQuality;
   context.drawImage(source, 0, 0, canvas.width, canvas.height);
+  return canvas;
+}
+
+function encodeJpeg(canvas: HTMLCanvasElement): string {
   return canvas.toDataURL('image/jpeg', LIMITS.photoJpegQuality).split(',')[1]!;
 }
 
 /** Uses the canvas directly: expo-image-manipulator resamples in JavaScript, which blocks the page. */
-export async function preparePhoto(dataUri: string): Promise<PreparedPhoto> {
-  const source = await decodeImage(dataUri);
-  return {
-    image: encodeJpeg(source, LIMITS.photoLongEdgePixels),
-    thumbnail: encodeJpeg(source, THUMBNAIL_LONG_EDGE_PIXELS),
-  };
+export async function preparePhoto(temporaryUri: string): Promise<PreparedPhoto> {
+  const source = await decodeImage(temporaryUri).finally(() => URL.revokeObjectURL(temporaryUri));
+  try {
+    const canvas = drawReducedImage(source, LIMITS.photoLongEdgePixels, 'high');
+    return {
+      image: encodeJpeg(canvas),
+      thumbnail: encodeJpeg(drawReducedImage(canvas, THUMBNAIL_LONG_EDGE_PIXELS, 'high')),
+    };
+  } finally {
+    source.close();
+  }
 }
 
-/**
- * Reduces a prepared photo by a small factor. A bitmap with bilinear smoothing suffices for that, and takes a
- * third of the main-thread time.
- */
+/** Reduces a prepared photo by a small factor, for which the faster bilinear smoothing suffices. */
 export async function resizePhoto(uri: string, longEdge: number): Promise<ResizedPhoto> {
-  const response = await fetch(uri);
-  const source = await createImageBitmap(await response.blob()).catch((error: unknown) => {
-    throw new PhotoDecodeError('invalid_image', error);
-  });
+  const source = await decodeImage(uri);
   try {
-    return { base64: encodeJpeg(source, longEdge, 'low'), aspectRatio: source.width / source.height };
+    const base64 = encodeJpeg(drawReducedImage(source, longEdge, 'low'));
+    return { base64, aspectRatio: source.width / source.height };
   } finally {
     source.close();
   }
