@@ -67,7 +67,13 @@ export function observeRecords<Table extends TableName>(
   table: Table,
   clauses?: Q.Clause[],
 ): Observable<RecordOf<Table>[]> {
-  return observeTables(database, [table], () => getRecords(database, table, clauses));
+  // A write to another row must not render the lists of the screens under the current one.
+  return observeTables(database, [table], () => getRecords(database, table, clauses)).pipe(
+    distinctUntilChanged(
+      (previous, current) =>
+        previous.length === current.length && previous.every((record, index) => record === current[index]),
+    ),
+  );
 }
 
 export function observeRecord<Table extends TableName>(

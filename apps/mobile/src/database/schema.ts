@@ -24,10 +24,6 @@ export const schema = appSchema({
         { name: 'unclear_photo', type: 'boolean' },
         { name: 'unclear_reason', type: 'string', isOptional: true },
         { name: 'lawn_condition', type: 'string', isOptional: true },
-        { name: 'features_json', type: 'string' },
-        { name: 'care_json', type: 'string' },
-        { name: 'hazards_json', type: 'string' },
-        { name: 'candidates_json', type: 'string' },
         { name: 'trait_answers_json', type: 'string' },
         { name: 'is_user_chosen', type: 'boolean' },
         { name: 'replaced_identification_json', type: 'string', isOptional: true },
@@ -35,6 +31,11 @@ export const schema = appSchema({
         { name: 'note', type: 'string' },
         { name: 'favorite', type: 'boolean' },
         { name: 'search_text', type: 'string' },
+        // SQLite reads a row from its start, so a filter never reads these large columns.
+        { name: 'features_json', type: 'string' },
+        { name: 'care_json', type: 'string' },
+        { name: 'hazards_json', type: 'string' },
+        { name: 'candidates_json', type: 'string' },
       ],
     }),
     tableSchema({

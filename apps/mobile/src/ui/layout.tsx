@@ -11,12 +11,18 @@ interface StackProps extends ViewProps {
 }
 
 export function Column({ gap = 'md', align, justify, fill, style, ...props }: StackProps): ReactNode {
-  const layout = { gap: gap === 'none' ? 0 : SPACING[gap], alignItems: align, justifyContent: justify };
+  const layout = [gapStyles[gap], align && { alignItems: align }, justify && { justifyContent: justify }];
   return <View {...props} style={[layout, fill && layoutStyles.fill, style]} />;
 }
 
 export function Row({ wrap, style, ...props }: StackProps & { wrap?: boolean }): ReactNode {
-  return <Column gap="sm" align="center" {...props} style={[styles.row, wrap && styles.wrap, style]} />;
+  return (
+    <Column
+      gap="sm"
+      {...props}
+      style={[styles.row, !props.align && styles.centered, wrap && styles.wrap, style]}
+    />
+  );
 }
 
 export const layoutStyles = StyleSheet.create({
@@ -25,4 +31,13 @@ export const layoutStyles = StyleSheet.create({
   contentWidth: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, alignSelf: 'center' },
 });
 
-const styles = StyleSheet.create({ row: { flexDirection: 'row' }, wrap: { flexWrap: 'wrap' } });
+// On web, an inline style is compiled at every render, and a style sheet once.
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(SPACING).map(([name, gap]) => [name, { gap }])),
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row' },
+  centered: { alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+});

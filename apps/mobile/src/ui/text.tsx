@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { TEXT_STYLES, useColors, type ColorName } from './theme';
+import { createThemedStyles, TEXT_STYLES, type ColorName } from './theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof TEXT_STYLES;
@@ -15,17 +15,11 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactNode {
-  const colors = useColors();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       {...props}
-      style={[
-        styles.base,
-        TEXT_STYLES[variant],
-        { color: colors[color] },
-        isCentered && styles.centered,
-        style,
-      ]}
+      style={[styles.base, TEXT_STYLES[variant], colorStyles[color], isCentered && styles.centered, style]}
     />
   );
 }
@@ -36,6 +30,10 @@ const VARIANT_BY_LEVEL = { 1: 'display', 2: 'heading', 3: 'label' } as const;
 export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3 }): ReactNode {
   return <Text variant={VARIANT_BY_LEVEL[level]} role="heading" aria-level={level} {...props} />;
 }
+
+const useColorStyles = createThemedStyles((colors) =>
+  Object.fromEntries(Object.entries(colors).map(([name, color]) => [name, { color }])),
+);
 
 const styles = StyleSheet.create({
   base: { flexShrink: 1 },

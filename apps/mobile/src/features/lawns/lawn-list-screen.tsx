@@ -17,6 +17,7 @@ import {
   createThemedStyles,
   EmptyState,
   FixedContent,
+  LIST_DRAW_DISTANCE,
   ListRow,
   Row,
   Screen,
@@ -106,6 +107,7 @@ export function LawnListScreen(): ReactNode {
     >
       <FixedContent>
         <FlashList
+          drawDistance={LIST_DRAW_DISTANCE}
           data={matchingLawns}
           keyExtractor={({ id }) => id}
           keyboardShouldPersistTaps="handled"

@@ -7,7 +7,7 @@ import { NotFoundScreen } from '@/components/not-found-screen';
 import { observeTimeline, type TimelineItem } from '@/database/journal-entries';
 import type { Lawn } from '@/database/records';
 import { useLiveQuery } from '@/state/use-live-query';
-import { Column, EmptyState, FixedContent, Heading, Screen, SPACING } from '@/ui';
+import { Column, EmptyState, FixedContent, Heading, LIST_DRAW_DISTANCE, Screen, SPACING } from '@/ui';
 import { useRouteLawn } from '../use-route-lawn';
 import { CompareButton } from './compare-button';
 import { EntrySheet, type EntryDraft } from './entry-sheet';
@@ -38,6 +38,7 @@ function TimelineList({ lawn }: { lawn: Lawn }): ReactNode {
   return (
     <FixedContent>
       <FlashList
+        drawDistance={LIST_DRAW_DISTANCE}
         data={items}
         keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
