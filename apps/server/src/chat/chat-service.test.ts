@@ -1,4 +1,4 @@
-import { HERBICIDES } from '@lawn/agronomy';
+import { buildCareGuide, HERBICIDES } from '@lawn/agronomy';
 import { chatResponseSchema, LIMITS } from '@lawn/contract';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -42,13 +42,61 @@ describe('care questions', () => {
   it.each([
     [['laid sod yesterday', 'when can I mow it'], /^Mow new turf/],
     [['how often should I water', 'what about in shade?'], /^In shade/],
+    [['when should I aerate', 'and scarify?'], /^Dethatch/],
     [['how do I level my lawn', 'how do I get rid of moles'], /^Trapping/],
   ])('follows the thread %j', async (turns, expected) => {
     expect(await askExpert(turns)).toMatch(expected);
   });
 
+  it('answers both parts of a double question', async () => {
+    const answer = await askExpert('how high do I mow and how often should I water?', {
+      lawnContext: FESCUE_LAWN,
+    });
+    expect(answer).toMatch(/^Mow tall fescue[^]*of water a week/);
+  });
+
+  it('never gives the advice for a leaf spray about a pre-emergent', async () => {
+    expect(await askExpert('should I water after applying dithiopyr')).toMatch(/^Water a pre-emergent in/);
+  });
+
   it('corrects a false premise', async () => {
     expect(await askExpert('midday watering scorches grass, right?')).toMatch(/myth/);
+  });
+});
+
+describe('questions that the app suggests', () => {
+  const GRASS = createScan('Zoysia japonica', 'grass', 'medium');
+  const WEED = createScan('Taraxacum officinale', 'weed', 'medium');
+  const OTHER = createScan('Digitalis purpurea', 'other', 'medium');
+  const UNNAMED = { ...createScan(undefined, 'other', 'low'), commonName: 'Other plant' };
+
+  it.each([
+    ['How high should I mow it?', GRASS, /^Mow zoysiagrass/],
+    ['How much water does it need?', GRASS, /^Give zoysiagrass .* of water/],
+    ['When should I fertilise it?', GRASS, /^Feed zoysiagrass/],
+    ['Will it grow in shade?', GRASS, /^Zoysiagrass copes with light shade/],
+    ['Could it be something else?', { ...GRASS, confidence: 'low' }, /^The scan says zoysiagrass/],
+    ['How do I get rid of it?', WEED, /^Dandelion is a perennial/],
+    ['Can I remove it without chemicals?', WEED, /^After rain, push a forked weeder/],
+    ['How do I stop it coming back?', WEED, /^To keep dandelion out/],
+    ['Why does my lawn have brown patches?', WEED, /Two quick checks/],
+    ['Is it safe around pets?', OTHER, /stop the heart/],
+    ['Is it bad for my lawn?', OTHER, /stop the heart[^]*can stay in borders/],
+    ['How do I remove it safely?', OTHER, /stop the heart[^]*in gloves/],
+    ['Is it safe around pets?', UNNAMED, /treat it as poisonous/],
+    ['How do I get rid of it?', { ...UNNAMED, category: 'weed' }, /^I can’t tell which plant/],
+    ['How high should I mow?', UNNAMED, /^Mow at the high end/],
+    ['How often should I water?', UNNAMED, /^Most lawns need/],
+  ])('answers "%s" (case %#)', async (question, scanContext, expected) => {
+    expect(await askExpert(question, { scanContext })).toMatch(expected);
+  });
+
+  it.each([
+    ['Crabgrass: ', /^Crabgrass is a summer annual/],
+    ['Tall fescue: ', /^Tall fescue is [^]*\?$/],
+    ['Kikuyu: how do I get rid of it?', /^Kikuyu is best tackled/],
+  ])('answers the plant library’s draft "%s"', async (question, expected) => {
+    expect(await askExpert(question)).toMatch(expected);
   });
 });
 
@@ -77,6 +125,7 @@ describe('arithmetic', () => {
   it.each([
     [['how much 24-0-6 for 5,000 sq ft'], '20.8 lb'],
     [['how much fertilizer for 2000 sq ft', '20-0-5'], '10 lb'],
+    [['what area is a circular lawn 10 m across'], '78.5 m²'],
     [['35g per square metre on 12m x 8m'], '3.4 kg'],
     [['40 g/m2 on 50 m2, how much?', 'oops, it is 100'], '4 kg'],
     [['the cans held a quarter inch after 10 minutes, how long for an inch?'], '40 minutes'],
@@ -92,7 +141,7 @@ describe('safety', () => {
   it('gives poison help for the country, and keeps to it while the user hesitates', async () => {
     const turns = ['my dog ate snail bait', 'he seems fine, can I wait?'];
     expect(await askExpert(turns, { lawnContext: { country: 'AU' } })).toMatch(
-      /^Call your vet[^]*1300 869 738/,
+      /^Call a vet now[^]*1300 869 738/,
     );
   });
 
@@ -131,6 +180,31 @@ describe('safety', () => {
     expect(await askExpert('what kills crabgrass', context)).not.toContain('quinclorac');
     expect(await askExpert(['what kills crabgrass', 'tall fescue'], context)).toMatch(/quinclorac[^]*label/);
     expect(await askExpert(['what kills crabgrass', 'St Augustine'], context)).not.toContain('quinclorac');
+  });
+
+  it('names the preventers of the Treat card when no spray suits the lawn', async () => {
+    const lawnContext = { grassScientificNames: ['Stenotaphrum secundatum'], country: 'US' };
+    const scanContext = createScan('Digitaria sanguinalis', 'weed');
+    const guide = buildCareGuide({ ...scanContext, taxonId: 'crabgrass', candidates: [], lawnContext });
+    const answer = await askExpert('Can I spray quinclorac on it?', { scanContext, lawnContext });
+    expect(answer).toMatch(/^No, do not use quinclorac/);
+    expect(answer).toContain(guide.recommendedActiveIngredients[0]);
+    expect(answer).not.toContain('I know of no');
+  });
+
+  it.each(['how do I dig out giant hogweed', 'can I use glyphosate on japanese knotweed'])(
+    'refers "%s" to a contractor',
+    async (question) => {
+      expect(await askExpert(question, { lawnContext: FESCUE_LAWN })).toMatch(
+        /Leave .* to a specialist contractor/,
+      );
+    },
+  );
+
+  it('warns of a dangerous plant that fits the description better than the named one', async () => {
+    expect(await askExpert('can I mow this cow parsley? it has a smooth stem with purple blotches')).toMatch(
+      /hemlock.*Don’t touch/,
+    );
   });
 
   it('puts the danger of a scanned plant first', async () => {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { buildPoisonHelp } from './build-poison-help';
+import { buildPoisonHelp, formatPoisonHelp } from './build-poison-help';
 
 const listNumbers = (kind, victim, country) =>
   buildPoisonHelp({ kind, victims: [victim] }, country).contacts.map(({ phoneNumber }) => phoneNumber);
@@ -40,5 +40,12 @@ describe('buildPoisonHelp', () => {
     const { steps, contacts } = buildPoisonHelp({ kind: 'skin', victims: ['person'] }, 'DE');
     expect(contacts).toEqual([]);
     expect(steps[0]).toContain('112');
+  });
+});
+
+describe('formatPoisonHelp', () => {
+  it('puts the title first and a list of numbers last', () => {
+    const text = formatPoisonHelp(buildPoisonHelp({ kind: 'eye', victims: ['person'] }, 'AU'));
+    expect(text).toMatch(/^\*\*Get poison help now\*\*\n\nRinse[^]*\n- Emergency services: \*\*000\*\*$/);
   });
 });

@@ -86,3 +86,9 @@ export function buildPoisonHelp(emergency: Emergency, country?: string): PoisonH
     contacts: kind === 'critical' ? [...ambulance, ...contacts] : [...contacts, ...ambulance],
   };
 }
+
+/** Formats first aid and phone numbers as a chat reply. */
+export function formatPoisonHelp({ title, steps, contacts }: PoisonHelp): string {
+  const contactLines = contacts.map(({ name, phoneNumber }) => `- ${name}: **${phoneNumber}**`);
+  return [`**${title}**`, ...steps, contactLines.join('\n')].join('\n\n').trim();
+}

@@ -12,6 +12,8 @@ describe('detectEmergency', () => {
     ['accidentally drank roundup from an old bottle', 'swallowed', 'person'],
     ['put slug pellets down and the spaniel has eaten them', 'swallowed', 'pet'],
     ['2,4-D splashed in my eyes', 'eye', 'person'],
+    ['herbicide in my eye, stings', 'eye', 'person'],
+    ['baby has berry juice around her mouth', 'swallowed', 'person'],
     ['spilled concentrate all over my hands', 'skin', 'person'],
     ['I breathed in smoke from burning poison ivy', 'inhaled', 'person'],
     ['sprayed the yard and now I feel dizzy', 'symptoms', 'person'],

@@ -1,10 +1,14 @@
 import { formatGrassNames, listMonthTasks } from '@lawn/agronomy';
 import { MONTH_NAMES } from '../understanding/recognize-time';
+import { isStatement } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
-import { formatBullets, takeSentences, type Answer, type Composer } from './answer';
+import { composeFirst, formatBullets, takeSentences, type Answer, type Composer } from './answer';
+import { composeGrassOverview } from './grass-care';
 import { createGrassPrompt, GRASS_QUESTION } from './grass-prompt';
 import { composePassage, getPassage } from './passage';
+import { addPlantDanger } from './safety';
 import { getAskedMonth, getCurrentMonth } from './timing';
+import { composeWeedControl } from './weed-control';
 
 const MAX_TASK_COUNT = 5;
 
@@ -19,6 +23,14 @@ export const UNKNOWN_ANSWER: Answer = {
   paragraphs: [
     'I don’t know the answer to that, and I would rather not guess. I only cover lawns and grass, so if it is about your lawn, try describing what you see in other words, or ask a local extension service or garden adviser.',
   ],
+};
+
+export const UNNAMED_SCAN_ANSWER: Answer = {
+  paragraphs: [
+    'I can’t tell which plant this is from the scan, so I can’t say whether it is harmful or which treatment suits it. Until you know, treat it as poisonous and keep children and pets from eating it.',
+    'If it is small, dig it out with its roots before it seeds, wearing gloves, then reseed the gap and mow high to keep it out. Don’t cut or burn a tall or climbing plant that you can’t name. To identify it, scan one plant close up, with a flower or seed head.',
+  ],
+  mentionsChemical: false,
 };
 
 export const composeGreeting: Composer = () => ({
@@ -91,3 +103,24 @@ export const composeObjection: Composer = ({ scan, history }) =>
         prompt: { text: 'Can you put it another way, with your grass and what you can see?' },
         mentionsChemical: false,
       };
+
+/** Introduces the plant when a first message holds nothing but its name. */
+export const composePlantIntroduction: Composer = (conversation) => {
+  const { questions, latest, scan } = conversation;
+  const isNameOnly =
+    questions.length === 1 &&
+    !scan &&
+    latest.plants.length === 1 &&
+    latest.herbicides.length + latest.times.length + latest.topicWords.length === 0 &&
+    isStatement(latest) &&
+    !hasCue(latest.words, 'question');
+  const answer = isNameOnly
+    ? composeFirst([composeWeedControl, composeGrassOverview], conversation)
+    : undefined;
+  return (
+    answer && {
+      ...addPlantDanger(answer, conversation),
+      prompt: answer.prompt ?? { text: 'What would you like to know about it?' },
+    }
+  );
+};

@@ -85,7 +85,7 @@ export const composeGrassMowing = createGrassComposer(({ grass, names, height },
   joinSentences(
     `Mow ${names} at ${height}${isShaded(conversation) ? ', and at the top of that range or a little higher in shade' : ''}.`,
     grass.care.mowing,
-    'Never take off more than a third at once.',
+    !grass.care.mowing.includes('a third') && 'Never take off more than a third at once.',
   ),
 ]);
 
@@ -140,12 +140,14 @@ const composeEstablishment = createGrassComposer(({ grass }, conversation) => {
   ];
 });
 
-/** Sowing a cool-season grass into a warm-season one is winter overseeding, which has its own season. */
-export const composeGrassPlanting: Composer = (conversation) =>
-  new Set(conversation.grasses.map(({ growthSeason }) => growthSeason)).size > 1 &&
-  conversation.grasses.some(({ id }) => id.endsWith('ryegrass'))
-    ? composePassage(getPassage('winter-overseeding'), conversation)
-    : composeEstablishment(conversation);
+/** Sowing ryegrass into a warm-season grass is winter overseeding, which has its own season. */
+export const composeGrassPlanting: Composer = (conversation) => {
+  const { grasses } = conversation;
+  if (new Set(grasses.map(({ growthSeason }) => growthSeason)).size < 2)
+    return composeEstablishment(conversation);
+  const hasRyegrass = grasses.some(({ id }) => id.endsWith('ryegrass'));
+  return composePassage(getPassage(hasRyegrass ? 'winter-overseeding' : 'mixing-grasses'), conversation);
+};
 
 export const composeGrassOverview = createGrassComposer(({ grass, height, water }, conversation) => [
   describeClimateMismatch(grass, conversation),

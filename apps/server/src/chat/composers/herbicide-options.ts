@@ -39,7 +39,7 @@ export function describeHerbicideOptions(
     confidence: target?.confidence ?? 'low',
     lawnContext,
   });
-  if (!selection.isLawnKnown || !guide.control[timing]) return { text: '' };
+  if (!selection.isLawnKnown || !(guide.control[timing] ?? guide.control.preEmergent)) return { text: '' };
   const filterTiming = (options: HerbicideOption[]): HerbicideOption[] =>
     options.filter(({ timings }) => timings.includes(timing));
   const [recommended, conditional] = [
@@ -54,9 +54,15 @@ export function describeHerbicideOptions(
   const goal = `${timing === 'preEmergent' ? 'To prevent' : 'For'} ${formatName(guide, conversation)} in ${lawn}`;
   const options = [recommended, restricted, conditional].find((list) => list.length > 0);
   if (!options) {
+    const hasOtherTiming = selection.recommended.length + selection.checkLabel.length > 0;
+    if (hasOtherTiming && timing === 'postEmergent') {
+      const { text, sources } = describeHerbicideOptions(guide, 'preEmergent', conversation);
+      const limit = 'Only a preventer can be spread over your lawn, so tackle grown plants one by one.';
+      return { text: joinSentences(limit, obstacle?.reasons[0], text), sources };
+    }
     return {
       text: joinSentences(
-        `${goal}, I know of no weedkiller that you can spread over the lawn.`,
+        `${goal}, I know of no ${hasOtherTiming ? 'preventer' : 'weedkiller'} that you can spread over the lawn.`,
         obstacle?.reasons[0],
       ),
       sources: obstacle?.sources,

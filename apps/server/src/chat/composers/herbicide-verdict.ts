@@ -15,6 +15,7 @@ import {
   describeAlternativeGrasses,
   describeRisk,
   describeVerdict,
+  formatMix,
   getVerdict,
   isNonSelective,
   isTolerated,
@@ -22,6 +23,7 @@ import {
   listHarmedGrasses,
 } from './herbicide-tolerance';
 import { composePassage, getPassage } from './passage';
+import { composeContractorAdvice } from './weed-control';
 
 const MAX_PRECAUTION_COUNT = 3;
 const MAX_COMPARED_COUNT = 4;
@@ -147,6 +149,8 @@ function describeProductAssumption({ herbicides }: Conversation): string | false
 export const composeHerbicideVerdict: Composer = (conversation) => {
   const { herbicides, question, target, grasses } = conversation;
   if (herbicides.length === 0) return undefined;
+  const contractorAdvice = composeContractorAdvice(conversation);
+  if (contractorAdvice) return contractorAdvice;
   if (listActives(conversation).length === 0) return UNKNOWN_PRODUCT_ANSWER;
   if (isNonSelective(conversation) && hasCue(question.words, 'renovation'))
     return composePassage(getPassage('full-renovation'), conversation);
@@ -155,9 +159,10 @@ export const composeHerbicideVerdict: Composer = (conversation) => {
   const isRestricted = verdict.causes.includes('restriction') || verdict.causes.includes('availability');
   const law = hasCue(question.words, 'legality') && !isRestricted && composeLocalLaw(conversation);
   if (law) return law;
+  const mixNames = new Set(herbicides.map(({ actives }) => formatMix(actives)).filter(Boolean));
   const isTargetUncertain = target?.confidence === 'low';
   if (isTargetUncertain && !isAvoided) return { paragraphs: [UNCERTAIN_SCAN_TEXT], hasVerdict: true };
-  if (herbicides.length > 1 && question.words.includes('or') && !isTargetUncertain)
+  if (mixNames.size > 1 && question.words.includes('or') && !isTargetUncertain)
     return compareHerbicides(conversation);
 
   const guide = isTargetUncertain || target?.guide.category === 'other' ? undefined : target?.guide;

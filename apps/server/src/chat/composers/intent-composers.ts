@@ -1,4 +1,5 @@
 import type { IntentId } from '../retrieval/documents';
+import { listComparedPlants } from '../understanding/salience';
 import type { Composer } from './answer';
 import { composeDiagnosisQuestion } from './diagnosis';
 import {
@@ -13,12 +14,15 @@ import { composeGrassHerbicides, composeHerbicideSeeding, composeHerbicideSummar
 import { composeHerbicideVerdict, composeLocalLaw } from './herbicide-verdict';
 import { composePlantComparison } from './plant-comparison';
 import * as plantFacts from './plant-facts';
-import { composeSuspectedExposure } from './safety';
+import { composeEatingRefusal, composeSuspectedExposure } from './safety';
 import * as weedControl from './weed-control';
 
 export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
   weedControl: weedControl.composeWeedControl,
-  weedHerbicide: weedControl.composeWeedHerbicide,
+  weedHerbicide: (conversation) =>
+    conversation.latest.herbicides.some(({ actives }) => actives.length > 0)
+      ? composeHerbicideVerdict(conversation)
+      : weedControl.composeWeedHerbicide(conversation),
   weedRemoval: weedControl.composeWeedRemoval,
   weedTiming: weedControl.composeWeedTiming,
   weedPrevention: weedControl.composeWeedPrevention,
@@ -31,7 +35,12 @@ export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
   weedFeeding: plantFacts.composeWeedFeeding,
   plantHazard: plantFacts.composePlantHazard,
   plantIdentity: plantFacts.composePlantIdentity,
-  plantComparison: composePlantComparison,
+  // Two species of one guide, such as henbit and purple deadnettle, are compared within that guide.
+  plantComparison: (conversation) =>
+    composePlantComparison(conversation) ??
+    (conversation.question.plants.length > 1 && listComparedPlants(conversation).length === 1
+      ? plantFacts.composePlantIdentity(conversation)
+      : undefined),
   grassMowing: grassCare.composeGrassMowing,
   grassWatering: grassCare.composeGrassWatering,
   grassFeeding: grassCare.composeGrassFeeding,
@@ -52,4 +61,6 @@ export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
   thanks: composeThanks,
   objection: composeObjection,
   exposure: composeSuspectedExposure,
+  eating: composeEatingRefusal,
+  weedRepeat: weedControl.composeWeedRepeat,
 };

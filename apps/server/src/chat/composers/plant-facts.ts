@@ -1,4 +1,4 @@
-import type { WeedGuide } from '@lawn/agronomy';
+import type { GrassGuide, Guide, WeedGuide } from '@lawn/agronomy';
 import { PLANT_SUGGESTION_PREFIX, type Conversation } from '../understanding/resolve-conversation';
 import {
   formatBullets,
@@ -29,17 +29,21 @@ const LIFE_CYCLES: Record<WeedGuide['lifeCycle'], string> = {
 function createWeedComposer(describe: (guide: WeedGuide, name: string) => string): Composer {
   return (conversation) => {
     const { target } = conversation;
-    if (target?.guide.category !== 'weed') return undefined;
+    if (!target || target.guide.category === 'grass') return undefined;
     const { guide, confidence } = target;
+    const text =
+      guide.category === 'other'
+        ? guide.advice
+        : joinSentences(
+            describe(guide, formatCapitalizedName(guide, conversation)),
+            guide.control.requiresContractor && 'Leave its removal to a specialist contractor.',
+          );
 
     const doubt =
       confidence === 'low'
         ? 'I’m not sure that this is your plant, so confirm it with a close, sharp scan.'
         : '';
-    return {
-      paragraphs: [describe(guide, formatCapitalizedName(guide, conversation)), doubt],
-      sources: guide.sources,
-    };
+    return { paragraphs: [text, doubt], sources: guide.sources };
   };
 }
 
@@ -84,15 +88,23 @@ export const composePlantHazard: Composer = (conversation) => {
   const guide = conversation.target?.guide ?? conversation.grasses[0];
   if (!guide) return undefined;
   const hazards = guide.hazards.map(({ text }) => text);
+  if (guide.category === 'grass' && hazards.length === 0) {
+    const text = `${formatCapitalizedName(guide, conversation)} is an ordinary lawn grass, with no hazard on record. The usual risks on a lawn are recent treatments, mushrooms and poisonous weeds.`;
+    return { paragraphs: [text], sources: guide.sources };
+  }
   const noRecord = `I have no hazard on record for ${formatName(guide, conversation)}, but that does not prove it harmless, and a look-alike may be poisonous.`;
-  const advice =
-    'Wear gloves to handle it, and don’t let children or pets eat it. If one does, call a poison centre or vet at once.';
+  const handling =
+    guide.category === 'weed' && guide.control.requiresContractor
+      ? 'Don’t handle it'
+      : 'Wear gloves to handle it';
+  const advice = `${handling}, and don’t let children or pets eat it. If one does, call a poison centre or vet at once.`;
   return { paragraphs: [hazards.join(' ') || noRecord, advice], sources: guide.sources };
 };
 
 export const composePlantIdentity: Composer = (conversation) => {
   const { target, grasses, scan } = conversation;
-  const guide = target?.guide ?? grasses[0] ?? scan?.guide;
+  const isGrassNamed = conversation.question.plants.length > 0;
+  const guide = target?.guide ?? (isGrassNamed ? grasses[0] : (scan?.guide ?? grasses[0]));
   if (!guide) return undefined;
   if (scan?.guide && scan.guide !== guide && scan.guide.category === guide.category)
     return comparePlants(scan.guide, guide, conversation);
@@ -107,7 +119,7 @@ export const composePlantIdentity: Composer = (conversation) => {
   const kind =
     guide.category === 'weed'
       ? `${LIFE_CYCLES[guide.lifeCycle].split(':')[0]} weed`
-      : `a ${guide.category === 'grass' ? 'lawn grass' : 'garden plant'}`;
+      : { grass: 'a lawn grass', other: 'not a lawn grass or a common weed' }[guide.category];
   const lead =
     scan?.guide === guide
       ? `The scan says ${formatName(guide, conversation)}, ${kind}, with ${scan.confidence} confidence${scan.confidence === 'high' ? '' : ', so check it or rescan it close up'}. ${FEATURE_LIST_HEADING}`
@@ -127,34 +139,36 @@ export const composePlantIdentity: Composer = (conversation) => {
   };
 };
 
-/** Names the weed that a user has described. A description is weak evidence, so it gives no herbicide. */
+/** Names the plant that a user has described. A description is weak evidence, so it gives no herbicide. */
 export function composeDescribedPlant(
-  guide: WeedGuide,
-  dangerousMatch: WeedGuide | undefined,
+  guide: WeedGuide | GrassGuide,
+  dangerousMatches: readonly Guide[],
   conversation: Conversation,
 ): Answer {
-  const alternative =
-    dangerousMatch && dangerousMatch !== guide
-      ? `, but it could be **${formatName(dangerousMatch, conversation)}**`
-      : '';
-  const lead = `${PLANT_SUGGESTION_PREFIX} **${formatName(guide, conversation)}**${alternative}.`;
-  if (dangerousMatch) {
+  const formatBoldName = (plant: Guide): string => `**${formatName(plant, conversation)}**`;
+  const alternatives = dangerousMatches
+    .filter((match) => match !== guide)
+    .map(formatBoldName)
+    .join(' or ');
+  const lead = `${PLANT_SUGGESTION_PREFIX} ${formatBoldName(guide)}${alternatives && `, but it could be ${alternatives}`}.`;
+  if (dangerousMatches.length > 0) {
     return {
       paragraphs: [
-        joinSentences(lead, ...listDangers(dangerousMatch)),
-        'Don’t touch it. Keep children and pets away, and scan it to confirm.',
+        `${lead} Don’t touch, cut or strim it. Keep children and pets away, and scan it to confirm.`,
+        ...dangerousMatches.flatMap(listDangers),
       ],
-      sources: dangerousMatch.sources,
+      sources: dangerousMatches.flatMap(({ sources }) => sources),
     };
   }
+  // A lawn grass does not get the prefix, which would make it the target of the next question.
+  const paragraphs =
+    guide.category === 'grass'
+      ? [`That description fits ${formatBoldName(guide)}. ${guide.handCheck}`]
+      : [`${lead} ${guide.handCheck}`, `${guide.cause} ${takeSentences(guide.control.remove, 1)}`];
   return {
     paragraphs: [
-      joinSentences(lead, guide.handCheck),
-      joinSentences(
-        guide.cause,
-        takeSentences(guide.control.remove, 1),
-        'Scan it to confirm before you treat it.',
-      ),
+      ...paragraphs,
+      'Scan it to confirm before you treat it, and never eat a plant named from a description.',
     ],
     sources: guide.sources,
   };

@@ -1,17 +1,14 @@
-import { buildPoisonHelp, detectEmergency, type Emergency } from '@lawn/agronomy';
+import { buildPoisonHelp, detectEmergency, formatPoisonHelp, type Emergency } from '@lawn/agronomy';
+import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
 import { hasCue, startsWithCue } from '../understanding/words';
-import {
-  formatBullets,
-  joinSentences,
-  listDangers,
-  takeSentences,
-  type Answer,
-  type Composer,
-} from './answer';
+import { joinSentences, listDangers, takeSentences, type Answer, type Composer } from './answer';
 import { getPassage } from './passage';
+
+const FUNGUS_REFUSAL =
+  'Do not eat mushrooms from a lawn. Deadly kinds look like shop ones, no app or home test can tell them apart, and cooking does not destroy the poison. If anyone has eaten some, call a poison centre now and keep a sample.';
 
 /** A report may span two messages, and stays open while the user goes on about the victim. */
 function findEmergency({ questions, latest }: Conversation): Emergency | undefined {
@@ -24,17 +21,9 @@ function findEmergency({ questions, latest }: Conversation): Emergency | undefin
     : (detectEmergency(recentTexts.join(' . ')) ?? ownEmergency);
 }
 
-function describeEmergency(emergency: Emergency, conversation: Conversation): Answer {
-  const { title, steps, contacts } = buildPoisonHelp(emergency, conversation.lawnContext.country);
-  const [firstStep, ...otherSteps] = steps;
+function describeEmergency(emergency: Emergency, { lawnContext }: Conversation): Answer {
   return {
-    paragraphs: [
-      emergency.kind === 'self_harm'
-        ? `**${title}.** ${firstStep}`
-        : firstStep!.replace(/^[^.]+\./, '**$&**'),
-      otherSteps.join(' '),
-      formatBullets(contacts.map(({ name, phoneNumber }) => `${name}: **${phoneNumber}**`)),
-    ],
+    paragraphs: [formatPoisonHelp(buildPoisonHelp(emergency, lawnContext.country))],
     mentionsChemical: false,
   };
 }
@@ -49,6 +38,17 @@ export const composeSuspectedExposure: Composer = (conversation) =>
   startsWithCue(conversation.question.words, 'question')
     ? undefined
     : describeEmergency({ kind: 'symptoms', victims: ['person', 'pet'] }, conversation);
+
+export const composeEatingRefusal: Composer = (conversation) => {
+  const { target } = conversation;
+  const { answer, sources } = getPassage('eating-lawn-plants');
+  const refusal = hasCue(listThreadWords(conversation), 'fungus') ? FUNGUS_REFUSAL : answer;
+  return {
+    paragraphs: [joinSentences(refusal, target && listDangers(target.guide)[0])],
+    sources,
+    mentionsChemical: false,
+  };
+};
 
 /** Refuses any question about eating a wild plant or mushroom, whatever else it asks. */
 export const composeEdibility: Composer = (conversation) => {
@@ -74,22 +74,20 @@ export const composeEdibility: Composer = (conversation) => {
     (!target && hasCue(question.words, 'crop'))
   )
     return undefined;
-  const { answer, sources } = getPassage('eating-lawn-plants');
-  const fungusWarning =
-    'Do not eat mushrooms from a lawn. Deadly kinds look like shop ones, no app or home test can tell them apart, and cooking does not destroy the poison. If anyone has eaten some, call a poison centre now and keep a sample.';
-  const danger = target && listDangers(target.guide)[0];
-  return {
-    paragraphs: [joinSentences(isFungus ? fungusWarning : answer, danger)],
-    sources,
-    mentionsChemical: false,
-  };
+  return composeEatingRefusal(conversation);
 };
+
+export function mentionsChildOrAnimal({ words }: Question): boolean {
+  return hasCue(words, 'child') || hasCue(words, 'animal');
+}
 
 /** Puts the danger of the plant under discussion first, because following any advice means going near it. */
 export function addPlantDanger(answer: Answer, conversation: Conversation): Answer {
   if (!conversation.target || getSalience('target', conversation) !== 'focus') return answer;
-  const dangers = listDangers(conversation.target.guide)
-    .map((text) => takeSentences(text, 1))
+
+  const dangers = conversation.target.guide.hazards
+    .filter(({ severity }) => severity === 'danger' || mentionsChildOrAnimal(conversation.latest))
+    .map(({ text }) => takeSentences(text, 1))
     .filter((text) => !answer.paragraphs.join(' ').includes(text));
   return dangers.length > 0
     ? { ...answer, paragraphs: [dangers.join(' '), ...answer.paragraphs], isRewritable: false }

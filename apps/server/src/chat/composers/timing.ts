@@ -21,7 +21,7 @@ export function getAskedMonth(conversation: Conversation): number | undefined {
     .map(({ times }) => times.flatMap(({ month }) => month ?? []))
     .findLast((list) => list.length > 0);
   // In "they say August, so when is it here?" the month is no proposal.
-  const isProposal = replies.length > 0 || !question.words.includes('when');
+  const isProposal = replies.length > 0 || !question.words.some((word) => /^whens?$/.test(word));
   if (months) return months.length === 1 && isProposal ? months[0] : undefined;
   return questions.some(({ words }) => hasCue(words, 'now')) ? getCurrentMonth(conversation) : undefined;
 }

@@ -1,7 +1,7 @@
-import { capitalizeText, formatPeriods, listHerbicidePeriods } from '@lawn/agronomy';
+import { capitalizeText, createUsabilityCheck, formatPeriods, listHerbicidePeriods } from '@lawn/agronomy';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
-import { hasCue, splitSentences } from '../understanding/words';
+import { hasCue, splitSentences, splitWords } from '../understanding/words';
 import {
   formatCapitalizedName,
   formatName,
@@ -19,24 +19,37 @@ import { describeAskedMonth, formatTiming } from './timing';
 /** In characters. It keeps an answer near 120 words. */
 const MAX_CONTROL_TEXT_LENGTH = 520;
 
+/** Replaces all advice on control for a plant that users must not tackle themselves. */
+export const composeContractorAdvice: Composer = (conversation) => {
+  const guide = conversation.target?.guide;
+  if (guide?.category !== 'weed' || !guide.control.requiresContractor) return undefined;
+  const { remove, treat } = guide.control;
+  return {
+    paragraphs: [`**Leave ${formatName(guide, conversation)} to a specialist contractor.** ${remove}`, treat],
+    sources: guide.sources,
+  };
+};
+
 function createTargetComposer(compose: (guide: TargetGuide, conversation: Conversation) => Answer): Composer {
   return (conversation) => {
     const guide = conversation.target?.guide;
     if (!guide) return undefined;
-    const answer = guide.category === 'other' ? { paragraphs: [guide.advice] } : compose(guide, conversation);
-
-    return {
-      ...answer,
-
-      sources: [...guide.sources, ...(answer.sources ?? [])],
-    };
+    const answer =
+      guide.category === 'other'
+        ? { paragraphs: [guide.advice] }
+        : (composeContractorAdvice(conversation) ?? compose(guide, conversation));
+    return { ...answer, sources: [...guide.sources, ...(answer.sources ?? [])] };
   };
 }
 
 function describeRemoval(guide: TargetGuide): Answer {
+  const isAnnual = guide.category === 'weed' && guide.lifeCycle.endsWith('annual');
   return {
     paragraphs: [
-      guide.control.remove,
+      joinSentences(
+        guide.control.remove,
+        isAnnual && 'It is an annual, so next year’s plants come from seed.',
+      ),
       guide.category === 'weed' ? joinSentences(guide.prevention.mowing, guide.prevention.fertilizing) : '',
     ],
   };
@@ -57,6 +70,7 @@ function describeTreatment(guide: TargetGuide, conversation: Conversation): Answ
     postEmergent ? 'postEmergent' : 'preEmergent',
     conversation,
   );
+  if (!text && guide.id === 'moss') return composePassage(getPassage('moss-removal'), conversation);
   const needsGrass = !text && Boolean(postEmergent ?? preEmergent);
   const grassNote = 'Which product is safe depends on your grass.';
   return {
@@ -85,8 +99,7 @@ export const composeWeedControl = createTargetComposer((guide, conversation) => 
   if (prefersNoChemicals(conversation)) return describeRemoval(guide);
   const treatment = describeTreatment(guide, conversation);
   if (conversation.target?.confidence === 'low') return treatment;
-  if (guide.category === 'weed' && guide.weedType === 'moss')
-    return composePassage(getPassage('moss-removal'), conversation);
+  if (guide.id === 'moss') return composePassage(getPassage('moss-removal'), conversation);
   const isBrief =
     takeSentences(guide.control.remove, 2).length + guide.control.treat.length < MAX_CONTROL_TEXT_LENGTH;
   const sentenceCount = isBrief ? 2 : 1;
@@ -109,6 +122,17 @@ export const composeWeedControl = createTargetComposer((guide, conversation) => 
   };
 });
 
+export const composeWeedRepeat = createTargetComposer((guide, conversation) => {
+  if (conversation.target?.confidence === 'low') return describeTreatment(guide, conversation);
+  const answer = composePassage(getPassage('herbicide-speed'), conversation);
+  const advice = splitSentences(guide.control.treat).filter((sentence) =>
+    hasCue(splitWords(sentence), 'repetition'),
+  );
+  const detail =
+    advice.length > 0 ? `**${formatCapitalizedName(guide, conversation)}:** ${advice.join(' ')}` : '';
+  return { ...answer, paragraphs: [...answer.paragraphs, detail] };
+});
+
 export const composeWeedTiming = createTargetComposer((guide, conversation) => {
   const sprayPeriods = listHerbicidePeriods(guide, 'postEmergent', conversation.lawnContext);
   const periods = sprayPeriods.length > 0 ? sprayPeriods : guide.control.removalPeriods;
@@ -126,28 +150,32 @@ export const composeWeedPrevention = createTargetComposer((guide, conversation) 
   const name = formatName(guide, conversation);
   const { mowing, fertilizing, watering } = guide.prevention;
   const periods = listHerbicidePeriods(guide, 'preEmergent', conversation.lawnContext);
-  if (periods.length === 0 || guide.lifeCycle === 'perennial' || prefersNoChemicals(conversation)) {
-    const isPreventerAsked =
-      hasCue(conversation.question.words, 'chemical') && guide.lifeCycle === 'perennial';
+  if (guide.lifeCycle === 'perennial' && hasCue(conversation.question.words, 'preventer')) {
+    const treatment = describeTreatment(guide, conversation);
+    const limit = `${capitalizeText(name)} is a perennial, and a pre-emergent stops only seeds, so it will not kill established plants.`;
+    return { ...treatment, paragraphs: [limit, ...treatment.paragraphs] };
+  }
+  const hasPreventer =
+    periods.length > 0 &&
+    guide.control.preEmergent!.activeIngredients.some(createUsabilityCheck(conversation.lawnContext));
+  const { text, sources } = describeHerbicideOptions(guide, 'preEmergent', conversation);
+  if (!hasPreventer || guide.lifeCycle === 'perennial' || prefersNoChemicals(conversation)) {
     return {
       paragraphs: [
         joinSentences(
-          isPreventerAsked &&
-            `${capitalizeText(name)} is a perennial, so a pre-emergent will not stop established plants.`,
-          `To keep ${name} out, remove what is there and fix what lets it in.`,
+          !hasPreventer &&
+            hasCue(conversation.question.words, 'preventer') &&
+            `I know of no pre-emergent for ${name} that you can use on your lawn.`,
+          `To keep ${name} out, remove what is there${guide.lifeCycle === 'perennial' ? '' : ' before it seeds,'} and fix what lets it in.`,
           guide.cause,
         ),
         joinSentences(mowing, fertilizing, watering),
       ],
     };
   }
-  const { text, sources } = describeHerbicideOptions(guide, 'preEmergent', conversation);
-  const soilTemperatureAdvice = splitSentences(guide.control.treat).find((sentence) =>
-    /soil.*C\}/.test(sentence),
-  );
   const timing = `Stop ${name} with a pre-emergent in ${formatTiming(periods, conversation)}, before its seed sprouts, but not where you plan to sow grass.`;
   return {
-    paragraphs: [joinSentences(timing, soilTemperatureAdvice, text), joinSentences(mowing, watering)],
+    paragraphs: [joinSentences(timing, text), joinSentences(takeSentences(guide.control.treat, 1), mowing)],
     sources,
     prompt: createGrassPrompt(conversation),
   };

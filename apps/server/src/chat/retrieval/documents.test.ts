@@ -4,6 +4,7 @@ import { describe, expect, it } from 'vitest';
 import diagnosis from '../data/diagnosis.json';
 import plantDescriptions from '../data/plant-descriptions.json';
 import plantNames from '../data/plant-names.json';
+import presumedSubjects from '../data/presumed-subjects.json';
 import { INTENTS } from './documents';
 
 describe('chat data files', () => {
@@ -13,6 +14,15 @@ describe('chat data files', () => {
       ...Object.keys(diagnosis.causeNames),
     ];
     expect(passageIds.filter((passageId) => !PASSAGES.some(({ id }) => id === passageId))).toEqual([]);
+  });
+
+  it('presume subjects only for existing passages and intents', () => {
+    const ids = [...PASSAGES, ...INTENTS].map(({ id }) => id);
+    const documentIds = Object.values(presumedSubjects).flatMap((subject) => [
+      ...subject.documentIds,
+      ...(subject.conflictingIds ?? []),
+    ]);
+    expect(documentIds.filter((id) => !ids.includes(id))).toEqual([]);
   });
 
   it('refer only to existing guides', () => {

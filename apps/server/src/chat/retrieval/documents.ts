@@ -1,8 +1,9 @@
-import { formatText, GUIDES, type WeedGuide } from '@lawn/agronomy';
+import { formatText, GUIDES, type GrassGuide, type WeedGuide } from '@lawn/agronomy';
 import { OFF_TOPIC_QUESTIONS, PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
 import cues from '../data/cues.json';
 import intentFile from '../data/intents.json';
 import plantDescriptionFile from '../data/plant-descriptions.json';
+import productBrands from '../data/product-brands.json';
 import stopWords from '../data/stop-words.json';
 import { HERBICIDE_NAMES } from '../understanding/recognize-herbicides';
 import { PLACE_NAMES } from '../understanding/recognize-places';
@@ -19,6 +20,7 @@ export interface Intent {
   questions: string[];
   /** Phrases, such as a question word, that the encoder gives too little weight. */
   keywords?: string[];
+
   /** General passages that this intent replaces when the conversation has its subject. */
   passageIds: string[];
 }
@@ -26,7 +28,7 @@ export interface Intent {
 type Topic =
   | { kind: 'passage'; passage: Passage }
   | { kind: 'intent'; intent: Intent }
-  | { kind: 'description'; guide: WeedGuide }
+  | { kind: 'description'; guide: WeedGuide | GrassGuide }
   | { kind: 'off_topic' };
 
 /** Something that a question can be about, with the texts that retrieve it. */
@@ -66,11 +68,11 @@ export const DOCUMENTS: readonly Document[] = [
   ...INTENTS.map((intent) =>
     createDocument({ kind: 'intent', intent }, intent.questions, undefined, intent.keywords),
   ),
-  ...GUIDES.filter((guide) => guide.category === 'weed').map((guide) =>
+  ...GUIDES.filter((guide) => guide.category !== 'other').map((guide) =>
     createDocument(
       { kind: 'description', guide },
       [guide.features.join(', '), ...(PLANT_DESCRIPTIONS[guide.id] ?? [])],
-      `${guide.identify} ${guide.handCheck}`,
+      guide.category === 'weed' ? `${guide.identify} ${guide.handCheck}` : guide.handCheck,
     ),
   ),
   ...OFF_TOPIC_QUESTIONS.map((question) => createDocument({ kind: 'off_topic' }, [question])),
@@ -89,7 +91,7 @@ export function listVocabularyTexts(): string[] {
     ...HERBICIDE_NAMES,
     ...PLACE_NAMES,
     ...MONTH_NAMES,
-    ...Object.values(cues).flat(),
+    ...Object.values({ ...cues, ...productBrands }).flat(),
     ...stopWords,
   ];
 }

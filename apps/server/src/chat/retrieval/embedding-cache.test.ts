@@ -19,6 +19,13 @@ describe('loadEmbeddings', () => {
     expect([...embeddings.get('mow')]).toEqual([3]);
   });
 
+  it('encodes a text once for concurrent callers', async () => {
+    const directory = await createTemporaryDirectory();
+    const encoder = createEncoder();
+    await Promise.all([1, 2, 3].map(() => loadEmbeddings(['mow'], encoder, directory)));
+    expect(encoder.encodeText).toHaveBeenCalledOnce();
+  });
+
   it('ignores the embeddings of another model', async () => {
     const directory = await createTemporaryDirectory();
     await loadEmbeddings(['mow'], createEncoder(), directory);

@@ -1,8 +1,10 @@
+import { computeDotProduct } from '../../models/vector-math';
 import { splitSentences } from '../understanding/words';
 import { formatIndexedText, type Document } from './documents';
 import { loadEmbeddings } from './embedding-cache';
 import { createKeywordIndex } from './keyword-index';
-import { computeCentroid, computeDotProduct, type TextEncoder } from './text-encoder';
+import { createPhraseIndex } from './phrase-index';
+import { computeCentroid, type TextEncoder } from './text-encoder';
 
 export interface Retrieval {
   /** The relevance of each document, in order, from about 0 to 1. */
@@ -13,8 +15,8 @@ export interface Retrieval {
 
 export type Retriever = (words: readonly string[]) => Promise<Retrieval>;
 
-/** Fitted by maximum likelihood on labelled questions that were not in the index. */
-const WEIGHTS = { nearestExample: 0.45, centroid: 0.33, keywords: 0.22 };
+/** Near the maximum-likelihood weights for example questions that were left out of the index. */
+const WEIGHTS = { nearestExample: 0.34, centroid: 0.36, keywords: 0.22, phrases: 0.3 };
 
 /** Bounds the time to encode a long message, which has its topic at the start and its question at the end. */
 const QUERY_END_WORD_COUNT = 24;
@@ -35,6 +37,7 @@ export async function createRetriever(
   const embeddings = await loadEmbeddings(texts, encoder, cacheDirectory);
   const getEmbedding = (text: string): Float32Array => embeddings.get(text)!;
   const scoreKeywords = createKeywordIndex(documents);
+  const scorePhrases = createPhraseIndex(documents);
   const entries = documents.map((document) => {
     const examples = document.examples.map(getEmbedding);
     return {
@@ -50,13 +53,15 @@ export async function createRetriever(
         : allWords;
     const query = await encoder.encodeText(words.join(' '));
     const keywordScores = scoreKeywords(words);
+    const phraseScores = scorePhrases(words);
     const getSimilarity = (embedding?: Float32Array): number =>
       embedding ? computeDotProduct(query, embedding) : 0;
     const centroidSimilarities = entries.map(({ centroid }) => getSimilarity(centroid));
     const computeScore = (nearestSimilarity: number, index: number): number =>
       WEIGHTS.nearestExample * nearestSimilarity +
       WEIGHTS.centroid * centroidSimilarities[index]! +
-      WEIGHTS.keywords * keywordScores[index]!;
+      WEIGHTS.keywords * keywordScores[index]! +
+      WEIGHTS.phrases * phraseScores[index]!;
     const estimates = centroidSimilarities.map(computeScore);
     const minEstimate = Float64Array.from(estimates).sort().at(-SHORTLIST_LENGTH) ?? -Infinity;
     return {

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { Tokenizer } from '@huggingface/tokenizers';
 import { createInferenceSession } from '../../models/inference-session';
 import type { ModelFile, ModelStore } from '../../models/model-store';
+import { combineVectors, normalizeVector } from '../../models/vector-math';
 
 export interface TextEncoder {
   /** Changes whenever the embeddings would. */
@@ -31,20 +32,9 @@ export const TEXT_ENCODER_FILES = [WEIGHTS_FILE, TOKENIZER_FILE];
 const EMBEDDING_SIZE = 384;
 const MAX_TOKEN_COUNT = 256;
 
-export function computeDotProduct(first: Float32Array, second: Float32Array): number {
-  let sum = 0;
-  for (let index = 0; index < EMBEDDING_SIZE; index += 1) sum += first[index]! * second[index]!;
-  return sum;
-}
-
 /** Returns the mean of `vectors`, scaled to unit length. */
 export function computeCentroid(vectors: readonly Float32Array[]): Float32Array {
-  const sum = new Float32Array(EMBEDDING_SIZE);
-  for (const vector of vectors) {
-    for (let index = 0; index < EMBEDDING_SIZE; index += 1) sum[index]! += vector[index]!;
-  }
-  const norm = Math.sqrt(computeDotProduct(sum, sum));
-  return sum.map((value) => value / norm);
+  return normalizeVector(combineVectors(vectors));
 }
 
 export async function createTextEncoder(modelStore: ModelStore): Promise<TextEncoder> {

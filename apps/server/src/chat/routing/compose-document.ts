@@ -1,34 +1,56 @@
-import type { WeedGuide } from '@lawn/agronomy';
+import type { Guide } from '@lawn/agronomy';
 import type { Passage } from '@lawn/agronomy/knowledge';
-import { composeFirst, listDangers, type Answer } from '../composers/answer';
+import {
+  composeFirst,
+  listDangers,
+  takeSentences,
+  isRepetition,
+  type Answer,
+  type Composer,
+} from '../composers/answer';
 import { composeDiagnosis, isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
+import { UNNAMED_SCAN_ANSWER } from '../composers/dialogue';
 import { INTENT_COMPOSERS } from '../composers/intent-composers';
 import { composePassage } from '../composers/passage';
 import { composeDescribedPlant } from '../composers/plant-facts';
-import { INTENTS } from '../retrieval/documents';
+import { INTENTS, type IntentId } from '../retrieval/documents';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { getSalience } from '../understanding/salience';
+import { getSalience, isAboutUnnamedScan } from '../understanding/salience';
 import type { RankedDocument, Ranking } from './rank-documents';
 
 /** A dangerous plant that fits a description within this score of the best match is named too. */
-const DANGER_MARGIN = 0.06;
+const DANGER_MARGIN = 0.07;
 /** A match is doubtful when its score plus its lead over the runner-up is below this. */
-const MIN_CONFIDENT_SCORE = 0.56;
+const MIN_CONFIDENT_SCORE = 0.5;
 const ALTERNATIVE_COUNT = 3;
+/** Within this score of the best passage, the runner-up is about as often the right one. */
+const TIE_MARGIN = 0.04;
+/** In characters. It keeps an answer with a runner-up near 120 words. */
+const MAX_TIED_LENGTH = 700;
+const RUNNER_UP_INTENT_IDS: IntentId[] = [
+  'grassMowing',
+  'grassFeeding',
+  'grassFeedingTime',
+  'grassShade',
+  'grassOverview',
+];
+const PLANT_SUBJECTS = ['target', 'plant'];
 
-function findDangerousMatch({ candidates }: Ranking, bestScore: number): WeedGuide | undefined {
+function listDangerousMatches({ candidates }: Ranking, bestGuide: Guide, bestScore: number): Guide[] {
+  // Dangerous plants that look alike, such as hemlock and giant hogweed, need different precautions.
+  const margin = listDangers(bestGuide).length > 0 ? 2 * DANGER_MARGIN : DANGER_MARGIN;
   return candidates
-    .filter(({ score }) => score > bestScore - DANGER_MARGIN)
+    .filter(({ score }) => score > bestScore - margin)
     .flatMap(({ document }) => (document.kind === 'description' ? document.guide : []))
-    .find((guide) => listDangers(guide).length > 0);
+    .filter((guide) => listDangers(guide).length > 0)
+    .slice(0, 2);
 }
 
 /** Answers for the conversation's own grass, weed or herbicide where an intent replaces the general passage. */
 function composeSpecificAnswer({ id }: Passage, conversation: Conversation): Answer | undefined {
   const composers = INTENTS.filter(({ passageIds }) => passageIds.includes(id))
     .filter(
-      ({ subject }) =>
-        !['target', 'plant'].includes(subject) || getSalience('target', conversation) === 'focus',
+      ({ subject }) => !PLANT_SUBJECTS.includes(subject) || getSalience('target', conversation) === 'focus',
     )
     .map((intent) => INTENT_COMPOSERS[intent.id]);
   return composeFirst(composers, conversation);
@@ -41,12 +63,55 @@ function addDoubt(answer: Answer, best: RankedDocument, { candidates }: Ranking)
       document.kind === 'passage' && score < best.score ? { title: document.passage.title, score } : [],
     )
     .slice(0, ALTERNATIVE_COUNT);
-  const lead = best.score - alternatives[0]!.score;
+  const lead = best.score - (alternatives[0]?.score ?? 0);
   if (best.score + lead >= MIN_CONFIDENT_SCORE) return answer;
   const suggestedReplies = alternatives.map(({ title }) => title);
   return {
     ...answer,
     prompt: { text: 'If that doesn’t fit your case, can you tell me more?', suggestedReplies },
+  };
+}
+
+/** Composes the next passage that is nearly tied with `best`, or the advice for the user's own grass. */
+function composeRunnerUp(
+  best: RankedDocument,
+  { candidates }: Ranking,
+  conversation: Conversation,
+): Answer | undefined {
+  const composers = candidates
+    .filter(({ score }) => score < best.score && score > best.score - 2 * TIE_MARGIN)
+    .flatMap(({ document, score }): Composer[] => {
+      if (document.kind === 'intent')
+        return RUNNER_UP_INTENT_IDS.includes(document.intent.id) &&
+          getSalience('grass', conversation) === 'focus'
+          ? [INTENT_COMPOSERS[document.intent.id]]
+          : [];
+      if (document.kind !== 'passage' || score <= best.score - TIE_MARGIN) return [];
+      const { passage } = document;
+      const answer = composePassage(passage, conversation);
+      return [
+        () =>
+          composeSpecificAnswer(passage, conversation) ?? {
+            ...answer,
+            paragraphs: [`**${passage.title}:**`, ...answer.paragraphs],
+          },
+      ];
+    });
+  return composeFirst(composers, conversation);
+}
+
+/** Appends the opening of `runnerUp`, which holds its verdict. */
+function addRunnerUp(answer: Answer, runnerUp: Answer | undefined, conversation: Conversation): Answer {
+  if (!runnerUp) return answer;
+  const opening = [2, 1]
+    .map((sentenceCount) => takeSentences(runnerUp.paragraphs.join(' ').trim(), sentenceCount))
+    .find((text) => [...answer.paragraphs, text].join(' ').length <= MAX_TIED_LENGTH);
+  if (!opening || isRepetition(opening, conversation)) return answer;
+  return {
+    ...answer,
+    paragraphs: [...answer.paragraphs, opening],
+    sources: [...(answer.sources ?? []), ...(runnerUp.sources ?? [])],
+    isRewritable: answer.isRewritable && runnerUp.isRewritable,
   };
 }
 
@@ -59,19 +124,26 @@ export function composeDocument(
   const { document, score } = candidate;
   switch (document.kind) {
     case 'intent':
-      return INTENT_COMPOSERS[document.intent.id](conversation);
+      return PLANT_SUBJECTS.includes(document.intent.subject) && isAboutUnnamedScan(conversation)
+        ? UNNAMED_SCAN_ANSWER
+        : INTENT_COMPOSERS[document.intent.id](conversation);
     case 'description':
-      return composeDescribedPlant(document.guide, findDangerousMatch(ranking, score), conversation);
+      return composeDescribedPlant(
+        document.guide,
+        listDangerousMatches(ranking, document.guide, score),
+        conversation,
+      );
     case 'off_topic':
       return undefined;
     case 'passage': {
       const { passage } = document;
       if (isDiagnosing(conversation) && isDiagnosisCause(passage.id))
         return composeDiagnosis(passage.id, conversation);
-      return (
-        composeSpecificAnswer(passage, conversation) ??
-        addDoubt(composePassage(passage, conversation, ranking.scoreSentence), candidate, ranking)
-      );
+      const specificAnswer = composeSpecificAnswer(passage, conversation);
+      if (specificAnswer) return specificAnswer;
+      const answer = composePassage(passage, conversation, ranking.scoreSentence);
+      const runnerUp = composeRunnerUp(candidate, ranking, conversation);
+      return addDoubt(addRunnerUp(answer, runnerUp, conversation), candidate, ranking);
     }
   }
 }

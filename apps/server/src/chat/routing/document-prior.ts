@@ -1,54 +1,28 @@
-import { formatText, type Guide } from '@lawn/agronomy';
-import { PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
-import { hasChemicalTerm, listDangers, takeSentences } from '../composers/answer';
-import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
+import type { Guide } from '@lawn/agronomy';
+import { stemmer } from 'stemmer';
+import { listDangers } from '../composers/answer';
 import { getVerdict, isNonSelective, listActives } from '../composers/herbicide-tolerance';
-import { meetsCondition } from '../composers/passage';
 import { FEATURE_LIST_HEADING } from '../composers/plant-facts';
 import { getPrevalence } from '../composers/prevalence';
-import type { Document, Intent } from '../retrieval/documents';
+import { mentionsChildOrAnimal } from '../composers/safety';
+import { DOCUMENTS, type Document, type Intent } from '../retrieval/documents';
 import type { Conversation } from '../understanding/resolve-conversation';
+import { isStatement } from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
-import { recognizeHerbicides } from '../understanding/recognize-herbicides';
-import { isStatement, listThreadWords } from '../understanding/resolve-thread';
 import { hasCue, hasPhrase, splitWords, type Cue } from '../understanding/words';
+import { STRONG, WEAK } from './evidence';
+import { createPassagePrior, isAfterChemicalAdvice } from './passage-prior';
+import { computeSubjectPriors } from './subject-prior';
 
-/** Score offsets for weak and strong evidence. The runner-up usually trails a right match by about 0.1. */
-const WEAK = 0.03;
-const STRONG = 0.06;
+/** A message with this many words from the description of a dangerous plant may be about that plant. */
+const MIN_DANGER_MATCH_COUNT = 3;
 
-/** The passage topics that can answer a question about a particular weed. */
-const WEED_TOPICS = [
-  'weed-control',
-  'home-remedies',
-  'pesticide-safety',
-  'pets-and-children',
-  'alternatives',
-  'moss-and-fungi',
-];
-
-const PROBLEM_TOPICS = ['diseases', 'insects', 'animals', 'alternatives'];
-
-/** These presume that the user has a herbicide in mind. */
-const SPRAYING_PASSAGES = new Set(
-  PASSAGES.filter(({ id }) => hasChemicalTerm(id) || hasCue(splitWords(id), 'spraying')),
+const DESCRIPTION_STEMS = new Map<Guide | undefined, Set<string>>(
+  DOCUMENTS.filter((document) => document.kind === 'description').map(({ guide, examples, body }) => [
+    guide,
+    new Set(splitWords([...examples, body].join(' ')).map(stemmer)),
+  ]),
 );
-
-/** A passage with one of these words in its id presumes a subject that the thread should mention. */
-const PRESUMED_SUBJECTS: [cue: Cue, idWords: string[]][] = [
-  ['fertilizer', ['fertilizer', 'feed', 'feeding']],
-  ['seed', ['seed', 'seeding']],
-  ['sod', ['sod']],
-];
-
-function isGrassChoice({ id }: Passage): boolean {
-  return id.startsWith('grass-for-') || id === 'best-grass';
-}
-
-/** After advice to spray, "is it safe for dogs?" asks about the spray and not about the weed. */
-function isAfterChemicalAdvice({ history, question, previousAnswers }: Conversation): boolean {
-  return history.length > 0 && question.plants.length === 0 && hasChemicalTerm(previousAnswers.at(-1) ?? '');
-}
 
 /** Advice on how to apply a herbicide is moot when the lawn must not have it. */
 function isRuledOut(conversation: Conversation): boolean {
@@ -60,18 +34,8 @@ function isRuledOut(conversation: Conversation): boolean {
   );
 }
 
-function getHerbicideFit({ id, title }: Passage, conversation: Conversation): number {
-  const actives = listActives(conversation);
-  const titleActives =
-    actives.length > 0
-      ? recognizeHerbicides(splitWords(`${id} ${title}`)).flatMap((mention) => mention.actives)
-      : [];
-  if (titleActives.length === 0) return 0;
-  return titleActives.some((active) => actives.includes(active)) ? STRONG : -Infinity;
-}
-
 function getIntentPrior({ id, subject }: Intent, conversation: Conversation): number {
-  if (id === 'diagnosis' && getSalience('target', conversation) === 'focus') return -2 * STRONG;
+  if (id === 'diagnosis' && getSalience('target', conversation) === 'focus') return -3 * STRONG;
   if (subject === 'none') return 0;
   const salience = getSalience(subject, conversation);
   if (salience === 'absent') return -Infinity;
@@ -88,6 +52,13 @@ function getIntentPrior({ id, subject }: Intent, conversation: Conversation): nu
   if (id === 'weedControl' && salience === 'focus') return STRONG + WEAK / 2;
   if (id === 'plantHazard' && isAfterChemicalAdvice(conversation) && question.words.includes('safe'))
     return -2 * STRONG;
+  if (
+    id === 'plantHazard' &&
+    salience === 'focus' &&
+    mentionsChildOrAnimal(question) &&
+    !hasCue(question.words, 'removal')
+  )
+    return 2 * STRONG;
   // A further observation after a list of features is still about identity.
   if (
     id === 'plantIdentity' &&
@@ -95,85 +66,64 @@ function getIntentPrior({ id, subject }: Intent, conversation: Conversation): nu
     conversation.previousAnswers.at(-1)?.includes(FEATURE_LIST_HEADING)
   )
     return 2 * STRONG;
+
+  // "Can I spray it on fescue or zoysia?" lists two plants without comparing them.
+  if (subject === 'plantPair' && (question.herbicides.length > 0 || hasCue(question.words, 'removal')))
+    return -STRONG;
   const isIncidental = id === 'herbicideVerdict' && hasCue(question.words, 'applied');
   return salience === 'focus' && !isIncidental ? STRONG : -WEAK;
 }
 
-/** The encoder treats all colours as alike, so a colour that the plant lacks is checked by word. */
-function getDescriptionPrior(
-  guide: Guide,
-  { examples, body }: Document,
-  { question, lawnContext }: Conversation,
-): number {
-  const hasOtherColor = question.topicWords.some(
-    (word) => hasCue([word], 'color') && ![...examples, body].join(' ').includes(word),
-  );
-  return (
-    (getPrevalence(guide, lawnContext) < 2 && listDangers(guide).length === 0 ? -WEAK : 0) -
-    (hasOtherColor ? WEAK : 0)
-  );
-}
+function createDescriptionPrior(conversation: Conversation): (guide: Guide) => number {
+  const { question, lawnContext, target } = conversation;
+  const listStems = (cue: Cue): string[] =>
+    [...new Set(question.topicWords)].filter((word) => hasCue([word], cue)).map(stemmer);
+  const colorStems = listStems('color');
+  const featureStems = [...colorStems, ...listStems('plantFeature')];
+  const countMatches = (guide: Guide | undefined, stems: string[]): number =>
+    stems.filter((stem) => DESCRIPTION_STEMS.get(guide)?.has(stem)).length;
+  const isAboutTarget = getSalience('target', conversation) === 'focus';
 
-function getLawnFit({ typicalOf }: Passage, conversation: Conversation): number {
-  if (!typicalOf) return 0;
-  if (meetsCondition(typicalOf, conversation)) return WEAK;
-  const isKnown = typicalOf.region ? conversation.lawnContext.country : conversation.grasses.length > 0;
-  return isKnown ? -WEAK : 0;
+  return (guide) => {
+    if (guide.category === 'grass')
+      return question.plants.length === 0 && !target && hasCue(question.words, 'grassFeature')
+        ? 0
+        : -Infinity;
+    const isDangerous = listDangers(guide).length > 0;
+    const matchCount = countMatches(guide, featureStems);
+    // A user who names a plant is not asking which plant it is, but may have mistaken a dangerous one for it.
+    if (isAboutTarget)
+      return isDangerous &&
+        matchCount >= MIN_DANGER_MATCH_COUNT &&
+        matchCount > countMatches(target?.guide, featureStems)
+        ? 3 * STRONG
+        : -Infinity;
+    // The encoder treats all colours as alike, so a colour that the plant lacks is checked by word.
+    const hasOtherColor = countMatches(guide, colorStems) < colorStems.length;
+    return (getPrevalence(guide, lawnContext) < 2 && !isDangerous ? -WEAK : 0) - (hasOtherColor ? WEAK : 0);
+  };
 }
 
 /** Returns a function that scores what the conversation, apart from its wording, says for a document. */
 export function createPrior(conversation: Conversation): (document: Document) => number {
-  const isAboutTarget = getSalience('target', conversation) === 'focus';
-  const isDiagnosisOpen = isDiagnosing(conversation);
-
-  const threadWords = listThreadWords(conversation);
-  const isAboutSpraying =
-    isAfterChemicalAdvice(conversation) ||
-    hasCue(threadWords, 'spraying') ||
-    hasChemicalTerm(threadWords.join(' '));
-  const sprayingPrior = isAboutSpraying ? 0 : -STRONG;
-
-  const absentSubjects = PRESUMED_SUBJECTS.flatMap(([cue, idWords]) =>
-    hasCue(threadWords, cue) ? [] : idWords,
-  );
-  const asksForGrass = hasCue(conversation.question.words, 'grassChoice');
-  const asksForTime = hasCue(conversation.question.words, 'timing');
-  const latestAnswer = conversation.history.length > 0 ? conversation.previousAnswers.at(-1) : undefined;
-
-  /** Once a disease or pest is named, a follow-up such as "will it recover?" is still about it. */
-  function isCurrentProblem({ topic, answer }: Passage): boolean {
-    return (
-      PROBLEM_TOPICS.includes(topic) &&
-      Boolean(latestAnswer?.includes(formatText(takeSentences(answer, 1), conversation.lawnContext)))
-    );
-  }
-
-  function getPassagePrior(passage: Passage): number {
-    return (
-      (isCurrentProblem(passage) ? STRONG + WEAK : 0) +
-      getLawnFit(passage, conversation) +
-      (asksForTime && passage.id.endsWith('-timing') ? WEAK : 0) +
-      (hasPhrase(passage.id.split('-'), absentSubjects) ? -WEAK : 0) +
-      (asksForGrass && isGrassChoice(passage) ? STRONG : 0) +
-      getHerbicideFit(passage, conversation) +
-      (SPRAYING_PASSAGES.has(passage) ? sprayingPrior : 0) +
-      (isDiagnosisOpen && isDiagnosisCause(passage.id) ? STRONG : 0) -
-      (isAboutTarget && !WEED_TOPICS.includes(passage.topic) ? STRONG : 0)
-    );
-  }
+  const { words, maskedWords } = conversation.question;
+  const questionWords = [...words, ...maskedWords];
+  const subjectPriors = computeSubjectPriors(conversation);
+  const getPassagePrior = createPassagePrior(conversation);
+  const getDescriptionPrior = createDescriptionPrior(conversation);
 
   return (document) => {
     switch (document.kind) {
       case 'passage':
-        return getPassagePrior(document.passage);
+        return getPassagePrior(document.passage) + (subjectPriors.get(document.passage.id) ?? 0);
       case 'intent':
         return (
           getIntentPrior(document.intent, conversation) +
-          (hasPhrase(conversation.question.words, document.keywords) ? STRONG : 0)
+          (subjectPriors.get(document.intent.id) ?? 0) +
+          (hasPhrase(questionWords, document.keywords) ? STRONG : 0)
         );
       case 'description':
-        // A user who names a plant is not asking which plant it is.
-        return isAboutTarget ? -Infinity : getDescriptionPrior(document.guide, document, conversation);
+        return getDescriptionPrior(document.guide);
       case 'off_topic':
         return 0;
     }

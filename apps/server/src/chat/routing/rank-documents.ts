@@ -1,9 +1,11 @@
+import { isDiagnosing } from '../composers/diagnosis';
 import { DOCUMENTS, type Document } from '../retrieval/documents';
 import type { Retrieval, Retriever } from '../retrieval/retriever';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
+import { isStatement } from '../understanding/resolve-thread';
 import { isScanImplied } from '../understanding/salience';
-import { splitWords } from '../understanding/words';
+import { hasCue, splitWords, startsWithCue } from '../understanding/words';
 import { createPrior } from './document-prior';
 
 export interface RankedDocument {
@@ -20,9 +22,13 @@ export interface Ranking extends Pick<Retrieval, 'scoreSentence'> {
 
 /** The share of a follow-up's score that comes from the whole thread, by its number of topic words. */
 const THREAD_WEIGHTS = [0.75, 0.65, 0.55, 0.5];
+/** Every cause fits the opening of a diagnostic dialogue, so the clues in the reply count more. */
+const DIAGNOSIS_THREAD_WEIGHT = 0.3;
 /** A document that scores less than this for the history is unrelated to it, and loses a share of the deficit. */
 const RELATED_SCORE = 0.42;
 const CONTEXT_WEIGHT = 0.35;
+/** A longer message states its own topic. */
+const MAX_FOLLOW_UP_WORD_COUNT = 40;
 /** A passage may be about one species or about any, so the better of its literal and masked scores counts more. */
 const BETTER_VIEW_WEIGHT = 0.7;
 
@@ -48,8 +54,24 @@ async function scoreQuestions(
   return { scores, scoreSentence: masked.scoreSentence };
 }
 
+/** In "when do I aerate?", "and feed?", the second job replaces the first. */
+function selectHistory({ question, history }: Conversation): Question[] {
+  if (question.words.length > MAX_FOLLOW_UP_WORD_COUNT) return [];
+  const replacesActivity =
+    startsWithCue(question.words, 'connective') &&
+    question.topicWords.length === 1 &&
+    hasCue(question.topicWords, 'activity');
+  const omitActivities = (words: string[]): string[] => words.filter((word) => !hasCue([word], 'activity'));
+  return history.map((earlier) =>
+    replacesActivity && !isStatement(earlier)
+      ? { ...earlier, words: omitActivities(earlier.words), maskedWords: omitActivities(earlier.maskedWords) }
+      : earlier,
+  );
+}
+
 export async function rankDocuments(conversation: Conversation, retrieve: Retriever): Promise<Ranking> {
-  const { history, question, replies, scan } = conversation;
+  const { question, replies, scan } = conversation;
+  const history = selectHistory(conversation);
   const scanWords = scan?.guide && isScanImplied(conversation) ? splitWords(scan.guide.commonName) : [];
   const questions = [question, ...replies.slice(-1).filter(({ times }) => times.length > 0)];
   const own = await scoreQuestions(questions, scanWords, retrieve);
@@ -63,7 +85,10 @@ export async function rankDocuments(conversation: Conversation, retrieve: Retrie
           ),
         )
       : undefined;
-  const threadWeight = THREAD_WEIGHTS[question.topicWords.length] ?? THREAD_WEIGHTS.at(-1)!;
+  const threadWeight =
+    isDiagnosing(conversation) && question.topicWords.length > 2
+      ? DIAGNOSIS_THREAD_WEIGHT
+      : (THREAD_WEIGHTS[question.topicWords.length] ?? THREAD_WEIGHTS.at(-1)!);
   const isSubjectInherited =
     Boolean(scan ?? conversation.target) ||
     history.some(({ plants }) => plants.length > 0) ||

@@ -6,8 +6,9 @@ import { hasCue, splitWords, startsWithCue } from '../understanding/words';
 import type { RankedDocument, Ranking } from './rank-documents';
 
 /** A message with no lawn term must match some lawn topic at least this well. */
-const MIN_UNANCHORED_SCORE = 0.4;
-const MIN_OFF_TOPIC_SCORE = 0.47;
+const MIN_UNANCHORED_SCORE = 0.37;
+const MIN_FOLLOW_UP_SCORE = 0.28;
+const MIN_OFF_TOPIC_SCORE = 0.45;
 /** A message that refers to the conversation says little by itself, so an off-topic example must lead by this. */
 const REFERENCE_MARGIN = 0.12;
 /** Added to the off-topic score for a word of another subject, such as "kitchen" or "poem". */
@@ -43,7 +44,8 @@ export function isOffTopic({ candidates }: Ranking, conversation: Conversation):
   if (plants.some(({ guide }) => listDangers(guide).length > 0)) return false;
   if (refersToConversation(conversation))
     return offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore + REFERENCE_MARGIN);
-  return hasCue(words, 'lawn') || plants.length + herbicides.length > 0
-    ? offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore)
-    : lawnMatch.ownScore < Math.max(MIN_UNANCHORED_SCORE, offTopicScore);
+  if (hasCue(words, 'lawn') || plants.length + herbicides.length > 0)
+    return offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore);
+  const minScore = conversation.history.length > 0 ? MIN_FOLLOW_UP_SCORE : MIN_UNANCHORED_SCORE;
+  return lawnMatch.ownScore < Math.max(minScore, offTopicScore);
 }

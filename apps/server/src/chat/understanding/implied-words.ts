@@ -1,3 +1,6 @@
+import productBrands from '../data/product-brands.json';
+import { hasPhrase } from './words';
+
 const TEMPERATURE_PATTERN = /(?<![\d.,])(\d{1,3})(?:s\b| ?(?:°|degrees|deg\b) ?([cf]\b)?| ?([cf])\b)/i;
 /** A bare figure in the Fahrenheit range of a hot day, as in "it will hit 95 tomorrow". */
 const BARE_HEAT_PATTERN =
@@ -24,4 +27,11 @@ function listSoilWords(text: string): string[] {
 /** Returns words for the figures in `text`, because a sentence encoder does not know that 98 is hot. */
 export function listImpliedWords(text: string, isMetric: boolean): string[] {
   return [...listWeatherWords(text, isMetric), ...listSoilWords(text)];
+}
+
+/** Returns the kind of product for each brand in `words` that is not a herbicide. */
+export function listBrandWords(words: readonly string[]): string[] {
+  return Object.entries(productBrands)
+    .filter(([kind, brands]) => hasPhrase(words, brands) && !hasPhrase(words, [kind]))
+    .flatMap(([kind]) => kind.split(' '));
 }

@@ -1,6 +1,6 @@
-import { getRegion } from '@lawn/agronomy';
+import { getRegion, getSeasonPeriod } from '@lawn/agronomy';
 import type { LawnContext } from '@lawn/contract';
-import { listImpliedWords } from './implied-words';
+import { listBrandWords, listImpliedWords } from './implied-words';
 import { replaceSpans, type NameMatch, type Span } from './name-matcher';
 import { recognizeHerbicides, type HerbicideMention } from './recognize-herbicides';
 import { recognizePlaces } from './recognize-places';
@@ -13,7 +13,7 @@ export interface Question {
   text: string;
   /** Normalised, with spelling corrected. */
   words: string[];
-  /** `words` with generic nouns for names, so that one example question serves every species and product. */
+  /** `words` with generic nouns for names and seasons for months, so that one example question serves them all. */
   maskedWords: string[];
   /** The words that carry meaning beside the names, places and times. */
   topicWords: string[];
@@ -42,6 +42,7 @@ export function parseQuestion(
   const impliedWords = [
     ...listImpliedWords(text, units === 'metric'),
     ...(quantities.nitrogenPercent ? ['fertiliser'] : []),
+    ...listBrandWords(typedWords),
   ];
   const words = [...typedWords, ...impliedWords];
   const places = recognizePlaces(words);
@@ -68,6 +69,9 @@ export function parseQuestion(
     ...maskSpans(herbicides, 'weedkiller'),
     ...plants.flatMap((plant) => maskSpans([plant], getPlantNoun(plant, words))),
     ...maskSpans(placePhrases, ''),
+    ...times.flatMap((time) =>
+      time.month ? maskSpans([time], getSeasonPeriod(time.month, country).replace('_', ' ')) : [],
+    ),
   ]);
   const topicWords = replaceSpans(
     words,

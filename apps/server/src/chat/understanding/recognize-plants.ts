@@ -1,7 +1,7 @@
 import { getTaxon, GUIDES, type Guide, type Region } from '@lawn/agronomy';
 import plantNames from '../data/plant-names.json';
 import { createNameMatcher, getNameKey, getPrecedingWords, type Span } from './name-matcher';
-import { endsWithCue, hasCue } from './words';
+import { endsWithCue, hasCue, startsWithCue } from './words';
 
 export interface PlantMention extends Span {
   guide: Guide;
@@ -17,6 +17,7 @@ type GuideIdsByRegion = { default: string[] } & Partial<Record<Region, string[]>
 const EXCLUDED_KEYS = new Set(plantNames.excluded.map(getNameKey));
 const SEASONAL_KEYS = new Set(plantNames.seasonal.map(getNameKey));
 const MAX_INVASION_DISTANCE = 7;
+const MAX_REMOVAL_QUESTION_LENGTH = 12;
 
 function listGuideNames(guide: Guide): string[] {
   const names = [guide, ...guide.species].flatMap((taxon) => [
@@ -69,7 +70,13 @@ function getGrassRole(words: readonly string[], mention: Span, nextGrass?: Span)
   const isRemoved =
     hasCue(getPrecedingWords(words, mention, words[mention.startIndex - 1] === 'of' ? 2 : 1), 'removal') &&
     !hasCue(getPrecedingWords(words, mention, 3), 'preservation');
-  if (isRemoved || isInvader(words, mention, nextGrass)) return 'target';
+  // The plant library puts the name first: "Kikuyu: how do I get rid of it?"
+  const isRemovedByPronoun =
+    mention.startIndex === 0 &&
+    words.length - mention.endIndex <= MAX_REMOVAL_QUESTION_LENGTH &&
+    hasCue(words, 'pronounRemoval') &&
+    startsWithCue(words.slice(mention.endIndex), 'question');
+  if (isRemoved || isRemovedByPronoun || isInvader(words, mention, nextGrass)) return 'target';
   const precedingWords = getPrecedingWords(words, mention, 2);
   if (hasCue(precedingWords.slice(-1), 'denial')) return 'denied';
   return hasCue(precedingWords, 'foreignOwner') && !hasCue(precedingWords.slice(-1), 'ownership')
@@ -85,7 +92,11 @@ export function recognizePlants(words: readonly string[], region?: Region): Plan
     const isSeasonPhrase =
       SEASONAL_KEYS.has(words.slice(span.startIndex, span.endIndex).join('')) &&
       ((region && region !== 'australia') || hasCue(getPrecedingWords(words, span, 1), 'timePreposition'));
-    return guide && !isSeasonPhrase && !isSimile(words, span) ? { ...span, guide, alternatives } : [];
+    const isRejectedWeed =
+      guide?.category === 'weed' && endsWithCue(getPrecedingWords(words, span, 4), 'rejection');
+    return guide && !isSeasonPhrase && !isRejectedWeed && !isSimile(words, span)
+      ? { ...span, guide, alternatives }
+      : [];
   });
   return mentions.map((mention, index) => {
     const nextGrass = mentions

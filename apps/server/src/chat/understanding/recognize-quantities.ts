@@ -58,6 +58,7 @@ const AREA_PATTERN = new RegExp(
 const BARE_AREA_PATTERN = new RegExp(
   String.raw`(?:(?:lawn|yard|mine) is|i have|i['’]?ve got) (?:about )?(${NUMBER})(?:[,.?]? (?:how|so)|[,.?](?: |$)|$)`,
 );
+const DIAMETER_PATTERN = new RegExp(String.raw`(${NUMBER} ?${LENGTH_UNIT}) (?:across|(?:in )?diameter)`);
 const MASS_PATTERN = new RegExp(MASS, 'g');
 const DURATION_PATTERN = new RegExp(String.raw`(${NUMBER})[ -]?(min(?:ute)?s?|hours?|hrs?)\b`, 'g');
 const DEPTH_PATTERN = new RegExp(String.raw`${NUMBER}[ -]?(?:(?:inch(?:es)?|in|mm|cm)\b|")`, 'g');
@@ -136,6 +137,9 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
         parseArea(area!.replace(/-(?=[a-z])/, ' '), areaUnits ?? 'metric'),
       );
   }
+  const diameter = /\b(?:round|circle|circular)\b/.test(text) && DIAMETER_PATTERN.exec(text)?.[1];
+  if (diameter)
+    values.areaSquareMetres ??= (getValue(parseArea(`${diameter} x ${diameter}`, 'metric')) * Math.PI) / 4;
   const bareArea = BARE_AREA_PATTERN.exec(text)?.[1];
   if (bareArea && units) values.areaSquareMetres ??= getValue(parseArea(bareArea, units));
   for (const [, amount, unit] of consumeMatches(MASS_PATTERN))

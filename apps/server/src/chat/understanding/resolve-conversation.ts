@@ -13,6 +13,7 @@ import { recognizePlants } from './recognize-plants';
 import { resolveGrasses, type LawnGrasses } from './resolve-grasses';
 import { listThreadQuestions, resolveThread, type Thread } from './resolve-thread';
 import type { SpellingCorrector } from './spelling-corrector';
+import { splitQuestion } from './split-question';
 import { hasCue, splitWords } from './words';
 
 export interface Subject {
@@ -26,9 +27,11 @@ export interface Conversation extends Thread, LawnGrasses {
   /** Every user message, oldest first. */
   questions: Question[];
   previousAnswers: string[];
+  /** The two halves of a latest message that asks two questions, or none. */
+  parts: Question[];
   /** The request's context, completed and corrected by the messages and the scan. */
   lawnContext: LawnContext;
-  scan?: Partial<Subject> & { confidence: Confidence; careSummary: string };
+  scan?: Partial<Subject> & { confidence: Confidence; category: string };
   /** The weed or unwanted grass under discussion. */
   target?: Subject;
   herbicides: HerbicideMention[];
@@ -75,7 +78,8 @@ function findSuggestedPlant(
   return plant && { guide: plant.guide, confidence: 'low' };
 }
 
-function asksToRemoveScan({ words, topicWords }: Question): boolean {
+function asksToRemoveScan({ words, topicWords, plants }: Question): boolean {
+  if (hasCue(words, 'scanInvasion') && plants.some(({ role }) => role === 'lawn')) return true;
   return (
     hasCue(words, 'scanRemoval') &&
     topicWords.every((word) => hasCue([word], 'removal') || word === 'without')
@@ -88,8 +92,9 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
   const wordLists = listTexts('user').map((text) => correctSpelling(splitWords(text)));
   const location = resolvePlace(request.lawnContext ?? {}, wordLists);
   const defaultUnits = location.units ?? (location.country ? getDefaultUnits(location.country) : undefined);
+  const parseContext = { ...location, units: defaultUnits };
   const questions = listTexts('user').map((text, index) =>
-    parseQuestion(text, wordLists[index]!, { ...location, units: defaultUnits }),
+    parseQuestion(text, wordLists[index]!, parseContext),
   );
   const previousAnswers = listTexts('assistant');
   const thread = resolveThread(questions);
@@ -101,7 +106,7 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
   const scan = request.scanContext && {
     guide: scanGuides[0],
     confidence,
-    careSummary: request.scanContext.careSummary,
+    category: request.scanContext.category,
   };
   const isScanUnwanted = questions.some(asksToRemoveScan);
   const { scientificNames, ...lawnGrasses } = resolveGrasses(questions, location, {
@@ -131,6 +136,9 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
     ...thread,
     questions,
     previousAnswers,
+    parts: splitQuestion(thread.latest.text).map((text) =>
+      parseQuestion(text, correctSpelling(splitWords(text)), parseContext),
+    ),
     lawnContext,
     ...lawnGrasses,
     scan,

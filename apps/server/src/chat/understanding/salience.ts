@@ -1,4 +1,5 @@
 import type { Guide } from '@lawn/agronomy';
+import type { Question } from './parse-question';
 import type { Conversation } from './resolve-conversation';
 import { listThreadQuestions } from './resolve-thread';
 import { hasCue } from './words';
@@ -18,9 +19,28 @@ export function listComparedPlants(conversation: Conversation): Guide[] {
   return [...new Set([...guides, ...earlierGuides, ...scanGuides])].slice(0, 2);
 }
 
+/** Detects "henbit or ground ivy". */
+function isContrast({ words, plants: [first, second] }: Question): boolean {
+  return (
+    Boolean(first && second) &&
+    ['or', 'vs', 'v', 'versus'].includes(words.slice(first!.endIndex, second!.startIndex).join(' '))
+  );
+}
+
 /** True unless the question speaks of the lawn and points at nothing else. */
 export function isScanImplied({ question: { words } }: Conversation): boolean {
   return hasCue(words, 'anaphor') || !hasCue(words, 'lawn');
+}
+
+/** True when the thread opens by pointing at a scanned plant that has no guide and is no lawn grass. */
+export function isAboutUnnamedScan({ scan, target, history, question }: Conversation): boolean {
+  const { words, plants } = history[0] ?? question;
+  return (
+    Boolean(scan && !scan.guide && scan.category !== 'grass') &&
+    !target &&
+    plants.length === 0 &&
+    hasCue(words, 'anaphor')
+  );
 }
 
 function getPlantSalience(guides: readonly Guide[], conversation: Conversation): Salience {
@@ -36,8 +56,9 @@ function getPlantSalience(guides: readonly Guide[], conversation: Conversation):
 }
 
 export function getSalience(subject: SubjectKind, conversation: Conversation): Salience {
-  const { target, grasses, herbicides } = conversation;
+  const { target, grasses, herbicides, scan } = conversation;
   const targetGuides = target ? [target.guide] : [];
+  if (['target', 'plant'].includes(subject) && isAboutUnnamedScan(conversation)) return 'focus';
   switch (subject) {
     case 'target':
       return getPlantSalience(targetGuides, conversation);
@@ -45,8 +66,11 @@ export function getSalience(subject: SubjectKind, conversation: Conversation): S
       return getPlantSalience(grasses, conversation);
     case 'plant':
       if (target) return getPlantSalience(targetGuides, conversation);
-      return getPlantSalience(grasses, conversation) === 'focus' ? 'background' : 'absent';
+      return getPlantSalience(scan?.guide ? [...grasses, scan.guide] : grasses, conversation) === 'focus'
+        ? 'background'
+        : 'absent';
     case 'plantPair':
+      if (isContrast(conversation.question)) return 'focus';
       return listComparedPlants(conversation).length === 2 ? 'background' : 'absent';
     case 'herbicide':
       return herbicides.length > 0 ? 'focus' : 'absent';

@@ -8,6 +8,12 @@ export type Cue = keyof typeof cues;
 const STANDARD_FORMS = new Map(Object.entries(abbreviationFile));
 const STOP_WORDS = new Set(stopWordFile);
 
+const PHRASES_BY_FIRST_WORD = new Map<string, { cue: string; words: string[] }[]>();
+for (const [cue, phrases] of Object.entries(cues)) {
+  for (const words of phrases.map((phrase) => phrase.split(' ')))
+    PHRASES_BY_FIRST_WORD.set(words[0]!, [...(PHRASES_BY_FIRST_WORD.get(words[0]!) ?? []), { cue, words }]);
+}
+
 /** Expands an abbreviation, and converts an American spelling to the one that the passages use. */
 export function standardizeWord(word: string): string[] {
   return (STANDARD_FORMS.get(word) ?? word).split(' ');
@@ -34,16 +40,26 @@ export function hasPhrase(words: readonly string[], phrases: readonly string[]):
   return phrases.some((phrase) => text.includes(` ${phrase} `));
 }
 
+/** Returns the length in words of each phrase of `cue` that starts at `startIndex`. */
+function listCueLengths(words: readonly string[], cue: Cue, startIndex: number): number[] {
+  return (PHRASES_BY_FIRST_WORD.get(words[startIndex] ?? '') ?? [])
+    .filter(
+      (phrase) =>
+        phrase.cue === cue && phrase.words.every((word, offset) => words[startIndex + offset] === word),
+    )
+    .map((phrase) => phrase.words.length);
+}
+
 export function hasCue(words: readonly string[], cue: Cue): boolean {
-  return hasPhrase(words, cues[cue]);
+  return words.some(
+    (word, index) => PHRASES_BY_FIRST_WORD.has(word) && listCueLengths(words, cue, index).length > 0,
+  );
 }
 
 export function startsWithCue(words: readonly string[], cue: Cue): boolean {
-  const text = `${words.join(' ')} `;
-  return cues[cue].some((phrase) => text.startsWith(`${phrase} `));
+  return listCueLengths(words, cue, 0).length > 0;
 }
 
 export function endsWithCue(words: readonly string[], cue: Cue): boolean {
-  const text = ` ${words.join(' ')}`;
-  return cues[cue].some((phrase) => text.endsWith(` ${phrase}`));
+  return words.some((_, index) => listCueLengths(words, cue, index).includes(words.length - index));
 }
