@@ -12,9 +12,12 @@ export interface SoftmaxExample {
 }
 
 const L2_PENALTY = 1e-3;
-const MAX_ITERATION_COUNT = 200;
-const LOSS_TOLERANCE = 1e-3;
-const MIN_STEP_SIZE = 1e-6;
+const INFORMATION_DAMPING = 0.01;
+const RESTART_INTERVAL = 8;
+/** A longer step can saturate the softmax of a rare class, whose gradient then vanishes. */
+const MAX_COEFFICIENT_CHANGE = 10;
+const LOSS_TOLERANCE = 0.02;
+const MIN_STEP_SIZE = 1e-5;
 const MIN_PROBABILITY = 1e-20;
 
 interface Point {
@@ -47,7 +50,8 @@ function evaluatePoint(examples: readonly SoftmaxExample[], coefficients: Matrix
 }
 
 function searchLine(examples: readonly SoftmaxExample[], start: Point, step: Matrix): Point {
-  for (let stepSize = 1; stepSize >= MIN_STEP_SIZE; stepSize /= 2) {
+  const maxStepSize = Math.min(1, MAX_COEFFICIENT_CHANGE / Matrix.abs(step).max());
+  for (let stepSize = maxStepSize; stepSize >= MIN_STEP_SIZE; stepSize /= 2) {
     const point = evaluatePoint(examples, Matrix.mul(step, -stepSize).add(start.coefficients));
     if (point.loss < start.loss) return point;
   }
@@ -67,19 +71,30 @@ function updateInverseHessian(inverseHessian: Matrix, previous: Point, next: Poi
     .add(step.mmul(step.transpose()).div(curvature));
 }
 
-/** Returns the maximum-likelihood coefficients, by BFGS from the empirical Fisher information. */
+/** Runs BFGS from the damped empirical Fisher information until a step gains less than LOSS_TOLERANCE. */
+function runBfgs(examples: readonly SoftmaxExample[], start: Point): Point {
+  const information = start.exampleGradients.transpose().mmul(start.exampleGradients);
+  let inverseHessian = inverse(information.add(Matrix.eye(information.rows).mul(INFORMATION_DAMPING)));
+  let point = start;
+  for (let iteration = 0; iteration < RESTART_INTERVAL; iteration++) {
+    const previous = point;
+    point = searchLine(examples, previous, inverseHessian.mmul(previous.gradient));
+    if (previous.loss - point.loss < LOSS_TOLERANCE) break;
+    inverseHessian = updateInverseHessian(inverseHessian, previous, point);
+  }
+  return point;
+}
+
+/** Returns the maximum-likelihood coefficients. */
 export function fitSoftmax(
   examples: readonly SoftmaxExample[],
   initialCoefficients = examples[0]!.terms.map(() => 0),
 ): number[] {
   let point = evaluatePoint(examples, Matrix.columnVector(initialCoefficients));
-  const information = point.exampleGradients.transpose().mmul(point.exampleGradients);
-  let inverseHessian = inverse(information.add(Matrix.eye(information.rows).mul(L2_PENALTY)));
-  for (let iteration = 0; iteration < MAX_ITERATION_COUNT; iteration++) {
-    const previous = point;
-    point = searchLine(examples, previous, inverseHessian.mmul(previous.gradient));
-    if (previous.loss - point.loss < LOSS_TOLERANCE) break;
-    inverseHessian = updateInverseHessian(inverseHessian, previous, point);
+  // A poor curvature estimate can stall a run, so only a fresh run that gains nothing shows convergence.
+  for (let previousLoss = Infinity; previousLoss - point.loss >= LOSS_TOLERANCE;) {
+    previousLoss = point.loss;
+    point = runBfgs(examples, point);
   }
   return point.coefficients.to1DArray();
 }

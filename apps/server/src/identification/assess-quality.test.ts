@@ -6,12 +6,13 @@ import { decodeImage } from './decode-image';
 
 const lawn = await drawLawn(800).removeAlpha().png().toBuffer();
 const subject = await sharp(lawn).extract({ left: 0, top: 0, width: 300, height: 300 }).toBuffer();
-const SHAKE_KERNEL = { width: 25, height: 3, kernel: [0, 1, 0].flatMap((weight) => Array(25).fill(weight)) };
+const SHAKE_KERNEL = { width: 41, height: 3, kernel: [0, 1, 0].flatMap((weight) => Array(41).fill(weight)) };
 
 test.each([
   ['a sharp photo', null, (image) => image],
   ['a 1568 px photo', null, (image) => image.resize(1568)],
   ['a 240 px photo', null, (image) => image.resize(240)],
+  ['a panorama', null, (image) => image.resize(1568, 300)],
   ['a lawn in shade', null, (image) => image.linear(0.5)],
   ['low contrast', null, (image) => image.linear(0.3, 90)],
   ['a sharp subject on a soft background', null, (image) => image.blur(12).composite([{ input: subject }])],

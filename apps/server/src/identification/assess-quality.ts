@@ -3,7 +3,8 @@ import type { DecodedImage } from './decode-image';
 
 export type QualityDefect = Exclude<UnclearReason, 'no_plant'>;
 
-const MIN_SHORT_EDGE_PIXELS = 128;
+const MIN_SHORT_EDGE_PIXELS = 64;
+const MIN_PIXEL_COUNT = 128 ** 2;
 
 /** Shadows and highlights are the 2nd and 98th percentiles of luma, from 0 to 255. */
 const MIN_HIGHLIGHT_LUMA = 65;
@@ -97,7 +98,8 @@ function isBlurred(luma: Uint8Array, image: DecodedImage): boolean {
 }
 
 export function assessQuality(image: DecodedImage): QualityDefect | null {
-  if (Math.min(image.width, image.height) < MIN_SHORT_EDGE_PIXELS) return 'too_small';
+  const { width, height } = image;
+  if (Math.min(width, height) < MIN_SHORT_EDGE_PIXELS || width * height < MIN_PIXEL_COUNT) return 'too_small';
   const luma = computeLuma(image);
   const { shadow, median, highlight } = measureTones(luma);
   if (highlight < MIN_HIGHLIGHT_LUMA) return 'dark';

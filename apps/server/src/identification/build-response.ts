@@ -10,13 +10,14 @@ import {
 } from '@lawn/agronomy';
 import type { Candidate, IdentifyResponse, LawnContext } from '@lawn/contract';
 import { sumValues } from '../models/vector-math';
-import { ARTIFICIAL_TURF, NO_PLANT, type Distribution } from './classifier';
+import { ARTIFICIAL_TURF, isPlantAbsent, type Distribution } from './classifier';
 import type { Evidence } from './fuse-views';
 
 const MIN_CANDIDATE_COUNT = 10;
 const MIN_CANDIDATE_PROBABILITY = 5e-4;
 /** From this probability of a grass-like plant, the device may re-rank every turf grass. */
 const MIN_GRASS_LIKE_PROBABILITY = 0.1;
+const MIN_ARTIFICIAL_TURF_PROBABILITY = 0.55;
 const MIN_PATCHY_PROBABILITY = 0.6;
 
 function isTurf({ taxonId }: Candidate): boolean {
@@ -51,10 +52,9 @@ function selectCandidates(distribution: Distribution, lawnContext?: LawnContext)
 
 /** Returns undefined when the photo probably shows a living plant. */
 function interpretNonPlant(distribution: Distribution): Interpretation | undefined {
-  const artificialProbability = distribution.get(ARTIFICIAL_TURF)!;
-  const noPlantProbability = distribution.get(NO_PLANT)!;
-  if (artificialProbability + noPlantProbability < 0.5) return undefined;
-  const commonName = artificialProbability > noPlantProbability ? 'Artificial turf' : 'No plant found';
+  const isArtificial = distribution.get(ARTIFICIAL_TURF)! >= MIN_ARTIFICIAL_TURF_PROBABILITY;
+  if (!isArtificial && !isPlantAbsent(distribution)) return undefined;
+  const commonName = isArtificial ? 'Artificial turf' : 'No plant found';
   return { taxonId: null, commonName, scientificName: null, category: 'other', confidence: 'low' };
 }
 

@@ -21,17 +21,14 @@ function dequantizeVector({ scale, int8 }: QuantizedVector): Float32Array {
   return new Float32Array(new Int8Array(Buffer.from(int8, 'base64'))).map((level) => level * scale);
 }
 
-export async function saveClassifier(
-  classifier: Classifier,
-  filePath: string | URL = CLASSIFIER_URL,
-): Promise<void> {
+export async function saveClassifier(classifier: Classifier): Promise<void> {
   const json = JSON.stringify(classifier, (_, value) =>
     value instanceof Float32Array ? quantizeVector(value) : value,
   );
-  await writeFile(filePath, gzipSync(json));
+  await writeFile(CLASSIFIER_URL, gzipSync(json));
 }
 
-export async function loadClassifier(filePath: string | URL = CLASSIFIER_URL): Promise<Classifier> {
-  const json = gunzipSync(await readFile(filePath)).toString();
+export async function loadClassifier(): Promise<Classifier> {
+  const json = gunzipSync(await readFile(CLASSIFIER_URL)).toString();
   return JSON.parse(json, (_, value) => (value?.int8 === undefined ? value : dequantizeVector(value)));
 }

@@ -11,7 +11,9 @@ export const OTHER_PLANT = 'other_plant';
 export const NO_PLANT = 'no_plant';
 export const ARTIFICIAL_TURF = 'artificial_turf';
 
-/** Probabilities by label: a species id, or one of the three labels above. */
+const MIN_NO_PLANT_PROBABILITY = 0.2;
+
+/** Probabilities by label: a species id, OTHER_PLANT, NO_PLANT or ARTIFICIAL_TURF. */
 export type Distribution = Map<string, number>;
 
 export interface Prediction {
@@ -78,6 +80,11 @@ export function classifyEmbeddings(
   });
   const patchyLogit = patchiness.bias + computeDotProduct(features[0]!, patchiness.weights);
   return { distribution, patchyProbability: 1 / (1 + Math.exp(-patchyLogit)) };
+}
+
+/** The threshold is low because an unfamiliar scene, such as bare soil, shares its probability with OTHER_PLANT. */
+export function isPlantAbsent(distribution: Distribution): boolean {
+  return distribution.get(NO_PLANT)! >= MIN_NO_PLANT_PROBABILITY;
 }
 
 export function normalizeDistribution(weights: readonly (readonly [string, number])[]): Distribution {

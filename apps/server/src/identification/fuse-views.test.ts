@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { NO_PLANT, normalizeDistribution } from './classifier';
+import { NO_PLANT, normalizeDistribution, OTHER_PLANT } from './classifier';
 import { fuseViews } from './fuse-views';
 
 /** Views with different `axisIndex` have embeddings with cosine 0.5. */
 function createView(axisIndex, weights, defect = null) {
   const distribution = normalizeDistribution(
-    ['a', 'b', 'c', NO_PLANT].map((label) => [label, weights[label] ?? 1e-6]),
+    ['a', 'b', 'c', NO_PLANT, OTHER_PLANT].map((label) => [label, weights[label] ?? 1e-6]),
   );
   const classToken = Float32Array.of(0, 0, 0, 1).with(axisIndex, 1);
   return { distribution, patchyProbability: 0, defect, embeddings: { classToken } };
@@ -34,6 +34,11 @@ test('views of two different plants give no certainty, and no third plant', () =
   ]);
   expect(distribution.get('a')).toBeCloseTo(distribution.get('b'));
   expect(distribution.get('c')).toBeLessThan(0.1);
+});
+
+test('views that agree on a species outweigh their equal doubt', () => {
+  const views = [0, 1, 2].map((axisIndex) => createView(axisIndex, { a: 0.5, [OTHER_PLANT]: 0.5 }));
+  expect(fuseViews(views).distribution.get('a')).toBeGreaterThan(0.65);
 });
 
 test('a plant that one view of three shows stays plausible', () => {

@@ -1,7 +1,7 @@
 import type { Embeddings } from '../models/image-encoder';
 import { combineVectors, computeDotProduct, normalizeVector, sumValues } from '../models/vector-math';
 import type { QualityDefect } from './assess-quality';
-import { NO_PLANT, normalizeDistribution, type Prediction } from './classifier';
+import { isPlantAbsent, normalizeDistribution, OTHER_PLANT, type Prediction } from './classifier';
 
 export interface Evidence extends Prediction {
   defect: QualityDefect | null;
@@ -15,11 +15,13 @@ export interface View extends Evidence {
 const MIN_PROBABILITY_RATIO = 0.003;
 /** The share of the plain average, which keeps the hazard card of a plant that only one view shows. */
 const AVERAGE_WEIGHT = 0.1;
+/** "Other plant" covers many plants, so two views that allow it rarely agree on the same one. */
+const OTHER_PLANT_AGREEMENT = 0.15;
 
 /** Drops the views that have a defect or no plant, unless no better view remains. */
 function selectUsableViews(views: readonly View[]): readonly View[] {
   const clearViews = views.filter(({ defect }) => !defect);
-  const showsPlant = ({ distribution }: View): boolean => distribution.get(NO_PLANT)! < 0.5;
+  const showsPlant = ({ distribution }: View): boolean => !isPlantAbsent(distribution);
   return (
     [clearViews.filter(showsPlant), views.filter(showsPlant), clearViews].find(({ length }) => length > 0) ??
     views
@@ -36,16 +38,18 @@ function estimateIndependentViewCount(views: readonly View[]): number {
 export function fuseViews(allViews: readonly View[]): Evidence {
   const views = selectUsableViews(allViews);
   if (views.length === 1) return views[0]!;
-  const exponent = estimateIndependentViewCount(views) / views.length;
+  const independentCount = estimateIndependentViewCount(views);
+  const exponent = independentCount / views.length;
   const listProbabilities = (label: string): number[] =>
     views.map(({ distribution }) => distribution.get(label)!);
   const product = normalizeDistribution(
     [...views[0]!.distribution.keys()].map((label) => {
       const probabilities = listProbabilities(label);
       const floor = MIN_PROBABILITY_RATIO * Math.max(...probabilities);
+      const discount = label === OTHER_PLANT ? OTHER_PLANT_AGREEMENT ** (independentCount - 1) : 1;
       return [
         label,
-        probabilities.reduce((weight, probability) => weight * (probability + floor) ** exponent, 1),
+        probabilities.reduce((weight, probability) => weight * (probability + floor) ** exponent, discount),
       ];
     }),
   );

@@ -90,9 +90,9 @@ test.for([
   ['toxicodendron-radicans', 'Toxicodendron', true],
 ])('identifies three photos of %s', async ([speciesId, genus, isDangerous], context) => {
   const photos = (await readPhotosOrSkip(context)).filter(({ labels }) => labels[0] === speciesId);
-  const { scientificName, hazards } = await postImages(
+  const { candidates, hazards } = await postImages(
     ...photos.slice(0, 3).map(({ filePath }) => readFile(filePath)),
   );
-  expect(scientificName).toContain(genus);
+  expect(candidates[0].scientificName).toContain(genus);
   expect(hazards.some(({ severity }) => severity === 'danger')).toBe(isDangerous);
 });

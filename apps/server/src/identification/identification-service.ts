@@ -26,8 +26,9 @@ export async function createIdentificationService(options: EncoderOptions): Prom
 
   async function analyzeUploads(uploads: Buffer[]): Promise<View[]> {
     const views: View[] = [];
-    // One image at a time, because each inference uses every thread.
-    for (const image of await Promise.all(uploads.map(decodeImage))) {
+    // One image at a time: a large one takes hundreds of megabytes to decode, and inference uses every thread.
+    for (const upload of uploads) {
+      const image = await decodeImage(upload);
       const embeddings = await encoder.encodeImage(image);
       views.push({ ...classifyEmbeddings(classifier, embeddings), embeddings, defect: assessQuality(image) });
     }

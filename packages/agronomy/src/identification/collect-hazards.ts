@@ -6,7 +6,7 @@ import { resolveLocation } from '../regions/jurisdiction';
 import { sumBy } from '../traits/arithmetic';
 import { getGenus, sumProbabilitiesBy, type CompactCandidate } from './candidates';
 
-const PLAUSIBLE_DANGER_PROBABILITY = 0.028;
+const PLAUSIBLE_DANGER_PROBABILITY = 0.025;
 /** The share of a plant's probability that counts for a dangerous look-alike of its own genus. */
 const CLOSE_RELATIVE_SHARE = 0.2;
 const MAX_WARNING_COUNT = 3;

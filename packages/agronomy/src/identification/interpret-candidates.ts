@@ -16,6 +16,8 @@ export interface Interpretation {
 const HIGH_CONFIDENCE_PROBABILITY = 0.8;
 const MEDIUM_CONFIDENCE_PROBABILITY = 0.45;
 const OTHER_PLANT_PROBABILITY = 0.65;
+/** Below this share of its guide's probability, a species is displayed as its genus. */
+const CERTAIN_SPECIES_SHARE = 0.9;
 
 function getConfidence(probability: number): Confidence {
   if (probability >= HIGH_CONFIDENCE_PROBABILITY) return 'high';
@@ -51,7 +53,7 @@ export function interpretCandidates(
   )!;
   const isSpeciesCertain =
     getConfidence(speciesProbability) === getConfidence(guideProbability) &&
-    getConfidence(speciesProbability / guideProbability) === 'high';
+    speciesProbability >= CERTAIN_SPECIES_SHARE * guideProbability;
   const isGenusNamed = !isSpeciesCertain && guide.scientificName === getGenus(species);
   const taxon = isGenusNamed ? getTaxon(guide.id)! : species;
   return {
