@@ -5,6 +5,7 @@ import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
 import { listActives } from '../composers/herbicide-tolerance';
 import { meetsCondition } from '../composers/passage';
 import { countTopicMatches } from '../composers/plant-detail';
+import { mentionsChildOrAnimal } from '../composers/safety';
 import { getAskedMonth } from '../composers/timing';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
 import type { Conversation } from '../understanding/resolve-conversation';
@@ -100,8 +101,9 @@ const FINGERPRINTS = new Map(
 function getRepetitionFit(passage: Passage, conversation: Conversation): number {
   const latestAnswer = conversation.history.length > 0 && conversation.previousAnswers.at(-1);
   if (!latestAnswer || !FINGERPRINTS.get(passage)!.some((text) => latestAnswer.includes(text))) return 0;
-  if (PROBLEM_TOPICS.includes(passage.topic)) return STRONG + WEAK;
-  const { topicWords } = conversation.question;
+  const { words, topicWords } = conversation.question;
+  const isAboutSpraySafety = hasCue(words, 'spraying') && mentionsChildOrAnimal(conversation.question);
+  if (PROBLEM_TOPICS.includes(passage.topic) && !isAboutSpraySafety) return STRONG + WEAK;
   return topicWords.length > 0 &&
     conversation.replies.length === 0 &&
     countTopicMatches(latestAnswer, conversation) === 0

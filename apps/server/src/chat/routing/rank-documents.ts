@@ -1,4 +1,5 @@
 import { isDiagnosing } from '../composers/diagnosis';
+import { listActives } from '../composers/herbicide-tolerance';
 import { DOCUMENTS, type Document } from '../retrieval/documents';
 import type { Retrieval, Retriever } from '../retrieval/retriever';
 import type { Question } from '../understanding/parse-question';
@@ -38,10 +39,10 @@ function interpolateScores(first: number, second: number, firstWeight: number): 
 
 async function scoreQuestions(
   questions: readonly Question[],
-  scanWords: readonly string[],
+  contextWords: readonly string[],
   retrieve: Retriever,
 ): Promise<Retrieval> {
-  const words = [...questions.flatMap((question) => question.words), ...scanWords];
+  const words = [...questions.flatMap((question) => question.words), ...contextWords];
   const maskedWords = questions.flatMap((question) => question.maskedWords);
   const literal = await retrieve(words);
   const masked = maskedWords.join() === words.join() ? literal : await retrieve(maskedWords);
@@ -69,14 +70,24 @@ function selectHistory({ question, history }: Conversation): Question[] {
   );
 }
 
+/** Words that the user leaves unsaid: the scanned plant, and the kind of a named pre-emergent. */
+function listContextWords(conversation: Conversation): string[] {
+  const { scan } = conversation;
+  const hasPreventer = listActives(conversation).some(({ kind }) => kind === 'pre_emergent');
+  return [
+    ...(scan?.guide && isScanImplied(conversation) ? splitWords(scan.guide.commonName) : []),
+    ...(hasPreventer ? ['pre', 'emergent'] : []),
+  ];
+}
+
 export async function rankDocuments(conversation: Conversation, retrieve: Retriever): Promise<Ranking> {
-  const { question, replies, scan } = conversation;
+  const { question, replies } = conversation;
   const history = selectHistory(conversation);
-  const scanWords = scan?.guide && isScanImplied(conversation) ? splitWords(scan.guide.commonName) : [];
+  const contextWords = listContextWords(conversation);
   const questions = [question, ...replies.slice(-1).filter(({ times }) => times.length > 0)];
-  const own = await scoreQuestions(questions, scanWords, retrieve);
+  const own = await scoreQuestions(questions, contextWords, retrieve);
   const thread =
-    history.length > 0 ? await scoreQuestions([...history, ...questions], scanWords, retrieve) : own;
+    history.length > 0 ? await scoreQuestions([...history, ...questions], contextWords, retrieve) : own;
   const context =
     history.length > 0
       ? await retrieve(

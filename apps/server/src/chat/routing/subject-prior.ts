@@ -34,7 +34,8 @@ export function computeSubjectPriors(conversation: Conversation): Map<string, nu
   const addPrior = (ids: readonly string[], prior: number): void =>
     ids.forEach((id) => priors.set(id, (priors.get(id) ?? 0) + prior));
   for (const { terms, documentIds, conflictingIds = [] } of SUBJECTS) {
-    addPrior(terms.some((term) => threadTerms.has(term)) ? conflictingIds : documentIds, -STRONG);
+    if (terms.some((term) => threadTerms.has(term))) addPrior(conflictingIds, -2 * STRONG);
+    else addPrior(documentIds, -STRONG);
     if (terms.some((term) => questionTerms.has(term))) addPrior(documentIds, WEAK / 3);
   }
   return priors;
