@@ -101,7 +101,7 @@ export async function rankDocuments(conversation: Conversation, retrieve: Retrie
       ? DIAGNOSIS_THREAD_WEIGHT
       : (THREAD_WEIGHTS[question.topicWords.length] ?? THREAD_WEIGHTS.at(-1)!);
   const isSubjectInherited =
-    Boolean(scan ?? conversation.target) ||
+    Boolean(conversation.scan ?? conversation.target) ||
     history.some(({ plants }) => plants.length > 0) ||
     conversation.herbicides.length > 0;
   const getPrior = createPrior(conversation);
