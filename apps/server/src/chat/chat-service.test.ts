@@ -126,6 +126,7 @@ describe('arithmetic', () => {
     [['how much 24-0-6 for 5,000 sq ft'], '20.8 lb'],
     [['how much fertilizer for 2000 sq ft', '20-0-5'], '10 lb'],
     [['what area is a circular lawn 10 m across'], '78.5 m²'],
+    [['a pallet covers 500 sq ft, how many for 2000 sq ft'], '4 pallets'],
     [['35g per square metre on 12m x 8m'], '3.4 kg'],
     [['40 g/m2 on 50 m2, how much?', 'oops, it is 100'], '4 kg'],
     [['the cans held a quarter inch after 10 minutes, how long for an inch?'], '40 minutes'],

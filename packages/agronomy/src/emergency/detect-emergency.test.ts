@@ -16,6 +16,7 @@ describe('detectEmergency', () => {
     ['baby has berry juice around her mouth', 'swallowed', 'person'],
     ['spilled concentrate all over my hands', 'skin', 'person'],
     ['I breathed in smoke from burning poison ivy', 'inhaled', 'person'],
+    ['dog won’t stop vomiting since we sprayed', 'symptoms', 'pet'],
     ['sprayed the yard and now I feel dizzy', 'symptoms', 'person'],
     ['dog is drooling and shaking after we put down weed & feed', 'symptoms', 'pet'],
     ['wife got stung and has trouble breathing', 'critical', 'person'],

@@ -32,9 +32,9 @@ export function mentionsCue(conversation: Conversation, cue: Cue): boolean {
   return hasCue(listThreadWords(conversation), cue);
 }
 
-function formatPackCount(packCount: number): string {
+function formatPackCount(packCount: number, packName = 'bag'): string {
   const roundedCount = roundTo(packCount, packCount < 1 ? 2 : 1);
-  return `${formatNumber(roundedCount)} ${roundedCount === 1 ? 'bag' : 'bags'}`;
+  return `${formatNumber(roundedCount)} ${packName}${roundedCount === 1 ? '' : 's'}`;
 }
 
 function describePacks(grams: number, { packGrams }: Quantities): string | undefined {
@@ -43,8 +43,10 @@ function describePacks(grams: number, { packGrams }: Quantities): string | undef
 
 const calculateFromCoverage: Calculator = (
   { areaSquareMetres, coverageSquareMetres, packGrams },
-  { lawnContext: { units } },
+  conversation,
 ) => {
+  const { units } = conversation.lawnContext;
+  const packName = /\b(?:pallet|roll)/.exec(listThreadWords(conversation).join(' '))?.[0];
   if (!areaSquareMetres || !coverageSquareMetres) return undefined;
   const packCount = areaSquareMetres / coverageSquareMetres;
   const mass = packGrams ? `, which is ${formatMass(packGrams * packCount, units)}` : '';
@@ -52,7 +54,7 @@ const calculateFromCoverage: Calculator = (
   return {
     paragraphs: [
       joinSentences(
-        `You need **${formatPackCount(packCount)}** for ${formatArea(areaSquareMetres, units)}${mass}.`,
+        `You need **${formatPackCount(packCount, packName)}** for ${formatArea(areaSquareMetres, units)}${mass}.`,
         !Number.isInteger(roundTo(packCount, 2)) && purchase,
       ),
     ],

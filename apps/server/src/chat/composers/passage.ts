@@ -11,7 +11,7 @@ type SentenceScorer = (sentence: string) => number;
 export type Condition = NonNullable<Passage['variants']>[number]['when'];
 
 /** Topics whose wording a generative model may not change. */
-const SAFETY_TOPICS = ['pesticide-safety', 'pets-and-children', 'home-remedies', 'equipment'];
+export const SAFETY_TOPICS = ['pesticide-safety', 'pets-and-children', 'home-remedies', 'equipment'];
 const SEASON_PATTERN = /\b(?:spring|summer|autumn|winter)\b/;
 
 export function getPassage(passageId: string): Passage {

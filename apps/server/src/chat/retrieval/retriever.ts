@@ -19,7 +19,7 @@ export type Retriever = (words: readonly string[]) => Promise<Retrieval>;
 const WEIGHTS = { nearestExample: 0.34, centroid: 0.36, keywords: 0.22, phrases: 0.3 };
 
 /** Bounds the time to encode a long message, which has its topic at the start and its question at the end. */
-const QUERY_END_WORD_COUNT = 24;
+const QUERY_END_WORD_COUNT = 18;
 
 /** Only this many documents are compared example by example. The centroid stands in for the rest. */
 const SHORTLIST_LENGTH = 40;

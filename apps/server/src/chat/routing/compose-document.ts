@@ -11,9 +11,9 @@ import {
 import { composeDiagnosis, isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
 import { UNNAMED_SCAN_ANSWER } from '../composers/dialogue';
 import { INTENT_COMPOSERS } from '../composers/intent-composers';
-import { composePassage } from '../composers/passage';
+import { composePassage, SAFETY_TOPICS } from '../composers/passage';
 import { composeDescribedPlant } from '../composers/plant-facts';
-import { INTENTS, type IntentId } from '../retrieval/documents';
+import { INTENTS, type Document, type IntentId } from '../retrieval/documents';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience, isAboutUnnamedScan } from '../understanding/salience';
 import type { RankedDocument, Ranking } from './rank-documents';
@@ -23,7 +23,7 @@ const DANGER_MARGIN = 0.07;
 /** A match is doubtful when its score plus its lead over the runner-up is below this. */
 const MIN_CONFIDENT_SCORE = 0.5;
 const ALTERNATIVE_COUNT = 3;
-/** Within this score of the best passage, the runner-up is about as often the right one. */
+/** Within this score of the best passage, the runner-up is often the right one. */
 const TIE_MARGIN = 0.04;
 /** In characters. It keeps an answer with a runner-up near 120 words. */
 const MAX_TIED_LENGTH = 700;
@@ -72,6 +72,10 @@ function addDoubt(answer: Answer, best: RankedDocument, { candidates }: Ranking)
   };
 }
 
+function isSafetyPassage(document: Document): boolean {
+  return document.kind === 'passage' && SAFETY_TOPICS.includes(document.passage.topic);
+}
+
 /** Composes the next passage that is nearly tied with `best`, or the advice for the user's own grass. */
 function composeRunnerUp(
   best: RankedDocument,
@@ -87,6 +91,8 @@ function composeRunnerUp(
           ? [INTENT_COMPOSERS[document.intent.id]]
           : [];
       if (document.kind !== 'passage' || score <= best.score - TIE_MARGIN) return [];
+      // Everyday advice, such as "an old bag is fine", would undercut a warning.
+      if (isSafetyPassage(best.document) && !isSafetyPassage(document)) return [];
       const { passage } = document;
       const answer = composePassage(passage, conversation);
       return [

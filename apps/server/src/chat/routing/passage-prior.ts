@@ -97,13 +97,16 @@ const FINGERPRINTS = new Map(
   ]),
 );
 
+function asksAboutSpraySafety({ history, question }: Conversation): boolean {
+  return history.length > 0 && hasCue(question.words, 'spraying') && mentionsChildOrAnimal(question);
+}
+
 /** A follow-up is still about a disease or pest just named, but otherwise asks for something not yet said. */
 function getRepetitionFit(passage: Passage, conversation: Conversation): number {
   const latestAnswer = conversation.history.length > 0 && conversation.previousAnswers.at(-1);
   if (!latestAnswer || !FINGERPRINTS.get(passage)!.some((text) => latestAnswer.includes(text))) return 0;
-  const { words, topicWords } = conversation.question;
-  const isAboutSpraySafety = hasCue(words, 'spraying') && mentionsChildOrAnimal(conversation.question);
-  if (PROBLEM_TOPICS.includes(passage.topic) && !isAboutSpraySafety) return STRONG + WEAK;
+  const { topicWords } = conversation.question;
+  if (PROBLEM_TOPICS.includes(passage.topic) && !asksAboutSpraySafety(conversation)) return STRONG + WEAK;
   return topicWords.length > 0 &&
     conversation.replies.length === 0 &&
     countTopicMatches(latestAnswer, conversation) === 0
@@ -127,7 +130,8 @@ export function createPassagePrior(conversation: Conversation): (passage: Passag
   const isAboutSpraying =
     isAfterChemicalAdvice(conversation) ||
     hasCue(threadWords, 'spraying') ||
-    hasChemicalTerm(threadWords.join(' '));
+    hasCue(threadWords, 'chemical') ||
+    conversation.herbicides.length > 0;
   // "What if it rains?" after the treatment for a weed asks about that treatment.
   const followUpPrior = isAboutTarget && isAfterChemicalAdvice(conversation) ? STRONG : 0;
   const sprayingPrior = isAboutSpraying ? followUpPrior : -STRONG;
@@ -135,6 +139,7 @@ export function createPassagePrior(conversation: Conversation): (passage: Passag
     conversation.grasses.length > 0 &&
     conversation.grasses.every(({ establishment }) => !establishment.seedGramsPerM2);
 
+  const safetyPrior = asksAboutSpraySafety(conversation) ? 2 * STRONG : 0;
   const actives = listActives(conversation);
   const seasons = listSeasons(conversation);
   // A statement after a question only supplies details for it.
@@ -148,6 +153,7 @@ export function createPassagePrior(conversation: Conversation): (passage: Passag
     return (
       getRepetitionFit(passage, conversation) +
       getLawnFit(passage, conversation) +
+      (passage.topic === 'pets-and-children' ? safetyPrior : 0) +
       (hasNoSeed && SOWING_PASSAGE_IDS.includes(passage.id) ? -Infinity : 0) +
       (asksForTime && passage.id.endsWith('-timing') ? WEAK : 0) +
       (asksForGrass && isGrassChoice(passage) ? STRONG : 0) +

@@ -56,7 +56,7 @@ const AREA_PATTERN = new RegExp(
 );
 /** The unit is often given only once: "covers 5,000 sq ft and my yard is 12,000". */
 const BARE_AREA_PATTERN = new RegExp(
-  String.raw`(?:(?:lawn|yard|mine) is|i have|i['’]?ve got) (?:about )?(${NUMBER})(?:[,.?]? (?:how|so)|[,.?](?: |$)|$)`,
+  String.raw`(?:(?:lawn|yard|mine)(?: is|['’]?s)|i have|i['’]?ve got) (?:(?:about|only|just|around) )?(${NUMBER})(?:[,.?]? (?:how|so)|[,.?](?: |$)|$)`,
 );
 const DIAMETER_PATTERN = new RegExp(String.raw`(${NUMBER} ?${LENGTH_UNIT}) (?:across|(?:in )?diameter)`);
 const MASS_PATTERN = new RegExp(MASS, 'g');
