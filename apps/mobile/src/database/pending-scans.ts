@@ -1,7 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { PreparedPhoto } from '@/platform/photo-preparation';
-import { getPhotoPaths, saveWithPhotos, type LocalStore } from './photos';
+import { deleteWithPhotos, getPhotoPaths, saveWithPhotos, type LocalStore } from './photos';
 import { observeRecords } from './read';
 import type { PendingScan, Scan } from './records';
 import type { ScanOrigin } from './scans';
@@ -45,6 +45,7 @@ export async function deletePendingScan(
   { database, photoStore }: LocalStore,
   { id, imagePath, thumbPath }: PendingScan,
 ): Promise<void> {
-  await runTransaction(database, (transaction) => transaction.deleteRecords('pending_scans', id));
-  await photoStore.deletePhotos([imagePath, thumbPath]);
+  await deleteWithPhotos(photoStore, [imagePath, thumbPath], () =>
+    runTransaction(database, (transaction) => transaction.deleteRecords('pending_scans', id)),
+  );
 }

@@ -117,3 +117,14 @@ test('photos are found after the document directory has moved', async () => {
   const { imagePath } = await getScan(store.database, 'saved');
   expect((await store.photoStore.openPhoto(imagePath)).uri).toContain('/moved/');
 });
+
+test('a scan can be deleted when only its photos make room for the write', async () => {
+  const services = await createTestServices();
+  const { id } = await seedScan(services);
+  jest.spyOn(services.database.adapter, 'batch').mockRejectedValueOnce(new Error('SQLITE_FULL'));
+
+  await deleteScans(services, [id]);
+
+  const { rows, photos } = await dumpStore(services);
+  expect({ rows, photos }).toEqual({ rows: {}, photos: {} });
+});

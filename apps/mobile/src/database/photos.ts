@@ -1,6 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import { toByteArray } from 'base64-js';
 import type { PhotoStore } from '@/platform/photo-store';
+import { isStorageFullError } from '@/platform/storage-error';
 import { getRecords, queryTable } from './read';
 import type { PendingScan, Scan } from './records';
 
@@ -83,6 +84,22 @@ export function saveWithMissingPhotos<Result>(
     const missingPhotos = Object.entries(sourceByPath).filter(([path]) => !storedPaths.has(path));
     return writePhotosAndRecords(photoStore, missingPhotos, saveRecords);
   });
+}
+
+/** Deletes the rows before the files, unless storage is so full that only deleting the files makes room. */
+export async function deleteWithPhotos(
+  photoStore: PhotoStore,
+  paths: string[],
+  deleteRecords: () => Promise<void>,
+): Promise<void> {
+  try {
+    await deleteRecords();
+  } catch (error) {
+    if (!isStorageFullError(error)) throw error;
+    await photoStore.deletePhotos(paths);
+    return deleteRecords();
+  }
+  await photoStore.deletePhotos(paths);
 }
 
 /** Removes the files of an interrupted save or deletion. */

@@ -42,7 +42,7 @@ const scanSchema = pendingScanSchema.extend({
   unclearPhoto: z.boolean(),
   unclearReason: unclearReasonSchema.nullable(),
   lawnCondition: lawnConditionSchema.nullable(),
-  /** `features`, `care` and `hazards` are as received, for a taxon that the catalog does not know. */
+  /** As received. `features` and `care` are empty for a taxon that the catalog knows. */
   features: z.array(z.string()),
   care: careGuideSchema,
   hazards: z.array(hazardSchema),

@@ -1,9 +1,10 @@
-import { normalizeSearchText, omitHerbicides, type Interpretation } from '@lawn/agronomy';
+import { getTaxon, normalizeSearchText, omitHerbicides, type Interpretation } from '@lawn/agronomy';
 import type { Category, IdentifyResponse } from '@lawn/contract';
 import { Q, type Database } from '@nozbe/watermelondb';
 import type { Observable } from 'rxjs';
 import type { PreparedPhoto } from '@/platform/photo-preparation';
 import {
+  deleteWithPhotos,
   getAdditionalImagePath,
   getPhotoPaths,
   listRecordPhotoPaths,
@@ -68,15 +69,23 @@ export function observeScan(database: Database, scanId: string | null): Observab
   return observeRecord(database, 'scans', scanId);
 }
 
+const PROBABILITY_DIGIT_COUNT = 4;
+
 type ResultFields = Pick<Scan, keyof IdentifyResponse & keyof Scan>;
 
-/** Drops the herbicide advice, which goes stale when the lawn or the catalog changes. */
+/**
+ * Keeps the received guide only when the catalog cannot rebuild it, and then without its herbicide advice,
+ * which goes stale. Rows stay small because a browser parses all of them at launch.
+ */
 export function convertResultToFields(result: IdentifyResponse): ResultFields {
   const { recommendedActiveIngredients, care, candidates, ...fields } = result;
   return {
     ...fields,
-    care: omitHerbicides(care),
-    candidates: candidates.map(({ taxonId, probability }) => ({ taxonId, probability })),
+    ...(getTaxon(result.taxonId) ? { features: [], care: {} } : { care: omitHerbicides(care) }),
+    candidates: candidates.map(({ taxonId, probability }) => ({
+      taxonId,
+      probability: Number(probability.toPrecision(PROBABILITY_DIGIT_COUNT)),
+    })),
   };
 }
 
@@ -175,12 +184,13 @@ export function revertScanCorrection(
 
 /** Linked conversations keep their messages. */
 export async function deleteScans({ database, photoStore }: LocalStore, scanIds: string[]): Promise<void> {
-  const scans = await runTransaction(database, async (transaction) => {
-    await transaction.updateRecords('conversations', [Q.where('scan_id', Q.oneOf(scanIds))], {
-      scanId: null,
-    });
-    await transaction.deleteRecords('scans', [Q.where('id', Q.oneOf(scanIds))]);
-    return getScans(database, { ids: scanIds });
-  });
-  await photoStore.deletePhotos(scans.flatMap(listRecordPhotoPaths));
+  const scans = await getScans(database, { ids: scanIds });
+  await deleteWithPhotos(photoStore, scans.flatMap(listRecordPhotoPaths), () =>
+    runTransaction(database, async (transaction) => {
+      await transaction.updateRecords('conversations', [Q.where('scan_id', Q.oneOf(scanIds))], {
+        scanId: null,
+      });
+      await transaction.deleteRecords('scans', [Q.where('id', Q.oneOf(scanIds))]);
+    }),
+  );
 }
