@@ -19,7 +19,7 @@ const toleranceSchema = z.strictObject({
   sourceIds: sourceIdsSchema,
 });
 
-export const restrictionSchema = z.strictObject({
+const restrictionSchema = z.strictObject({
   /** Absent means everywhere. */
   jurisdictions: z.array(jurisdictionSchema).min(1).optional(),
   rating: z.enum(['caution', 'unsafe']),
