@@ -43,6 +43,7 @@ describe('care questions', () => {
     [['laid sod yesterday', 'when can I mow it'], /^Mow new turf/],
     [['how often should I water', 'what about in shade?'], /^In shade/],
     [['when should I aerate', 'and scarify?'], /^Dethatch/],
+    [['how high do I mow zoysia', 'ok thanks'], /^You’re welcome/],
     [['how do I level my lawn', 'how do I get rid of moles'], /^Trapping/],
   ])('follows the thread %j', async (turns, expected) => {
     expect(await askExpert(turns)).toMatch(expected);
@@ -127,6 +128,7 @@ describe('arithmetic', () => {
     [['how much fertilizer for 2000 sq ft', '20-0-5'], '10 lb'],
     [['what area is a circular lawn 10 m across'], '78.5 m²'],
     [['a pallet covers 500 sq ft, how many for 2000 sq ft'], '4 pallets'],
+    [['how much 20-0-0 per 1000 sq ft gives 0.5 lb of nitrogen'], 'Spread 2.5 lb'],
     [['35g per square metre on 12m x 8m'], '3.4 kg'],
     [['40 g/m2 on 50 m2, how much?', 'oops, it is 100'], '4 kg'],
     [['the cans held a quarter inch after 10 minutes, how long for an inch?'], '40 minutes'],

@@ -1,7 +1,8 @@
 import { formatGrassNames, listMonthTasks } from '@lawn/agronomy';
+import intents from '../data/intents.json';
 import { MONTH_NAMES } from '../understanding/recognize-time';
 import { isStatement } from '../understanding/resolve-thread';
-import { hasCue } from '../understanding/words';
+import { hasCue, splitWords } from '../understanding/words';
 import { composeFirst, formatBullets, takeSentences, type Answer, type Composer } from './answer';
 import { composeGrassOverview } from './grass-care';
 import { createGrassPrompt, GRASS_QUESTION } from './grass-prompt';
@@ -45,6 +46,16 @@ export const composeThanks: Composer = () => ({
   paragraphs: ['You’re welcome. Ask any time you have another lawn question.'],
   mentionsChemical: false,
 });
+
+const THANKS_WORDS = new Set(intents.thanks.questions.flatMap(splitWords));
+
+/** Retrieval would read so short a message as a follow-up, and repeat the last answer. */
+export const composeAcknowledgement: Composer = (conversation) => {
+  const { words } = conversation.latest;
+  const isThanks =
+    words.some((word) => /^(thank|cheers)/.test(word)) && words.every((word) => THANKS_WORDS.has(word));
+  return isThanks ? composeThanks(conversation) : undefined;
+};
 
 export const composeUnknownPlant: Composer = ({ target, scan }) =>
   (target ?? scan?.guide)

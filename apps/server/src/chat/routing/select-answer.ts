@@ -2,6 +2,7 @@ import { composeFirst, type Answer, type Composer } from '../composers/answer';
 import { composeCalculation } from '../composers/calculation';
 import { composeDiagnosisQuestion, composeDiagnosisReply, isDiagnosing } from '../composers/diagnosis';
 import {
+  composeAcknowledgement,
   composePlantIntroduction,
   composeUnknownGrass,
   OFF_TOPIC_ANSWER,
@@ -22,6 +23,7 @@ import { isOffTopic } from './topic-filter';
 /** Rules that need no retrieval, in order of precedence. */
 const RULE_COMPOSERS: Composer[] = [
   composeEmergency,
+  composeAcknowledgement,
   composeEdibility,
   composeDiagnosisReply,
   composeUnknownGrass,

@@ -59,6 +59,10 @@ const BARE_AREA_PATTERN = new RegExp(
   String.raw`(?:(?:lawn|yard|mine)(?: is|['’]?s)|i have|i['’]?ve got) (?:(?:about|only|just|around) )?(${NUMBER})(?:[,.?]? (?:how|so)|[,.?](?: |$)|$)`,
 );
 const DIAMETER_PATTERN = new RegExp(String.raw`(${NUMBER} ?${LENGTH_UNIT}) (?:across|(?:in )?diameter)`);
+const NITROGEN_MASS_PATTERN = new RegExp(
+  String.raw`${MASS}(?: of)?(?: actual)? (?:n|nitrogen)\b(?! fe)`,
+  'g',
+);
 const MASS_PATTERN = new RegExp(MASS, 'g');
 const DURATION_PATTERN = new RegExp(String.raw`(${NUMBER})[ -]?(min(?:ute)?s?|hours?|hrs?)\b`, 'g');
 const DEPTH_PATTERN = new RegExp(String.raw`${NUMBER}[ -]?(?:(?:inch(?:es)?|in|mm|cm)\b|")`, 'g');
@@ -142,6 +146,9 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
     values.areaSquareMetres ??= (getValue(parseArea(`${diameter} x ${diameter}`, 'metric')) * Math.PI) / 4;
   const bareArea = BARE_AREA_PATTERN.exec(text)?.[1];
   if (bareArea && units) values.areaSquareMetres ??= getValue(parseArea(bareArea, units));
+  // A mass of nitrogen with no rate of its own is the dose for the stated area, and never the size of a pack.
+  for (const [, amount, unit] of consumeMatches(NITROGEN_MASS_PATTERN))
+    values.nitrogenGramsPerM2 ??= convertToGrams(amount!, unit!) / (values.areaSquareMetres ?? NaN);
   for (const [, amount, unit] of consumeMatches(MASS_PATTERN))
     values.packGrams = convertToGrams(amount!, unit!);
 
