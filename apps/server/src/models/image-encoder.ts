@@ -73,9 +73,11 @@ async function prepareInput(
     .resize(INPUT_SIZE, INPUT_SIZE, resizeOptions)
     .raw()
     .toBuffer();
-  return new Float32Array(bytes).map(
-    (value, index) => (value / 255 - channelMeans[index % 3]!) / channelDeviations[index % 3]!,
-  );
+  const values = new Float32Array(bytes.length);
+  for (let index = 0; index < bytes.length; index++) {
+    values[index] = (bytes[index]! / 255 - channelMeans[index % 3]!) / channelDeviations[index % 3]!;
+  }
+  return values;
 }
 
 export async function createImageEncoder({
