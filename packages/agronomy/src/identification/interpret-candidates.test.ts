@@ -82,3 +82,8 @@ test.each([
     expectedName,
   );
 });
+
+test('needs more probability for Medium on a lawn grass than on a weed', () => {
+  expect(interpretCandidates([{ taxonId: 'poa-pratensis', probability: 0.6 }]).confidence).toBe('low');
+  expect(interpretCandidates([{ taxonId: 'poa-annua', probability: 0.6 }]).confidence).toBe('medium');
+});

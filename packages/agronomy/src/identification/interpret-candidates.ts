@@ -14,19 +14,20 @@ export interface Interpretation {
 
 /** The probabilities reserve a share for plants outside the catalog. docs/model-card.md has each band's precision. */
 const HIGH_CONFIDENCE_PROBABILITY = 0.8;
-const MEDIUM_CONFIDENCE_PROBABILITY = 0.45;
+/** The classifier is overconfident on turf: below 0.65, its name for a lawn grass is usually wrong. */
+const MEDIUM_CONFIDENCE_PROBABILITIES: Record<Category, number> = { grass: 0.65, weed: 0.45, other: 0.45 };
 const OTHER_PLANT_PROBABILITY = 0.65;
 /** Below this share of its guide's probability, a species is displayed as its genus. */
 const CERTAIN_SPECIES_SHARE = 0.9;
 
-function getConfidence(probability: number): Confidence {
+function getConfidence(probability: number, category: Category): Confidence {
   if (probability >= HIGH_CONFIDENCE_PROBABILITY) return 'high';
-  return probability >= MEDIUM_CONFIDENCE_PROBABILITY ? 'medium' : 'low';
+  return probability >= MEDIUM_CONFIDENCE_PROBABILITIES[category] ? 'medium' : 'low';
 }
 
 /** An unnamed plant is never High, because it may be a catalog plant in an unfamiliar view. */
 function interpretOtherPlant(probability: number): Interpretation {
-  const confidence = getConfidence(probability) === 'high' ? 'medium' : 'low';
+  const confidence = getConfidence(probability, 'other') === 'high' ? 'medium' : 'low';
   return { taxonId: null, commonName: 'Other plant', scientificName: null, category: 'other', confidence };
 }
 
@@ -52,7 +53,7 @@ export function interpretCandidates(
     ([taxon]) => taxon.guide === guide,
   )!;
   const isSpeciesCertain =
-    getConfidence(speciesProbability) === getConfidence(guideProbability) &&
+    getConfidence(speciesProbability, category) === getConfidence(guideProbability, category) &&
     speciesProbability >= CERTAIN_SPECIES_SHARE * guideProbability;
   const isGenusNamed = !isSpeciesCertain && guide.scientificName === getGenus(species);
   const taxon = isGenusNamed ? getTaxon(guide.id)! : species;
@@ -61,6 +62,6 @@ export function interpretCandidates(
     commonName: getCommonName(taxon, resolveLocation(lawnContext).country),
     scientificName: taxon.scientificName,
     category,
-    confidence: getConfidence(isGenusNamed ? guideProbability : speciesProbability),
+    confidence: getConfidence(isGenusNamed ? guideProbability : speciesProbability, category),
   };
 }
