@@ -26,8 +26,14 @@ export async function createInferenceSession(
   process.env.ORT_DISABLE_TELEMETRY = '1';
   const sessionOptions: OnnxSession.SessionOptions = {
     intraOpNumThreads: threadCount,
-    // Threads that spin after a run take cores from the session that runs next.
-    extra: { session: { force_spinning_stop: '1' } },
+    extra: {
+      session: {
+        // Threads that spin after a run take cores from the session that runs next.
+        force_spinning_stop: '1',
+        // Arithmetic on denormal values, such as the smallest attention weights, is slow.
+        set_denormal_as_zero: '1',
+      },
+    },
   };
   const worker = new Worker(new URL('./inference-worker.js', import.meta.url), {
     workerData: { modelPath, sessionOptions },
