@@ -9,7 +9,7 @@ import {
   type GenerativeSettings,
 } from './generation/generate-answer';
 import { DOCUMENTS, listVocabularyTexts } from './retrieval/documents';
-import { createRetriever } from './retrieval/retriever';
+import { createRetriever, memoizeRetriever } from './retrieval/retriever';
 import { createTextEncoder, TEXT_ENCODER_FILES } from './retrieval/text-encoder';
 import { selectAnswer } from './routing/select-answer';
 import { resolveConversation } from './understanding/resolve-conversation';
@@ -42,7 +42,7 @@ export async function createChatService({
   async function answerQuestion(request: ChatRequest, options: AnswerOptions): Promise<ChatResponse> {
     options.signal.throwIfAborted();
     const conversation = resolveConversation(request, correctSpelling);
-    const answer = await selectAnswer(conversation, retrieve);
+    const answer = await selectAnswer(conversation, memoizeRetriever(retrieve));
     const response = renderAnswer(answer, conversation);
     if (!generateAnswer || !answer.isRewritable || isAboutChemical(answer, conversation)) {
       options.onDelta?.(response.text);

@@ -28,6 +28,16 @@ function listBodySentences({ body = '' }: Document): string[] {
   return splitSentences(body).map(formatIndexedText);
 }
 
+/** Returns a retriever that encodes each distinct query once. Its cache is unbounded, so use it for one request. */
+export function memoizeRetriever(retrieve: Retriever): Retriever {
+  const retrievals = new Map<string, Promise<Retrieval>>();
+  return (words) => {
+    const query = words.join(' ');
+    if (!retrievals.has(query)) retrievals.set(query, retrieve(words));
+    return retrievals.get(query)!;
+  };
+}
+
 export async function createRetriever(
   documents: readonly Document[],
   encoder: TextEncoder,

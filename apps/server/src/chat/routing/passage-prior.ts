@@ -15,7 +15,7 @@ import { hasCue, splitWords } from '../understanding/words';
 import { STRONG, WEAK } from './evidence';
 
 /** The passage topics that can answer a question about a particular weed. */
-const WEED_TOPICS = [
+export const WEED_TOPICS = [
   'weed-control',
   'home-remedies',
   'pesticide-safety',

@@ -18,6 +18,7 @@ import { getSalience } from '../understanding/salience';
 import { splitSentences } from '../understanding/words';
 import { composeDocument } from './compose-document';
 import { rankDocuments, type Ranking } from './rank-documents';
+import { applyTopicChange } from './topic-change';
 import { isOffTopic } from './topic-filter';
 
 /** Rules that need no retrieval, in order of precedence. */
@@ -94,7 +95,8 @@ async function addOtherPart(
   };
 }
 
-export async function selectAnswer(conversation: Conversation, retrieve: Retriever): Promise<Answer> {
+export async function selectAnswer(fullConversation: Conversation, retrieve: Retriever): Promise<Answer> {
+  const conversation = await applyTopicChange(fullConversation, retrieve);
   const ruleAnswer = composeFirst(RULE_COMPOSERS, conversation);
   if (ruleAnswer) return ruleAnswer;
   const ranking = await rankDocuments(conversation, retrieve);

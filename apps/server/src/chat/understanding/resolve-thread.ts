@@ -1,5 +1,5 @@
 import type { Question } from './parse-question';
-import { hasCue, startsWithCue } from './words';
+import { endsWithCue, hasCue, omitCue, startsWithCue } from './words';
 
 /** The user's messages on the current topic. */
 export interface Thread {
@@ -14,6 +14,8 @@ export interface Thread {
 
 const MAX_HISTORY_LENGTH = 3;
 const MAX_ELLIPTICAL_TOPIC_WORD_COUNT = 2;
+/** After this many topic words, a pronoun refers to them: "my soil is compacted, how do I fix it?". */
+const MIN_ANTECEDENT_WORD_COUNT = 2;
 const OPEN_QUESTION = /\b(?:when|whens|why|which|where|how(?! about)|whats|what(?! about| if))\b/;
 
 function isDetailOnly(
@@ -37,6 +39,29 @@ function isDetailOnly(
 
 export function isStatement({ text, words }: Question): boolean {
   return !text.includes('?') && !startsWithCue(words, 'question');
+}
+
+/** True when the wording depends on an earlier message, by its opening or by a pronoun with no antecedent. */
+export function hasBackReference(question: Question): boolean {
+  const { words, topicWords, plants } = question;
+  if (startsWithCue(words, 'continuation') || endsWithCue(words, 'ellipticalEnding')) return true;
+  if (startsWithCue(words, 'connective') && !hasCue(words.slice(1), 'question')) return true;
+  const referringWords = omitCue(words, 'dummyPronoun');
+  if (hasCue(referringWords, 'backReference')) return true;
+  const pronounIndex = referringWords.findIndex((_, index) =>
+    startsWithCue(referringWords.slice(index, index + 2), 'anaphor'),
+  );
+  if (pronounIndex < 0) return false;
+  const antecedentWordCount = referringWords
+    .slice(0, pronounIndex)
+    .filter((word) => topicWords.includes(word)).length;
+  // A question spends some of its topic words on the verb: "what is the best way to kill it?".
+  if (startsWithCue(words, 'question') || startsWithCue(words, 'connective'))
+    return antecedentWordCount < 2 * MIN_ANTECEDENT_WORD_COUNT;
+  return (
+    antecedentWordCount < MIN_ANTECEDENT_WORD_COUNT &&
+    !plants.some(({ role, endIndex }) => role === 'target' && endIndex <= pronounIndex)
+  );
 }
 
 function isFollowUp(question: Question): boolean {

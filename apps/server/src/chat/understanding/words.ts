@@ -56,6 +56,15 @@ export function hasCue(words: readonly string[], cue: Cue): boolean {
   );
 }
 
+export function omitCue(words: readonly string[], cue: Cue): string[] {
+  const endIndexes = words.map((_, index) => index + Math.max(0, ...listCueLengths(words, cue, index)));
+  let endIndex = 0;
+  return words.filter((_, index) => {
+    endIndex = Math.max(endIndex, endIndexes[index]!);
+    return index >= endIndex;
+  });
+}
+
 export function startsWithCue(words: readonly string[], cue: Cue): boolean {
   return listCueLengths(words, cue, 0).length > 0;
 }
