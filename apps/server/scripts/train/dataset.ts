@@ -30,7 +30,7 @@ export interface Dataset {
   patchyDirection: Float32Array;
 }
 
-export function createDataset(
+function createDataset(
   encoderId: string,
   photos: EmbeddedPhoto[],
   getTextEmbedding: (text: string) => Float32Array,
