@@ -7,6 +7,7 @@ import { deleteConversation, observeConversations } from '@/database/conversatio
 import type { Conversation } from '@/database/records';
 import { useServices } from '@/services/services';
 import { useLiveQuery } from '@/state/use-live-query';
+import { usePageLimit } from '@/state/use-page-limit';
 import { Button, confirmAction, EmptyState, FixedContent, MESSAGES, Screen } from '@/ui';
 import { ConversationRow } from './conversation-row';
 import { ConversationSheet } from './conversation-sheet';
@@ -15,7 +16,7 @@ const PAGE_SIZE = 50;
 
 export function ChatListScreen(): ReactNode {
   const { database } = useServices();
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, loadNextPage] = usePageLimit({ pageSize: PAGE_SIZE });
   const conversations = useLiveQuery(observeConversations, limit);
   const [menuConversation, setMenuConversation] = useState<Conversation | null>(null);
 
@@ -54,7 +55,7 @@ export function ChatListScreen(): ReactNode {
           <FlatList
             data={conversations}
             keyExtractor={({ id }) => id}
-            onEndReached={() => conversations?.length === limit && setLimit(limit + PAGE_SIZE)}
+            onEndReached={() => loadNextPage(conversations)}
             renderItem={({ item }) => (
               <ConversationRow
                 conversation={item}

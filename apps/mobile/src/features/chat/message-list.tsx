@@ -1,8 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import ArrowDown from 'lucide-react-native/icons/arrow-down';
-import { useEffect, useMemo, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactNode } from 'react';
 import { observeMessages } from '@/database/messages';
 import { useLiveQuery } from '@/state/use-live-query';
+import { usePageLimit } from '@/state/use-page-limit';
 import { useServerHealth } from '@/state/use-server-health';
 import { Chip, Column, createThemedStyles, IconButton, RADIUS, Row, SPACING, Text } from '@/ui';
 import { AnswerBubble, StreamingAnswerBubble } from './answer-bubble';
@@ -22,7 +23,7 @@ interface MessageListProps {
 
 export function MessageList({ conversationId, onSend }: MessageListProps): ReactNode {
   const styles = useStyles();
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [limit, loadNextPage] = usePageLimit({ pageSize: PAGE_SIZE });
   const messages = useLiveQuery(observeMessages, { conversationId, limit });
   const { requestByMessageId } = useMessageSender();
   const items = useMemo(
@@ -73,7 +74,7 @@ export function MessageList({ conversationId, onSend }: MessageListProps): React
           </Column>
         )}
         maintainVisibleContentPosition={CONTENT_POSITION}
-        onStartReached={() => messages.length === limit && setLimit(limit + PAGE_SIZE)}
+        onStartReached={() => loadNextPage(messages)}
         onScroll={handleScroll}
         keyboardShouldPersistTaps="handled"
         role="region"

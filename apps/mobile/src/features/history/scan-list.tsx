@@ -1,13 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { ScanRow } from '@/components/scan-row';
 import type { Scan } from '@/database/records';
 import { observeScans, type ScanFilter } from '@/database/scans';
 import { useLiveQuery } from '@/state/use-live-query';
+import { usePageLimit } from '@/state/use-page-limit';
 import { LIST_DRAW_DISTANCE } from '@/ui';
 import type { ScanSelection } from './use-scan-selection';
-
-const PAGE_SIZE = 30;
 
 interface ScanListProps {
   filter: ScanFilter;
@@ -23,9 +22,8 @@ export function ScanList({
 }: ScanListProps): ReactNode {
   const listRef = useRef<FlashListRef<Scan>>(null);
   const filterKey = JSON.stringify(filter);
-  const [paging, setPaging] = useState({ filterKey, limit: PAGE_SIZE });
-  if (paging.filterKey !== filterKey) setPaging({ filterKey, limit: PAGE_SIZE });
-  const scans = useLiveQuery(observeScans, { ...filter, limit: paging.limit });
+  const [limit, loadNextPage] = usePageLimit({ queryKey: filterKey });
+  const scans = useLiveQuery(observeScans, { ...filter, limit });
   useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterKey]);
 
   const renderScan = useCallback(
@@ -41,10 +39,6 @@ export function ScanList({
     [checkedIds, toggleScan],
   );
 
-  function loadNextPage(): void {
-    if (scans?.length === paging.limit) setPaging({ filterKey, limit: paging.limit + PAGE_SIZE });
-  }
-
   if (!scans) return null;
   return (
     <FlashList
@@ -54,7 +48,7 @@ export function ScanList({
       renderItem={renderScan}
       ListEmptyComponent={emptyState}
       drawDistance={LIST_DRAW_DISTANCE}
-      onEndReached={loadNextPage}
+      onEndReached={() => loadNextPage(scans)}
       onEndReachedThreshold={2}
       // Anchoring would leave a new scan hidden above the first visible row.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -23,7 +23,8 @@ function drawReducedImage(
   smoothingQuality: ImageSmoothingQuality,
 ): HTMLCanvasElement {
   const canvas = Object.assign(document.createElement('canvas'), limitImageSize(source, longEdge));
-  const context = canvas.getContext('2d')!;
+  // The canvas is only ever encoded, so drawing it on the GPU would add a read-back.
+  const context = canvas.getContext('2d', { willReadFrequently: true })!;
   // Transparent pixels would otherwise turn black, which reads as a dark photo.
   context.fillStyle = 'white';
   context.fillRect(0, 0, canvas.width, canvas.height);

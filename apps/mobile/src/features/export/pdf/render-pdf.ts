@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import type { PDFPage } from 'pdf-lib';
 import { APP_NAME } from '@/ui';
 import type { PagedDocument, Shape } from '../layout/shapes';
@@ -24,7 +25,12 @@ export async function renderPdf(pagedDocument: PagedDocument, resources: PdfReso
       }
       case 'image': {
         const { width, height, dataUri } = shape;
-        return page.drawImage(await pdf.embedJpg(dataUri), { x, y: y - height, width, height });
+        return page.drawImage(await pdf.embedJpg(toByteArray(dataUri.split(',')[1]!)), {
+          x,
+          y: y - height,
+          width,
+          height,
+        });
       }
       case 'path': {
         const { data, scale, strokeWidth } = shape;

@@ -6,8 +6,8 @@ import { ScanRow } from '@/components/scan-row';
 import type { Scan } from '@/database/records';
 import { observeScans } from '@/database/scans';
 import { useLiveQuery } from '@/state/use-live-query';
+import { usePageLimit } from '@/state/use-page-limit';
 import { Button, Sheet } from '@/ui';
-import { usePageLimit } from './use-page-limit';
 
 function ScanPairSheet({ lawnId, onClose }: { lawnId: string; onClose: () => void }): ReactNode {
   const [limit, loadNextPage] = usePageLimit();

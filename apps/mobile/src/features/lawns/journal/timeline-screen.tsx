@@ -7,13 +7,13 @@ import { NotFoundScreen } from '@/components/not-found-screen';
 import { observeTimeline, type TimelineItem } from '@/database/journal-entries';
 import type { Lawn } from '@/database/records';
 import { useLiveQuery } from '@/state/use-live-query';
+import { usePageLimit } from '@/state/use-page-limit';
 import { Column, EmptyState, FixedContent, Heading, LIST_DRAW_DISTANCE, Screen, SPACING } from '@/ui';
 import { useRouteLawn } from '../use-route-lawn';
 import { CompareButton } from './compare-button';
 import { EntrySheet, type EntryDraft } from './entry-sheet';
 import { LogButtons } from './log-buttons';
 import { TimelineRow } from './timeline-row';
-import { usePageLimit } from './use-page-limit';
 
 function MonthHeading({
   item,
