@@ -40,6 +40,10 @@ export type Candidate = z.infer<typeof candidateSchema>;
 export const hazardSchema = z.object({ severity: z.enum(['caution', 'danger']), text: z.string() });
 export type Hazard = z.infer<typeof hazardSchema>;
 
+export function isDanger({ severity }: Hazard): boolean {
+  return severity === 'danger';
+}
+
 const imageSchema = z.string().min(1).describe('A JPEG, PNG or WebP image in base64.');
 
 export const identifyRequestSchema = z.object({

@@ -1,8 +1,8 @@
 import { getCommonName, type Taxon } from '@lawn/agronomy';
+import { isDanger } from '@lawn/contract';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
-import { isDanger } from '@/state/scan-guide';
 import { useSettings } from '@/state/use-settings';
 import { EmptyState, Icon, ListRow, Row, Text, type PressHandler } from '@/ui';
 import { CategoryBadge } from './scan-badges';

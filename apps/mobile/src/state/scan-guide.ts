@@ -9,7 +9,7 @@ import {
   type BuiltCareGuide,
   type Interpretation,
 } from '@lawn/agronomy';
-import type { Hazard, LawnContext } from '@lawn/contract';
+import { isDanger, type LawnContext } from '@lawn/contract';
 import type { Scan } from '@/database/records';
 
 /** Returns the name that `country` uses for the scan's plant. */
@@ -39,10 +39,6 @@ export function interpretScan(scan: Scan, lawnContext: LawnContext): Interpretat
 /** True for an unclear photo or a Low result, until the user names the plant. */
 export function isScanUncertain({ isUserChosen, unclearPhoto, confidence }: Scan): boolean {
   return !isUserChosen && (unclearPhoto || confidence === 'low');
-}
-
-export function isDanger({ severity }: Hazard): boolean {
-  return severity === 'danger';
 }
 
 /** Builds today's advice for a scan. The result screen, the chat and the PDF all call it, so they agree. */

@@ -1,5 +1,5 @@
 import { getGenus, getTaxon, sumProbabilitiesBy, type Interpretation } from '@lawn/agronomy';
-import { confidenceSchema, type Category, type Hazard } from '@lawn/contract';
+import { isDanger, confidenceSchema, type Category, type Hazard } from '@lawn/contract';
 import { ARTIFICIAL_TURF, NO_PLANT, OTHER_PLANT } from '../../src/identification/classifier';
 import type { Photo } from '../train/manifest';
 import type { Trial } from './cross-validate';
@@ -28,7 +28,7 @@ function isCriticalPlant({ isNamed, labels }: Photo): boolean {
 }
 
 function hasDanger({ hazards }: { hazards: Hazard[] }): boolean {
-  return hazards.some(({ severity }) => severity === 'danger');
+  return hazards.some(isDanger);
 }
 
 export function isDangerousPlant({ isNamed, labels }: Photo): boolean {

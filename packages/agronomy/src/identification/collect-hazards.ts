@@ -1,4 +1,4 @@
-import type { Hazard, LawnContext } from '@lawn/contract';
+import { isDanger, type Hazard, type LawnContext } from '@lawn/contract';
 import { findSpeciesByScientificName, getCommonName, getTaxon } from '../catalog/catalog';
 import type { Guide } from '../catalog/schema';
 import { formatText } from '../quantities/format-text';
@@ -12,7 +12,7 @@ const CLOSE_RELATIVE_SHARE = 0.2;
 const MAX_WARNING_COUNT = 3;
 
 function listDangers(guide: Guide): Hazard[] {
-  return guide.hazards.filter(({ severity }) => severity === 'danger');
+  return guide.hazards.filter(isDanger);
 }
 
 /** A photo cannot be trusted to separate such relatives, as hogweed from giant hogweed. */
@@ -56,6 +56,6 @@ export function collectHazards(
     };
   });
   return [...(namedGuide?.hazards ?? []), ...warnings]
-    .sort((first, second) => Number(second.severity === 'danger') - Number(first.severity === 'danger'))
+    .sort((first, second) => Number(isDanger(second)) - Number(isDanger(first)))
     .map(({ severity, text }) => ({ severity, text: formatText(text, location) }));
 }

@@ -1,3 +1,4 @@
+import { isDanger } from '@lawn/contract';
 import { getTaxon } from '../catalog/catalog';
 import type { WeedGuide } from '../catalog/schema';
 import { createUsabilityCheck } from '../herbicides/select-herbicides';
@@ -76,9 +77,7 @@ export function listWeedTasks(lawnMonth: LawnMonth, weedTaxonIds: readonly strin
     const dueWeeds = weeds.filter((_, index) => actions[index] === action);
     if (dueWeeds.length === 0) return [];
     const names = formatPlantNames(dueWeeds, country);
-    const dangerousWeeds = dueWeeds.filter(({ hazards }) =>
-      hazards.some(({ severity }) => severity === 'danger'),
-    );
+    const dangerousWeeds = dueWeeds.filter(({ hazards }) => hazards.some(isDanger));
     const warning =
       dangerousWeeds.length > 0
         ? ` Read the safety warning before you go near ${formatPlantNames(dangerousWeeds, country, 'or')}.`

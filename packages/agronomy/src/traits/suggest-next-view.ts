@@ -1,4 +1,4 @@
-import { LIMITS, type Category } from '@lawn/contract';
+import { isDanger, LIMITS, type Category } from '@lawn/contract';
 import type { CompactCandidate } from '../identification/candidates';
 import { collectHazards } from '../identification/collect-hazards';
 import { isProbablyGrassLike } from './trait-catalog';
@@ -29,7 +29,7 @@ const VIEWS = {
 };
 
 function selectViews({ category, candidates }: ViewQuery): string[] {
-  if (collectHazards(null, candidates).some(({ severity }) => severity === 'danger')) return VIEWS.dangerous;
+  if (collectHazards(null, candidates).some(isDanger)) return VIEWS.dangerous;
   if (category === 'grass') return VIEWS.turf;
   return isProbablyGrassLike(candidates) ? VIEWS.grassLike : VIEWS.broadleaf;
 }

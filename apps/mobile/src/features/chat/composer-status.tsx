@@ -1,3 +1,4 @@
+import { formatNumber } from '@lawn/agronomy';
 import { LIMITS } from '@lawn/contract';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactNode } from 'react';
@@ -6,10 +7,6 @@ import { Icon, layoutStyles, MESSAGES, Row, Text } from '@/ui';
 
 const COUNTER_MIN_LENGTH = 0.8 * LIMITS.chatMessageLength;
 const LOW_QUOTA_COUNT = 3;
-
-function formatCount(count: number): string {
-  return count.toLocaleString('en-GB');
-}
 
 function describeQuota(remainingCount: number): string | undefined {
   if (remainingCount > LOW_QUOTA_COUNT) return undefined;
@@ -45,7 +42,7 @@ export function ComposerStatus({ textLength, isOffline, isEmergency }: ComposerS
       </Text>
       {hasCounter && (
         <Text variant="caption" color={color}>
-          {`${formatCount(textLength)} / ${formatCount(LIMITS.chatMessageLength)}`}
+          {`${formatNumber(textLength)} / ${formatNumber(LIMITS.chatMessageLength)}`}
         </Text>
       )}
     </Row>

@@ -1,9 +1,9 @@
 import { getCommonName, getTaxon, GUIDES, searchCatalog, type Guide, type Taxon } from '@lawn/agronomy';
+import { isDanger } from '@lawn/contract';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { NoMatchingTaxon, TaxonRow } from '@/components/taxon-row';
-import { isDanger } from '@/state/scan-guide';
 import { useSettings } from '@/state/use-settings';
 import { FilterBar, FixedContent, LIST_DRAW_DISTANCE, Screen, SearchField } from '@/ui';
 

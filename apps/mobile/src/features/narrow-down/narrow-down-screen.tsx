@@ -4,6 +4,7 @@ import {
   type TraitOptionId,
   type TraitQuestionId,
 } from '@lawn/agronomy';
+import { isDanger } from '@lawn/contract';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { HazardCards } from '@/components/hazard-cards';
@@ -12,7 +13,7 @@ import type { Scan } from '@/database/records';
 import { observeScan, updateScan } from '@/database/scans';
 import { useServices } from '@/services/services';
 import { useLawnContext } from '@/state/lawn-context';
-import { buildScanGuide, interpretScan, isDanger } from '@/state/scan-guide';
+import { buildScanGuide, interpretScan } from '@/state/scan-guide';
 import { useLiveQuery } from '@/state/use-live-query';
 import { Button, layoutStyles, navigateBack, Row, Screen, ScrollContent, Text } from '@/ui';
 import { OutcomeView } from './outcome-view';

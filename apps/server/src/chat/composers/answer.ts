@@ -1,5 +1,5 @@
 import { capitalizeText, formatPlantNames, formatText, type Guide } from '@lawn/agronomy';
-import type { ChatResponse, Source } from '@lawn/contract';
+import { isDanger, type ChatResponse, type Source } from '@lawn/contract';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
 import { hasCue, splitSentences, splitWords } from '../understanding/words';
@@ -54,7 +54,7 @@ export function formatCapitalizedName(guide: Guide, conversation: Conversation):
 }
 
 export function listDangers({ hazards }: Guide): string[] {
-  return hazards.filter(({ severity }) => severity === 'danger').map(({ text }) => text);
+  return hazards.filter(isDanger).map(({ text }) => text);
 }
 
 export function hasChemicalTerm(text: string): boolean {

@@ -1,4 +1,5 @@
 import { buildPoisonHelp, detectEmergency, formatPoisonHelp, type Emergency } from '@lawn/agronomy';
+import { isDanger } from '@lawn/contract';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
@@ -86,7 +87,7 @@ export function addPlantDanger(answer: Answer, conversation: Conversation): Answ
   if (!conversation.target || getSalience('target', conversation) !== 'focus') return answer;
 
   const dangers = conversation.target.guide.hazards
-    .filter(({ severity }) => severity === 'danger' || mentionsChildOrAnimal(conversation.latest))
+    .filter(isDanger || mentionsChildOrAnimal(conversation.latest))
     .map(({ text }) => takeSentences(text, 1))
     .filter((text) => !answer.paragraphs.join(' ').includes(text));
   return dangers.length > 0

@@ -1,7 +1,6 @@
 import { formatList, listMonthTasks, listPlanMonths, type MonthTask } from '@lawn/agronomy';
-import type { Category, LawnContext } from '@lawn/contract';
+import { isDanger, type Category, type LawnContext } from '@lawn/contract';
 import dayjs from 'dayjs';
-import { isDanger } from '@/state/scan-guide';
 import type { Finding, NextStep, ReportSection } from './report';
 
 const CATEGORY_ORDER: Category[] = ['weed', 'grass', 'other'];

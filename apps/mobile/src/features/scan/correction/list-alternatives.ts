@@ -7,9 +7,9 @@ import {
   type Guide,
   type Taxon,
 } from '@lawn/agronomy';
-import type { LawnContext } from '@lawn/contract';
+import { isDanger, type LawnContext } from '@lawn/contract';
 import type { Scan } from '@/database/records';
-import { isDanger, listScanCandidates } from '@/state/scan-guide';
+import { listScanCandidates } from '@/state/scan-guide';
 
 const MIN_PROBABILITY = 0.02;
 const FEATURE_COUNT = 2;
