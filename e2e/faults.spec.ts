@@ -31,16 +31,18 @@ async function expectStoredScans(page, scanCount, remainingScans = 3 - scanCount
   await expect.poll(() => countStoredPhotos(page)).toBe(2 * scanCount);
 }
 
+// The service worker's precache would use up the quota at an arbitrary moment.
+test.use({ serviceWorkers: 'block' });
+
 for (const [writeName, databaseName, writtenPhotoCount] of [
   ['photo', PHOTO_DATABASE, 0],
   ['database', RECORD_DATABASE, 2],
 ]) {
-  test(`full storage at the ${writeName} write keeps the result and stores nothing`, async ({
-    page,
-    baseURL,
-  }) => {
-    const { fillStorage, freeStorage } = await limitStorage(page, baseURL);
-    async function scanUntilStorageIsFull() {
+  test.describe(`after full storage at the ${writeName} write`, () => {
+    test.beforeEach(async ({ page, baseURL }) => {
+      const { fillStorage, freeStorage } = await limitStorage(page, baseURL);
+      await launchApp(page);
+      await selectAiClient(page, 'Fake: weed');
       const unblockWrites = await blockWrites(page, databaseName);
       await getButton(page, 'Scan').click();
       await chooseGalleryPhoto(page, await createDrawnPhoto());
@@ -50,28 +52,24 @@ for (const [writeName, databaseName, writtenPhotoCount] of [
       await expectHeadings(page, ['Not enough storage', 'Common dandelion', 'Remove']);
       expect(await countStoredPhotos(page)).toBe(0);
       await freeStorage();
-    }
-    await launchApp(page);
-    await selectAiClient(page, 'Fake: weed');
+    });
 
-    await scanUntilStorageIsFull();
-    await getButton(page, 'Back').click();
-    await getButton(page, 'Leave').click();
-    await expectStoredScans(page, 0);
-    // A later write would also store a row that the failed one had left in memory.
-    await selectAiClient(page, 'Fake: grass');
-    await selectAiClient(page, 'Fake: weed');
-    await page.reload();
-    await expectStoredScans(page, 0);
+    test('leaving the result stores nothing', async ({ page }) => {
+      await getButton(page, 'Back').click();
+      await getButton(page, 'Leave').click();
+      await expectStoredScans(page, 0);
+      // A later write would also store a row that the failed one had left in memory.
+      await selectAiClient(page, 'Fake: grass');
+      await page.reload();
+      await expectStoredScans(page, 0);
+    });
 
-    await scanUntilStorageIsFull();
-    // Chromium caches the free space, so the first attempts can still fail.
-    await expect(async () => {
-      if (await getButton(page, 'Save').isVisible()) await getButton(page, 'Save').click();
-      await expect(getVisibleText(page, /^Saved · /)).toBeVisible({ timeout: 5_000 });
-    }).toPass();
-    await page.goto('/');
-    await expectStoredScans(page, 1);
+    test('Save stores the result once', async ({ page }) => {
+      await getButton(page, 'Save').click();
+      await expect(getVisibleText(page, /^Saved · /)).toBeVisible();
+      await page.goto('/');
+      await expectStoredScans(page, 1);
+    });
   });
 }
 

@@ -38,7 +38,10 @@ export async function blockWrites(page, databaseName) {
   return () => transaction.evaluate((value) => value.abort());
 }
 
-/** Call it before the app's first write: Chromium caches the free space, and `fillStorage` must use that up. */
+/**
+ * Call it before the app's first write: Chromium caches the free space, and `fillStorage` must use that up.
+ * `freeStorage` removes the quota, so a test can fill the storage only once.
+ */
 export async function limitStorage(page, origin) {
   const session = await page.context().newCDPSession(page);
   const setQuota = (quotaSize) => session.send('Storage.overrideQuotaForOrigin', { origin, quotaSize });
@@ -56,6 +59,6 @@ export async function limitStorage(page, origin) {
         }
       }, QUOTA_BYTES / 8);
     },
-    freeStorage: () => setQuota(10 * QUOTA_BYTES),
+    freeStorage: () => setQuota(undefined),
   };
 }
