@@ -10,7 +10,7 @@ import { createCard, formatCardText, type GuideContent } from './guide-card';
 import { buildRecognitionLists } from './recognition-lists';
 import { buildUnnamedWeedContent, buildWeedContent } from './weed-guide';
 
-export interface CareGuideQuery {
+interface CareGuideQuery {
   taxonId: string | null;
   /** Used only when the catalog does not know `taxonId`. */
   category: Category;

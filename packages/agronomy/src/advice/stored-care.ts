@@ -31,7 +31,7 @@ function hasHerbicideName(text: string): boolean {
 /** Removes the lawn-specific part of `treat` before storage, because it goes stale when the lawn changes. */
 export function omitHerbicides(care: CareGuide): CareGuide {
   if (!care.treat || !hasHerbicideName(care.treat)) return care;
-  // Only the first line is independent of the lawn.
+  // Only the first line is independent of the lawn's grass.
   const lines = care.treat.split('\n', 1).filter((line) => !hasHerbicideName(line));
   return { ...care, treat: [...lines, READ_LABEL_TEXT].join('\n') };
 }

@@ -79,3 +79,39 @@ it.each(['giant-hogweed', 'water-hemlock', 'hemlock-water-dropwort', 'poison-sum
     expect(guide.recommendedActiveIngredients).toEqual([]);
   },
 );
+
+it.each([
+  ['quackgrass', { ...FESCUE, subdivision: 'CA-ON' }],
+  ['ground-ivy', { subdivision: 'CA-NS' }],
+  ['dallisgrass', { ...FESCUE, country: 'FR' }],
+])('gives no directions for a banned treatment of %s on %j', (taxonId, lawnContext) => {
+  const { treat } = buildGuide(taxonId, lawnContext).care;
+  expect(treat.split('\n')[0]).toMatch(/synthetic weedkillers.*Use the steps under Remove/);
+  expect(treat).not.toMatch(/spray|wipe|paint|dabbing/i);
+});
+
+it('states a general ban before the directions for a permitted active', () => {
+  const guide = buildGuide('dandelion', { ...FESCUE, subdivision: 'CA-ON' });
+  expect(guide.care.treat).toMatch(/^Ontario bans.*\nSpot-spray/);
+  expect(guide.recommendedActiveIngredients).toEqual(['iron HEDTA']);
+});
+
+it('offers spot treatment of a plant that a general ban exempts', () => {
+  const guide = buildGuide('poison-ivy', { ...FESCUE, subdivision: 'CA-ON' });
+  expect(listItemTitles(guide, SPOT_TITLE)).toEqual(['Glyphosate']);
+  expect(listItemTitles(buildGuide('poison-ivy', { ...FESCUE, country: 'FR' }), SPOT_TITLE)).toEqual([]);
+});
+
+it.each(['Cynodon dactylon', 'Cenchrus clandestinus'])(
+  'recommends the usual Australian bindii mix on %s',
+  (name) => {
+    const guide = buildGuide('lawn-burweed', { grassScientificNames: [name], country: 'AU' });
+    expect(guide.recommendedActiveIngredients).toContain('MCPA + bromoxynil');
+  },
+);
+
+it('omits an active that the grass permits only outside the treatment periods', () => {
+  expect(buildGuide('wild-garlic', ST_AUGUSTINE).recommendedActiveIngredients).not.toContain('imazaquin');
+  expect(buildGuide('wild-garlic', BERMUDA).recommendedActiveIngredients).toContain('imazaquin');
+  expect(buildGuide('purple-nutsedge', ST_AUGUSTINE).recommendedActiveIngredients).toContain('imazaquin');
+});

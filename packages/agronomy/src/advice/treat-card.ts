@@ -1,6 +1,8 @@
 import type { Confidence, LawnContext } from '@lawn/contract';
 import type { GrassGuide, WeedGuide } from '../catalog/schema';
+import { findGeneralBan } from '../herbicides/findings';
 import { formatGrassNames, resolveLawnGrasses } from '../herbicides/lawn-grasses';
+import { isSyntheticActive } from '../herbicides/select-herbicides';
 import { HERBICIDE_TIMINGS, listHerbicidePeriods } from '../herbicides/timing';
 import { formatPeriods } from '../regions/format-periods';
 import { createCard, type GuideCard, type GuideContent } from './guide-card';
@@ -26,6 +28,23 @@ function describeSelection(selection: TreatmentOptions, lawnContext: LawnContext
     : `We know of no such weedkiller on sale for home lawns in your country, so ${nextStep}.`;
 }
 
+/** A general ban comes first, and replaces the guide's directions when it leaves no way to follow them. */
+function listParagraphs(
+  { id, control }: WeedGuide | GrassGuide,
+  summary: string,
+  lawnContext: LawnContext,
+): string[] {
+  const actives = HERBICIDE_TIMINGS.flatMap((timing) => control[timing]?.activeIngredients ?? []);
+  if (actives.length === 0) return [control.treat];
+  const ban = findGeneralBan(lawnContext);
+  if (!ban || !actives.some(isSyntheticActive)) return [control.treat, summary];
+  const hasLegalTreatment =
+    !actives.every(isSyntheticActive) || control.requiresContractor || ban.exemptGuideIds?.includes(id);
+  return hasLegalTreatment
+    ? [ban.reason, control.treat, summary]
+    : [`${ban.reason} Use the steps under Remove.`];
+}
+
 type Treatment = { card: GuideCard } & Pick<GuideContent, 'recommendedActiveIngredients' | 'sources'>;
 
 export function buildTreatment(
@@ -33,16 +52,14 @@ export function buildTreatment(
   confidence: Confidence,
   lawnContext: LawnContext,
 ): Treatment {
-  const { control } = guide;
   const selection = selectTreatmentOptions(guide.id, confidence, lawnContext);
   const { recommended, checkLabel, spotOnly, avoid } = selection;
   const summary = confidence === 'low' ? LOW_CONFIDENCE_TEXT : describeSelection(selection, lawnContext);
-  const hasHerbicides = HERBICIDE_TIMINGS.some((timing) => control[timing]);
   const card = createCard(
     {
       id: 'treat',
       section: guide.category === 'grass' ? 'removal' : 'main',
-      paragraphs: [control.treat, ...(hasHerbicides ? [summary] : [])],
+      paragraphs: listParagraphs(guide, summary, lawnContext),
       lists: buildHerbicideLists(selection, (timing) =>
         formatPeriods(listHerbicidePeriods(guide, timing, lawnContext)),
       ),

@@ -1,4 +1,5 @@
 import type { Confidence, LawnContext } from '@lawn/contract';
+import { findGeneralBan } from '../herbicides/findings';
 import { findHerbicides } from '../herbicides/herbicide-catalog';
 import {
   selectHerbicides,
@@ -17,21 +18,23 @@ export function hasAlternative(option: HerbicideOption, alternatives: readonly H
   return option.timings.every((timing) => alternatives.some(({ timings }) => timings.includes(timing)));
 }
 
-function isSpotTreatment({ activeIngredient, causes }: HerbicideOption): boolean {
+function isSpotTreatment({ activeIngredient, causes }: HerbicideOption, isExemptFromBan: boolean): boolean {
   return (
-    causes.every((cause) => cause === 'tolerance') &&
-    findHerbicides(activeIngredient).some(({ kind }) => kind === 'non_selective')
+    causes.every((cause) => cause === 'tolerance' || (cause === 'restriction' && isExemptFromBan)) &&
+    findHerbicides(activeIngredient).some(({ spotTreatment }) => spotTreatment)
   );
 }
 
 export function selectTreatmentOptions(
-  taxonId: string,
+  guideId: string,
   confidence: Confidence,
   lawnContext: LawnContext,
 ): TreatmentOptions {
-  const selection = selectHerbicides({ taxonId, confidence, lawnContext });
+  const selection = selectHerbicides({ taxonId: guideId, confidence, lawnContext });
   const usable = [...selection.recommended, ...selection.checkLabel];
-  const spotOnly = confidence === 'low' ? [] : selection.avoid.filter(isSpotTreatment);
+  const isExemptFromBan = findGeneralBan(lawnContext)?.exemptGuideIds?.includes(guideId) ?? false;
+  const spotOnly =
+    confidence === 'low' ? [] : selection.avoid.filter((option) => isSpotTreatment(option, isExemptFromBan));
   // A reader with no alternative may import an unavailable active, so one that injures the lawn keeps its warning.
   const needsWarning = (option: HerbicideOption): boolean =>
     !option.causes.includes('availability') ||

@@ -10,6 +10,8 @@ const rangeSchema = z
   .refine(({ min, max }) => min <= max, 'min exceeds max');
 const periodsSchema = z.array(seasonPeriodSchema).min(1);
 
+export const growthSeasonSchema = z.enum(['cool', 'warm']);
+
 const nameFields = {
   /** Stored with scans: an id is never renamed or removed. */
   id: idSchema,
@@ -67,7 +69,7 @@ const guideFields = {
 const grassGuideSchema = z.strictObject({
   ...guideFields,
   category: z.literal('grass'),
-  growthSeason: z.enum(['cool', 'warm']),
+  growthSeason: growthSeasonSchema,
   summary: textSchema,
   mowHeightMm: rangeSchema,
   regionalMowHeightMm: z.partialRecord(regionSchema, rangeSchema).optional(),

@@ -4,7 +4,14 @@ import type { GrassGuide } from '../catalog/schema';
 import { isInJurisdiction } from '../regions/jurisdiction';
 import { GENERAL_RESTRICTIONS } from './herbicide-catalog';
 import { isLawnKnown, resolveLawnGrasses } from './lawn-grasses';
-import { marketSchema, type Herbicide, type Market, type Tolerance } from './schema';
+import {
+  marketSchema,
+  type GeneralRestriction,
+  type Herbicide,
+  type Market,
+  type Restriction,
+  type Tolerance,
+} from './schema';
 
 export type VerdictLevel = 'recommended' | 'check_label' | 'avoid';
 export type VerdictCause =
@@ -39,6 +46,10 @@ function getVerdictLevel({ rating, sourceIds }: Pick<Tolerance, 'rating' | 'sour
   return rating === 'safe' && sourceIds.length > 0 ? 'recommended' : 'check_label';
 }
 
+function isRestrictionApplicable({ jurisdictions }: Restriction, lawnContext: LawnContext): boolean {
+  return !jurisdictions || isInJurisdiction(lawnContext, jurisdictions);
+}
+
 function assessGrass(herbicide: Herbicide, grass: GrassGuide, lawnContext: LawnContext): Finding[] {
   const regionalRows = herbicide.regionalTolerance?.filter((row) =>
     isInJurisdiction(lawnContext, row.jurisdictions),
@@ -52,10 +63,19 @@ function assessGrass(herbicide: Herbicide, grass: GrassGuide, lawnContext: LawnC
   return rows.map((row) => ({ ...row, verdict: getVerdictLevel(row), cause: 'tolerance', grass }));
 }
 
+/** Returns the law that bans all synthetic herbicides at the location of `lawnContext`, if there is one. */
+export function findGeneralBan(lawnContext: LawnContext): GeneralRestriction | undefined {
+  return GENERAL_RESTRICTIONS.find(
+    (row) => row.rating === 'unsafe' && isRestrictionApplicable(row, lawnContext),
+  );
+}
+
 function assessTolerance(herbicide: Herbicide, lawnContext: LawnContext): Finding[] {
   if (herbicide.kind === 'non_selective') {
     const { reason = 'It kills any lawn grass that it touches.', sourceIds } = herbicide.tolerance[0] ?? {};
-    return [{ verdict: 'avoid', cause: 'tolerance', reason, sourceIds }];
+    const { spotTreatment } = herbicide;
+    const suffix = spotTreatment && !findGeneralBan(lawnContext) ? ` ${spotTreatment}` : '';
+    return [{ verdict: 'avoid', cause: 'tolerance', reason: reason + suffix, sourceIds }];
   }
   const findings = resolveLawnGrasses(lawnContext).flatMap((grass) =>
     assessGrass(herbicide, grass, lawnContext),
@@ -66,9 +86,9 @@ function assessTolerance(herbicide: Herbicide, lawnContext: LawnContext): Findin
 }
 
 function assessRestrictions(herbicide: Herbicide, lawnContext: LawnContext): Finding[] {
-  const generalRows = GENERAL_RESTRICTIONS.filter(({ scope }) => scope === 'all' || herbicide.isSynthetic);
+  const generalRows = herbicide.isSynthetic ? GENERAL_RESTRICTIONS : [];
   const findings = [...herbicide.restrictions, ...generalRows]
-    .filter(({ jurisdictions }) => !jurisdictions || isInJurisdiction(lawnContext, jurisdictions))
+    .filter((row) => isRestrictionApplicable(row, lawnContext))
     .map((row): Finding => ({ ...row, verdict: getVerdictLevel(row), cause: 'restriction' }));
   if (lawnContext.country) return findings;
   // With no country, a national ban on this active cannot be ruled out.

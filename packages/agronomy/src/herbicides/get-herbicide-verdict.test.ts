@@ -94,6 +94,21 @@ describe('location', () => {
   });
 });
 
+describe('precautions', () => {
+  const getPrecautionText = (name, lawnContext) =>
+    getHerbicideVerdict(name, lawnContext).precautions.join(' ');
+
+  it('rules out winter use of imazaquin only on St. Augustinegrass', () => {
+    expect(getPrecautionText('imazaquin', ST_AUGUSTINE)).toContain('winter');
+    expect(getPrecautionText('imazaquin', { grassScientificNames: ['Zoysia'] })).not.toContain('winter');
+  });
+
+  it('warns of other ingredients only for a single active', () => {
+    expect(getPrecautionText('dicamba', FESCUE)).toContain('sold mixed');
+    expect(getPrecautionText('MCPA + dicamba', FESCUE)).not.toContain('sold mixed');
+  });
+});
+
 describe('seeding', () => {
   it.each([
     ['dicamba', '2027-03-07', 'avoid'],

@@ -11,8 +11,9 @@ import {
   type VerdictCause,
   type VerdictLevel,
 } from './findings';
-import { findHerbicides, getPrecautions, getSources } from './herbicide-catalog';
-import { formatGrassNames, resolveLawnGrasses } from './lawn-grasses';
+import { findHerbicides, getSources } from './herbicide-catalog';
+import { formatGrassNames } from './lawn-grasses';
+import { listApplicablePrecautions } from './precautions';
 import type { Herbicide } from './schema';
 
 export interface HerbicideVerdict {
@@ -88,10 +89,7 @@ export function getHerbicideVerdict(activeIngredient: string, lawnContext?: Lawn
   const causes = [...new Set(decisiveFindings.map(({ cause }) => cause))];
   const statedFindings = decisiveFindings.filter((finding) => !isRedundant(finding, decisiveFindings));
   const usableHerbicides = verdict === 'avoid' ? [] : herbicides;
-  const growthSeasons = resolveLawnGrasses(context).map(({ growthSeason }) => growthSeason);
-  const precautions = getPrecautions(usableHerbicides).filter(
-    ({ growthSeason }) => !growthSeason || growthSeasons.includes(growthSeason),
-  );
+  const precautions = listApplicablePrecautions(usableHerbicides, context);
   return {
     activeIngredient: [...herbicides.map(({ name }) => name), ...unknownNames].join(' + '),
     verdict,

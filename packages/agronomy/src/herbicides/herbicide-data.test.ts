@@ -62,6 +62,14 @@ it('has no dangling or unused source or precaution', () => {
   );
 });
 
+it('names only existing guides in exemptions and precautions', () => {
+  const exemptGuideIds = GENERAL_RESTRICTIONS.flatMap((row) => row.exemptGuideIds ?? []);
+  expect(GUIDES.map(({ id }) => id)).toEqual(expect.arrayContaining(exemptGuideIds));
+  expect(grassIds).toEqual(
+    expect.arrayContaining(Object.values(precautions).flatMap((row) => row.grassIds ?? [])),
+  );
+});
+
 it('names no brand in displayed text', () => {
   const displayedText = [
     ...HERBICIDES.flatMap(listRows).map(({ reason }) => reason),

@@ -1,7 +1,9 @@
 import { sourceSchema } from '@lawn/contract';
 import { z } from 'zod';
+import { growthSeasonSchema } from '../catalog/schema';
 import { catalogTextSchema as textSchema } from '../quantities/format-text';
 import { jurisdictionSchema } from '../regions/jurisdiction';
+import { seasonPeriodSchema } from '../regions/season';
 
 /** Keys of data/herbicides/sources.json. Empty means that the statement is unsourced. */
 const sourceIdsSchema = z.array(z.string());
@@ -27,12 +29,21 @@ const restrictionSchema = z.strictObject({
   sourceIds: sourceIdsSchema,
 });
 
-export const generalRestrictionSchema = restrictionSchema.extend({ scope: z.enum(['synthetic', 'all']) });
+/** Applies to every synthetic active. */
+export const generalRestrictionSchema = restrictionSchema.extend({
+  /** Plants that may still be spot-treated with a non-selective active under an `unsafe` rating. */
+  exemptGuideIds: z.array(z.string()).optional(),
+});
 
 export const precautionSchema = z.strictObject({
   text: textSchema,
   /** Limits the precaution to lawns that have a grass of this growth season. */
-  growthSeason: z.enum(['cool', 'warm']).optional(),
+  growthSeason: growthSeasonSchema.optional(),
+  /** Limits the precaution to lawns that have one of these grasses. */
+  grassIds: grassIdsSchema.optional(),
+  /** The only periods of use. The active is not offered for a plant that is treated in none of them. */
+  permittedPeriods: z.array(seasonPeriodSchema).min(1).optional(),
+  isOmittedForMixes: z.literal(true).optional(),
   sourceIds: sourceIdsSchema,
 });
 
@@ -44,6 +55,8 @@ export const herbicideSchema = z.strictObject({
   /** Recognised in input and never displayed. A brand listed under several actives names their mix. */
   brandNames: z.array(z.string()),
   kind: z.enum(['broadleaf', 'grass', 'broad_spectrum', 'sedge', 'moss', 'pre_emergent', 'non_selective']),
+  /** How to use a non-selective active in a lawn. It follows the tolerance reason, except under a ban. */
+  spotTreatment: textSchema.optional(),
   isSynthetic: z.boolean(),
   /** Where a homeowner can buy it for use on or in a lawn. */
   markets: z.array(marketSchema),
@@ -65,5 +78,6 @@ export const herbicideSchema = z.strictObject({
 export type Herbicide = z.infer<typeof herbicideSchema>;
 export type Market = z.infer<typeof marketSchema>;
 export type Tolerance = z.infer<typeof toleranceSchema>;
+export type Restriction = z.infer<typeof restrictionSchema>;
 export type GeneralRestriction = z.infer<typeof generalRestrictionSchema>;
 export type Precaution = z.infer<typeof precautionSchema>;

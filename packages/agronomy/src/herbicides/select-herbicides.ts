@@ -5,6 +5,7 @@ import { listFindings, type VerdictLevel } from './findings';
 import { getHerbicideVerdict, type HerbicideVerdict } from './get-herbicide-verdict';
 import { HERBICIDES } from './herbicide-catalog';
 import { isLawnKnown, resolveLawnGrasses } from './lawn-grasses';
+import { listApplicablePrecautions } from './precautions';
 import type { Herbicide } from './schema';
 import { HERBICIDE_TIMINGS, type HerbicideTiming } from './timing';
 
@@ -52,6 +53,11 @@ function getRatedComponents(activeIngredient: string): Herbicide[] | undefined {
   return components.every((component) => component !== undefined) ? components : undefined;
 }
 
+/** True when any part of a guide's active or mix is synthetic. */
+export function isSyntheticActive(activeIngredient: string): boolean {
+  return getRatedComponents(activeIngredient)?.some(({ isSynthetic }) => isSynthetic) ?? false;
+}
+
 /** Returns a memoised predicate: true when no rule excludes a guide's active. It formats no text. */
 export function createUsabilityCheck(lawnContext: LawnContext): (activeIngredient: string) => boolean {
   const resultCache = new Map<Herbicide, boolean>();
@@ -65,12 +71,27 @@ export function createUsabilityCheck(lawnContext: LawnContext): (activeIngredien
   return (activeIngredient) => getRatedComponents(activeIngredient)?.every(isUsable) ?? false;
 }
 
+/** Omits an active that has no tolerance table, or that the lawn permits in none of `use.periods`. */
+function listTimingActives(use: Control[HerbicideTiming], lawnContext: LawnContext = {}): string[] {
+  if (!use) return [];
+  return use.activeIngredients.filter((name) => {
+    const components = getRatedComponents(name);
+    return (
+      components &&
+      listApplicablePrecautions(components, lawnContext).every(
+        ({ permittedPeriods }) => permittedPeriods?.some((period) => use.periods.includes(period)) ?? true,
+      )
+    );
+  });
+}
+
 /** Sorts the actives that kill a plant by their verdict for the lawn, keeping the guide's best-first order. */
 export function selectHerbicides(query: HerbicideQuery): HerbicideSelection {
   const control = getControl(query);
-  const listActives = (timing: HerbicideTiming): string[] => control?.[timing]?.activeIngredients ?? [];
+  const listActives = (timing: HerbicideTiming): string[] =>
+    listTimingActives(control?.[timing], query.lawnContext);
   const timings = listTimingsByPriority(query);
-  const options = [...new Set(timings.flatMap(listActives))].filter(getRatedComponents).map((name) => ({
+  const options = [...new Set(timings.flatMap(listActives))].map((name) => ({
     ...getHerbicideVerdict(name, query.lawnContext),
     timings: timings.filter((timing) => listActives(timing).includes(name)),
   }));
