@@ -1,15 +1,7 @@
 import { formatQuantity } from '../quantities/format-quantity';
-import { listFertilizerRules } from '../regions/fertilizer-rules';
-import type { SeasonPeriod } from '../regions/season';
 import { isNearSeeding, type GrowthStage, type LawnMonth } from './lawn-month';
-import { getNitrogenRate, getWeeklyWaterMm, type GrowthSeason } from './lawn-profile';
+import { getWeeklyWaterMm } from './lawn-profile';
 import type { MonthTask } from './schema';
-
-const DEFAULT_FEEDING_PERIODS: Record<GrowthSeason | 'unknown', SeasonPeriod[]> = {
-  cool: ['late_spring', 'early_autumn'],
-  warm: ['late_spring', 'mid_summer'],
-  unknown: ['late_spring', 'early_autumn'],
-};
 
 export function listMowingTasks(lawnMonth: LawnMonth): MonthTask[] {
   const { targets, stage, climate, lawnContext } = lawnMonth;
@@ -44,22 +36,4 @@ export function listWateringTasks(lawnMonth: LawnMonth): MonthTask[] {
   const depth = formatQuantity({ min: getWeeklyWaterMm(lawnMonth), unit: 'mm' }, lawnContext.units);
   const text = `When footprints stay visible, give ${depth} of water a week, rain included, in one or two morning soakings.`;
   return [{ id: 'water', kind: 'water', title: 'Water in dry spells', text }];
-}
-
-export function listFeedingTasks(lawnMonth: LawnMonth): MonthTask[] {
-  const { primaryGrass, growthSeason, period, stage, month, lawnContext } = lawnMonth;
-  const periods = primaryGrass?.feedingPeriods ?? DEFAULT_FEEDING_PERIODS[growthSeason ?? 'unknown'];
-  // Nitrogen just before dormancy exposes warm-season grass to winterkill.
-  const isOutOfSeason = stage === 'dormant' || (stage === 'slowing' && growthSeason === 'warm');
-  if (!periods.includes(period) || isOutOfSeason || isNearSeeding(lawnMonth, 1, 0)) return [];
-  const rules = listFertilizerRules(lawnContext);
-  const ban = rules.find(({ bannedMonths }) => bannedMonths.includes(month));
-  if (ban) return [{ id: 'fertilizer-ban', kind: 'other', title: 'Skip this month’s feed', text: ban.text }];
-  const rate = formatQuantity({ min: getNitrogenRate(lawnMonth), unit: 'g/m2' }, lawnContext.units);
-  const sentences = [
-    `If the grass is green and growing, spread up to ${rate.replace(' per ', ' of nitrogen per ')} and water it in.`,
-    ...(!primaryGrass || isNearSeeding(lawnMonth, 4, 3) ? ['Use a plain feed, not weed-and-feed.'] : []),
-    ...rules.map(({ text }) => text),
-  ];
-  return [{ id: 'feed', kind: 'feed', title: 'Feed the lawn', text: sentences.join(' ') }];
 }

@@ -1,5 +1,5 @@
 import type { Climate, LawnContext } from '@lawn/contract';
-import { getRegion } from '../regions/region';
+import type { Region } from '../regions/region';
 import { getSeasonPeriod, seasonPeriodSchema, type SeasonPeriod } from '../regions/season';
 import { createLawnProfile, type GrowthSeason, type LawnProfile } from './lawn-profile';
 
@@ -24,14 +24,18 @@ const GROWING_SEASONS: Record<GrowthSeason, Record<Climate, [SeasonPeriod, Seaso
   },
 };
 
+/** Maritime winters are mild, so the growing season is as long as that of the next warmer climate. */
+const MARITIME_CLIMATES: Partial<Record<Region, Partial<Record<Climate, Climate>>>> = {
+  britain: { cool: 'transition' },
+  australia: { cool: 'transition', transition: 'warm' },
+};
+
 function getGrowthStage(
-  { growthSeason = 'cool', climate, lawnContext }: LawnProfile,
+  { growthSeason = 'cool', climate, region }: LawnProfile,
   period: SeasonPeriod,
 ): GrowthStage {
-  const region = getRegion(lawnContext.country);
-  // Maritime winters are mild, so growth starts as early as in the transition zone.
-  const isMaritime = climate === 'cool' && (region === 'britain' || region === 'australia');
-  const growingSeason = GROWING_SEASONS[growthSeason][isMaritime ? 'transition' : climate];
+  const growingSeason =
+    GROWING_SEASONS[growthSeason][(region && MARITIME_CLIMATES[region]?.[climate]) ?? climate];
   if (growingSeason) {
     const [firstPeriod, lastPeriod] = growingSeason;
     const getIndex = (value: SeasonPeriod): number => seasonPeriodSchema.options.indexOf(value);

@@ -6,6 +6,7 @@ import { MILLIMETRES_PER_INCH, POUND_RATE_GRAMS_PER_M2 } from '../quantities/uni
 import { getDefaultClimate } from '../regions/countries';
 import { listFertilizerRules } from '../regions/fertilizer-rules';
 import { resolveLocation } from '../regions/jurisdiction';
+import { getRegion, type Region } from '../regions/region';
 
 export type GrowthSeason = GrassGuide['growthSeason'];
 
@@ -16,6 +17,7 @@ export interface LawnProfile {
   primaryGrass?: GrassGuide;
   targets?: CareTargets;
   climate: Climate;
+  region?: Region;
   /** Undefined for an unknown grass in a climate where both kinds grow. */
   growthSeason?: GrowthSeason;
 }
@@ -24,7 +26,7 @@ const DEFAULT_WEEKLY_WATER_MM = 25;
 const QUARTER_INCH_MM = MILLIMETRES_PER_INCH / 4;
 const NITROGEN_RATE_STEP = POUND_RATE_GRAMS_PER_M2 / 10;
 /** Absorbs the rounding of annual totals that were converted from whole pounds. */
-const ROUNDING_TOLERANCE = 1.02;
+export const ROUNDING_TOLERANCE = 1.025;
 
 export function createLawnProfile(context?: LawnContext): LawnProfile {
   const lawnContext = resolveLocation(context);
@@ -38,6 +40,7 @@ export function createLawnProfile(context?: LawnContext): LawnProfile {
     primaryGrass,
     targets: primaryGrass && getCareTargets(grasses, lawnContext),
     climate,
+    region: getRegion(lawnContext.country),
     growthSeason: primaryGrass?.growthSeason ?? (climate === 'transition' ? undefined : climate),
   };
 }

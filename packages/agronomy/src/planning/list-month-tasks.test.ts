@@ -8,6 +8,7 @@ import { listMonthTasks } from '.';
 
 const MONTHS = Array.from({ length: 12 }, (_, index) => index + 1);
 const FESCUE = { grassScientificNames: ['Festuca arundinacea'], subdivision: 'US-NC', units: 'imperial' };
+const RYEGRASS = { grassScientificNames: ['Lolium perenne'] };
 const ST_AUGUSTINE = { grassScientificNames: ['Stenotaphrum secundatum'] };
 
 const listDueMonths = (taskId, lawnContext, weedTaxonIds) =>
@@ -62,8 +63,29 @@ it('feeds by grass and hemisphere', () => {
 
 it('replaces a feed with the ban that applies', () => {
   const lawn = { ...ST_AUGUSTINE, subdivision: 'US-FL' };
-  expect(listDueMonths('feed', lawn)).toEqual([5]);
+  expect(listDueMonths('feed', lawn)).toEqual([5, 10]);
   expect(listDueMonths('fertilizer-ban', lawn)).toEqual([6, 8, 9]);
+});
+
+it('defers no banned feed when the legal ones reach the annual minimum', () => {
+  const lawn = { grassScientificNames: ['Eremochloa ophiuroides'], subdivision: 'US-FL' };
+  expect(listDueMonths('feed', lawn)).toEqual([5]);
+});
+
+it('uses a low-nitrogen feed in a British autumn', () => {
+  const lawnContext = { ...RYEGRASS, country: 'GB', units: 'metric' };
+  expect(findTask('feed', { lawnContext, month: 4 }).text).toContain('4.9 g of nitrogen');
+  expect(findTask('feed', { lawnContext, month: 10 }).text).toContain('low-nitrogen');
+});
+
+it('schedules no preventer while the ground can be frozen', () => {
+  expect(listDueMonths('prevent-weeds', { ...FESCUE, subdivision: 'US-MN' }, ['crabgrass'])).toEqual([4]);
+});
+
+it('follows the mild winters of Australia and New Zealand', () => {
+  expect(listDueMonths('treat-weeds', { ...RYEGRASS, country: 'NZ' }, ['lawn-burweed'])).toEqual([6, 7, 8]);
+  const kikuyu = { grassScientificNames: ['Cenchrus clandestinus'], subdivision: 'AU-VIC' };
+  expect(listDueMonths('mow', kikuyu)).toEqual([1, 2, 3, 4, 5, 9, 10, 11, 12]);
 });
 
 it('shortens the mowing season of a warm-season grass in a cool climate', () => {

@@ -1,8 +1,8 @@
 import type { LawnContext } from '@lawn/contract';
 import seasonalTaskFile from '../../data/planning/seasonal-tasks.json';
 import { formatText } from '../quantities/format-text';
-import { getRegion } from '../regions/region';
-import { listFeedingTasks, listMowingTasks, listWateringTasks } from './care-tasks';
+import { listMowingTasks, listWateringTasks } from './care-tasks';
+import { listFeedingTasks } from './feeding-tasks';
 import { createLawnMonth, isNearSeeding, type LawnMonth } from './lawn-month';
 import type { MonthTask, SeasonalTask } from './schema';
 import { listSeedingTasks } from './seeding-tasks';
@@ -33,12 +33,12 @@ function meetsCondition<Value>(
 }
 
 function isTaskDue(task: SeasonalTask, lawnMonth: LawnMonth): boolean {
-  const { period, climate, growthSeason, grasses, lawnContext } = lawnMonth;
+  const { period, climate, region, growthSeason, grasses, lawnContext } = lawnMonth;
   return (
     task.periods.includes(period) &&
     (!task.growthSeason || task.growthSeason === growthSeason) &&
     meetsCondition(task.climates, climate) &&
-    meetsCondition(task.regions, getRegion(lawnContext.country)) &&
+    meetsCondition(task.regions, region) &&
     meetsCondition(task.sunExposures, lawnContext.sunExposure) &&
     (!task.grassIds || grasses.some(({ id }) => meetsCondition(task.grassIds, id))) &&
     // Coring tears out grass in its first season.

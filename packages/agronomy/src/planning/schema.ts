@@ -1,5 +1,6 @@
 import { climateSchema, sunExposureSchema } from '@lawn/contract';
 import { z } from 'zod';
+import { growthSeasonSchema } from '../catalog/schema';
 import { catalogTextSchema } from '../quantities/format-text';
 import { regionSchema } from '../regions/region';
 import { seasonPeriodSchema } from '../regions/season';
@@ -15,7 +16,7 @@ const monthTaskSchema = z.strictObject({
 /** A task with fixed text. It is due when the lawn meets every condition that is present. */
 export const seasonalTaskSchema = monthTaskSchema.extend({
   periods: z.array(seasonPeriodSchema).min(1),
-  growthSeason: z.enum(['cool', 'warm']).optional(),
+  growthSeason: growthSeasonSchema.optional(),
   climates: z.array(climateSchema).optional(),
   regions: z.array(regionSchema).optional(),
   sunExposures: z.array(sunExposureSchema).optional(),

@@ -15,7 +15,7 @@ const WEED_ACTIONS = {
   prevent: {
     verb: 'Prevent',
     formatAdvice: (names: string) =>
-      `A weed preventer works on ${names} only before the seed sprouts. Check the scan’s Treat card and the product label first.`,
+      `A weed preventer works on ${names} only before the seed sprouts. Most also stop grass seed, so skip it if you will sow within four months. Check the scan’s Treat card and the product label first.`,
   },
   treat: {
     verb: 'Tackle',
@@ -37,9 +37,14 @@ const SEEDING_MARGINS: Record<HerbicideTiming, [before: number, after: number]> 
 };
 
 function listDueActives(weed: WeedGuide, timing: HerbicideTiming, lawnMonth: LawnMonth): string[] {
-  const { lawnContext, period, stage, growthSeason } = lawnMonth;
+  const { lawnContext, climate, period, stage, growthSeason } = lawnMonth;
+  const periods = listHerbicidePeriods(weed, timing, lawnContext);
+  // The ground can still be frozen, so a treatment that also suits the next month is deferred.
+  const isDeferred =
+    climate === 'cool' && stage === 'dormant' && period === 'early_spring' && periods.includes('mid_spring');
   const isDue =
-    listHerbicidePeriods(weed, timing, lawnContext).includes(period) &&
+    periods.includes(period) &&
+    !isDeferred &&
     !isNearSeeding(lawnMonth, ...SEEDING_MARGINS[timing]) &&
     // Warm-season turf is most easily injured as it leaves dormancy.
     !(timing === 'postEmergent' && stage === 'green_up' && growthSeason === 'warm');
@@ -51,13 +56,15 @@ function getWeedAction(
   lawnMonth: LawnMonth,
   isUsable: (activeIngredient: string) => boolean,
 ): WeedAction | undefined {
-  const { climate, stage, period } = lawnMonth;
+  const { climate, region, stage, period } = lawnMonth;
   if (weed.control.requiresContractor)
     return weed.control.removalPeriods.includes(period) ? 'hire' : undefined;
-  if (climate === 'cool' && period.endsWith('winter')) return undefined;
+  // In Tasmania and New Zealand, weeds grow and are treated through the winter.
+  const hasColdWinter = climate === 'cool' && region !== 'australia';
+  if (hasColdWinter && period.endsWith('winter')) return undefined;
   if (weed.lifeCycle !== 'perennial' && listDueActives(weed, 'preEmergent', lawnMonth).some(isUsable))
     return 'prevent';
-  if (climate === 'cool' && stage === 'dormant') return undefined;
+  if (hasColdWinter && stage === 'dormant') return undefined;
   if (listDueActives(weed, 'postEmergent', lawnMonth).some(isUsable)) return 'treat';
   return weed.control.removalPeriods.includes(period) && !isNearSeeding(lawnMonth, 0, 1)
     ? 'remove'
