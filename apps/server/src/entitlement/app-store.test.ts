@@ -130,6 +130,16 @@ test.each([
   expect(body.error.code).toBe(code);
 });
 
+test.each([4040002, 4040003, 4040004, 4040006])(
+  'status 404 with errorCode %i is an outage',
+  async (errorCode) => {
+    const { body } = await validatePurchase({
+      handleRequest: (response) => sendJson(response, 404, { errorCode }),
+    });
+    expect(body.error.code).toBe('upstream_unavailable');
+  },
+);
+
 test('a dropped store connection is an outage', async () => {
   const { body } = await validatePurchase({ handleRequest: (response) => response.destroy() });
   expect(body.error.code).toBe('upstream_unavailable');

@@ -1,4 +1,5 @@
 import {
+  APIError,
   APIException,
   AppStoreServerAPIClient,
   Environment,
@@ -53,6 +54,14 @@ const STATUS_BY_CODE: Record<number, Subscription['status']> = {
   [Status.BILLING_GRACE_PERIOD]: 'grace',
   [Status.REVOKED]: 'revoked',
 };
+
+/** These arrive with HTTP 404, but concern the app record or are retryable, so they invalidate no purchase. */
+const INCONCLUSIVE_API_ERRORS: readonly APIException['apiError'][] = [
+  APIError.ACCOUNT_NOT_FOUND_RETRYABLE,
+  APIError.APP_NOT_FOUND,
+  APIError.APP_NOT_FOUND_RETRYABLE,
+  APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND_RETRYABLE,
+];
 
 function createGateway(
   { bundleId, appId, issuerId, keyId, privateKey, rootCertificates }: AppStoreCredentials,
@@ -147,7 +156,9 @@ export function createAppStoreFetcher(
       if (!isPremiumProduct(productId) || !originalTransactionId) throw createUnknownProductError();
       return fetchCurrentState(gateway, originalTransactionId).catch((error: unknown) => {
         if (error instanceof ApiError) throw error;
-        throw createStoreError(STORE_NAME, error instanceof APIException ? error.httpStatusCode : undefined);
+        const isConclusive =
+          error instanceof APIException && !INCONCLUSIVE_API_ERRORS.includes(error.apiError);
+        throw createStoreError(STORE_NAME, isConclusive ? error.httpStatusCode : undefined);
       });
     }
     throw new ApiError('invalid_receipt', 'purchaseToken is from neither Production nor Sandbox.');
