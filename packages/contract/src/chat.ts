@@ -8,7 +8,7 @@ export type Source = z.infer<typeof sourceSchema>;
 const questionSchema = z.string().trim().min(1).max(LIMITS.chatMessageLength);
 const answerSchema = z.string().trim().min(1).max(LIMITS.chatAnswerLength);
 
-export const chatMessageSchema = z.discriminatedUnion('role', [
+const chatMessageSchema = z.discriminatedUnion('role', [
   z.object({ role: z.literal('user'), text: questionSchema }),
   z.object({ role: z.literal('assistant'), text: answerSchema }),
 ]);

@@ -12,7 +12,6 @@ export const unclearReasonSchema = z.enum(['blurred', 'dark', 'overexposed', 'to
 export type UnclearReason = z.infer<typeof unclearReasonSchema>;
 
 export const lawnConditionSchema = z.enum(['patchy']);
-export type LawnCondition = z.infer<typeof lawnConditionSchema>;
 
 /** Grasses have the first five fields. Weeds have the last three, and the first three as prevention. */
 export const careGuideSchema = z

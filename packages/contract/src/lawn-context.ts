@@ -1,6 +1,7 @@
 import { z } from 'zod';
+import { LIMITS } from './limits';
 
-export const unitsSchema = z.enum(['imperial', 'metric']);
+const unitsSchema = z.enum(['imperial', 'metric']);
 export type Units = z.infer<typeof unitsSchema>;
 
 export const climateSchema = z.enum(['cool', 'transition', 'warm']);
@@ -31,7 +32,7 @@ export const lawnContextSchema = z.object({
   units: unitsSchema.optional().describe('Absent means that quantities are given in both systems.'),
   localDate: z.iso.date().optional(),
   seedingDate: z.iso.date().optional().describe('Date of recent or planned seeding.'),
-  areaSquareMetres: z.number().positive().optional(),
+  areaSquareMetres: z.number().positive().max(LIMITS.lawnAreaSquareMeters).optional(),
   sunExposure: sunExposureSchema.optional(),
 });
 export type LawnContext = z.infer<typeof lawnContextSchema>;

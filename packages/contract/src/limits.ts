@@ -10,6 +10,7 @@ export const LIMITS = {
   imagePixels: 50_000_000,
   requestTimeoutMs: 30_000,
   busyRetryDelayMs: 2_000,
+  lawnAreaSquareMeters: 1_000_000,
   noteLength: 2_000,
   chatMessageLength: 1_000,
   chatAnswerLength: 6_000,

@@ -19,6 +19,13 @@ test('answers with JSON by default', async () => {
   expect(answerQuestion.mock.calls[0][0]).toEqual({ ...CHAT_REQUEST, lawnContext: { country: 'GB' } });
 });
 
+test('rejects a lawn area above the limit', async () => {
+  const { post, answerQuestion } = await createTestApp();
+  const response = await post('/chat', { ...CHAT_REQUEST, lawnContext: { areaSquareMetres: 1e308 } });
+  expect(response.json().error.message).toMatch(/^lawnContext\.areaSquareMetres: /);
+  expect(answerQuestion).not.toHaveBeenCalled();
+});
+
 test.each([
   ['done', async () => CHAT_RESPONSE, CHAT_RESPONSE],
   [

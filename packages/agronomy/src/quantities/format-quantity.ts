@@ -52,7 +52,7 @@ export type MetricUnit = keyof typeof IMPERIAL_UNITS;
 
 const METRIC_SUFFIXES: Partial<Record<MetricUnit, string>> = { m2: ' m²', 'g/m2': ' g per m²', C: '°C' };
 
-export interface Quantity {
+interface Quantity {
   min: number;
   max?: number;
   unit: MetricUnit;

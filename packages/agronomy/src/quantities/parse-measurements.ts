@@ -1,4 +1,4 @@
-import type { Units } from '@lawn/contract';
+import { LIMITS, type Units } from '@lawn/contract';
 import { createFailure, normalizeQuantityText, parseMeasurement, type ParseResult } from './parse-quantity';
 import { METRES_PER_FOOT, MILLIMETRES_PER_INCH, SQUARE_METRES_PER_SQUARE_FOOT } from './unit-factors';
 
@@ -27,7 +27,6 @@ const DURATION_UNITS: UnitTable = [
 const SQUARED_UNIT = /^(?:square|sq)(.+)$|^(.+?)(?:2|sq|squared)$/;
 const TRAILING_UNIT = /[a-z'’]+(?=\.?$)/;
 const FERTILIZER_GRADE = /^(?:npk:? ?)?([\d.,]+)(?:(?: ?[-:] ?| )[\d.,]+){2}$/;
-const MAX_AREA_SQUARE_METRES = 1_000_000;
 /** Urea, the most concentrated solid fertiliser. */
 const MAX_NITROGEN_PERCENT = 46;
 
@@ -69,7 +68,7 @@ export function parseArea(text: string, units: Units): ParseResult {
           (unit) => findAreaFactor(unit || `${lengthUnit}2`),
           'Give the area in sq ft, m², acres or hectares.',
         );
-  return result.success && result.value > MAX_AREA_SQUARE_METRES
+  return result.success && result.value > LIMITS.lawnAreaSquareMeters
     ? createFailure('That is too large for a lawn. Check the number and its unit.')
     : result;
 }
