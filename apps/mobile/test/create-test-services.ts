@@ -1,3 +1,4 @@
+import { toByteArray } from 'base64-js';
 import { createDatabase } from '@/database/create-database';
 import { createId } from '@/database/create-id';
 import { buildScan, saveScan } from '@/database/scans';
@@ -9,7 +10,9 @@ import { API_URL } from './mock-backend';
 /** An 8 × 8 px green JPEG. */
 export const JPEG_BASE64 =
   '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0oMCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCj/wAARCAAIAAgDASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAX/xAAUEAEAAAAAAAAAAAAAAAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAABQb/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwCAAATL/9k=';
-export const TEST_PHOTO = { image: JPEG_BASE64, thumbnail: JPEG_BASE64 };
+export const JPEG_BYTES = toByteArray(JPEG_BASE64);
+const TEST_IMAGE = { bytes: JPEG_BYTES, base64: JPEG_BASE64, aspectRatio: 1 };
+export const TEST_PHOTO = { image: TEST_IMAGE, thumbnail: TEST_IMAGE };
 
 /** Returns services on an empty SQLite database and the mock backend, past onboarding by default. */
 export async function createTestServices(settings = {}) {

@@ -1,7 +1,7 @@
 import type { BuiltCareGuide, GuideCard } from '@lawn/agronomy';
 import Leaf from 'lucide-react-native/icons/leaf';
 import Shovel from 'lucide-react-native/icons/shovel';
-import { useState, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactNode } from 'react';
 import { Button, Card, Heading } from '@/ui';
 import { BulletList } from './bullet-list';
 import { GuideCardView } from './guide-card-view';
@@ -24,6 +24,15 @@ export function CareGuideView({
   children,
 }: CareGuideViewProps): ReactNode {
   const [isRemovalShown, setIsRemovalShown] = useState(false);
+  // The cards start below the fold, so the first frame omits them.
+  const areCardsRendered = useDeferredValue(true, false);
+  const featureCard = features.length > 0 && (
+    <Card title="Distinguishing features" icon={Leaf}>
+      <BulletList items={features} />
+    </Card>
+  );
+  if (!areCardsRendered) return featureCard;
+
   const renderCards = (section: GuideCard['section']): ReactNode[] =>
     cards
       .filter((card) => card.section === section)
@@ -36,11 +45,7 @@ export function CareGuideView({
   const removalCards = renderCards('removal');
   return (
     <>
-      {features.length > 0 && (
-        <Card title="Distinguishing features" icon={Leaf}>
-          <BulletList items={features} />
-        </Card>
-      )}
+      {featureCard}
       {renderCards('main')}
       {children}
       {preventionCards.length > 0 && <Heading>{GUIDE_SECTION_TITLES.prevention}</Heading>}

@@ -21,7 +21,7 @@ export async function savePendingScan(
   const paths = getPhotoPaths(origin.id);
   await saveWithPhotos(
     photoStore,
-    { [paths.imagePath]: photo.image, [paths.thumbPath]: photo.thumbnail },
+    { [paths.imagePath]: photo.image.bytes, [paths.thumbPath]: photo.thumbnail.bytes },
     () =>
       runTransaction(database, (transaction) =>
         transaction.createRecord('pending_scans', { ...origin, ...paths }),

@@ -1,7 +1,7 @@
 import { Directory, Paths } from 'expo-file-system';
 import { createPhotoStore } from '@/platform/photo-store';
 import { dumpStore } from '../../test/archives';
-import { createTestServices, JPEG_BASE64, seedScan, TEST_PHOTO } from '../../test/create-test-services';
+import { createTestServices, JPEG_BYTES, seedScan, TEST_PHOTO } from '../../test/create-test-services';
 import { reserveDatabasePath } from '../../test/database-file';
 import { createDatabase } from './create-database';
 import { deleteAllData } from './delete-all-data';
@@ -13,7 +13,7 @@ import { getSnapshot, listSnapshotPhotoPaths } from './snapshot';
 const databasePath = reserveDatabasePath();
 
 async function addView(services) {
-  await saveAdditionalView(services, await getScan(services.database, 'saved'), JPEG_BASE64, {});
+  await saveAdditionalView(services, await getScan(services.database, 'saved'), JPEG_BYTES, {});
 }
 
 function addPendingScan(services, id) {

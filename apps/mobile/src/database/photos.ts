@@ -1,5 +1,4 @@
 import { Q, type Database } from '@nozbe/watermelondb';
-import { toByteArray } from 'base64-js';
 import type { PhotoStore } from '@/platform/photo-store';
 import { isStorageFullError } from '@/platform/storage-error';
 import { getRecords, queryTable } from './read';
@@ -34,8 +33,8 @@ export function listRecordPhotoPaths(record: PendingScan | Scan): string[] {
   ];
 }
 
-/** A photo in base64, or a function that reads its bytes, so that only one is in memory at a time. */
-export type PhotoSource = string | (() => Promise<Uint8Array>);
+/** A photo's bytes, or a function that reads them, so that only one is in memory at a time. */
+export type PhotoSource = Uint8Array | (() => Promise<Uint8Array>);
 
 const queueTailByStore = new WeakMap<PhotoStore, Promise<unknown>>();
 
@@ -53,7 +52,7 @@ async function writePhotosAndRecords<Result>(
 ): Promise<Result> {
   try {
     for (const [path, source] of photos) {
-      await photoStore.writePhoto(path, typeof source === 'string' ? toByteArray(source) : await source());
+      await photoStore.writePhoto(path, typeof source === 'function' ? await source() : source);
     }
     return await saveRecords();
   } catch (error) {

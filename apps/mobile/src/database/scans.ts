@@ -120,7 +120,7 @@ export function saveScan(
 ): Promise<void> {
   return saveWithPhotos(
     photoStore,
-    { [scan.imagePath]: photo.image, [scan.thumbPath]: photo.thumbnail },
+    { [scan.imagePath]: photo.image.bytes, [scan.thumbPath]: photo.thumbnail.bytes },
     () =>
       runTransaction(database, async (transaction) => {
         transaction.createRecord('scans', scan);
@@ -137,15 +137,15 @@ export function updateScan(
   return runTransaction(database, (transaction) => transaction.updateRecords('scans', scanId, changes));
 }
 
-/** Saves a further view, in base64, with the result of all the views. It is not counted against the quota. */
+/** Saves a further view with the result of all the views. It is not counted against the quota. */
 export function saveAdditionalView(
   { database, photoStore }: LocalStore,
   { id, additionalImagePaths }: Scan,
-  image: string,
+  imageBytes: Uint8Array,
   fields: ResultFields,
 ): Promise<void> {
   const path = getAdditionalImagePath(id, additionalImagePaths.length + 1);
-  return saveWithPhotos(photoStore, { [path]: image }, () =>
+  return saveWithPhotos(photoStore, { [path]: imageBytes }, () =>
     updateScan(database, id, {
       ...fields,
       isUserChosen: false,

@@ -7,6 +7,7 @@ import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, TEXT_STYLES, TYPOGRAPHY, useColors } from '@/ui';
+import { renderScreenLayout } from './covered-screens';
 
 const TAB_ICON_AREA_HEIGHT = 40;
 const TABS = [
@@ -21,6 +22,7 @@ export function TabLayout(): ReactNode {
   const { fontScale } = useWindowDimensions();
   return (
     <Tabs
+      screenLayout={renderScreenLayout}
       screenOptions={{
         headerShown: false,
         tabBarActiveTintColor: colors.primary,

@@ -1,4 +1,5 @@
-import { useEffect, useState } from 'react';
+import { NavigationContext } from 'expo-router/react-navigation';
+import { startTransition, use, useEffect, useState } from 'react';
 import type { Observable } from 'rxjs';
 import type { Database } from '@/database/create-database';
 import { useServices } from '@/services/services';
@@ -13,15 +14,20 @@ export function useLiveQuery<Parameters extends unknown[], Value>(
   ...parameters: Parameters
 ): Value | undefined {
   const { database } = useServices();
+  const navigation = use(NavigationContext);
   const [state, setState] = useState<{ value?: Value; error?: unknown }>({});
   const parametersJson = JSON.stringify(parameters);
   useEffect(() => {
     const subscription = observeValue(database, ...(JSON.parse(parametersJson) as Parameters)).subscribe({
-      next: (value) => setState({ value }),
+      next(value) {
+        // A covered screen must not delay the one that the user sees.
+        if (navigation?.isFocused() === false) startTransition(() => setState({ value }));
+        else setState({ value });
+      },
       error: (error: unknown) => setState({ error }),
     });
     return () => subscription.unsubscribe();
-  }, [database, observeValue, parametersJson]);
+  }, [database, navigation, observeValue, parametersJson]);
   if (state.error) throw state.error;
   return state.value;
 }

@@ -1,7 +1,6 @@
-import { useNavigation } from 'expo-router';
 import { useState } from 'react';
 
-const DEFAULT_PAGE_SIZE = 30;
+const DEFAULT_PAGE_SIZE = 20;
 
 interface PageOptions {
   pageSize?: number;
@@ -14,14 +13,11 @@ export function usePageLimit({ pageSize = DEFAULT_PAGE_SIZE, queryKey }: PageOpt
   number,
   (loadedRows?: readonly unknown[]) => void,
 ] {
-  const navigation = useNavigation();
   const [paging, setPaging] = useState({ queryKey, limit: pageSize });
   if (paging.queryKey !== queryKey) setPaging({ queryKey, limit: pageSize });
 
   function loadNextPage(loadedRows?: readonly unknown[]): void {
-    // In a browser, the rows of a covered screen have no height, so its list is always at its end.
-    if (navigation.isFocused() && loadedRows?.length === paging.limit)
-      setPaging({ queryKey, limit: paging.limit + pageSize });
+    if (loadedRows?.length === paging.limit) setPaging({ queryKey, limit: paging.limit + pageSize });
   }
   return [paging.limit, loadNextPage];
 }

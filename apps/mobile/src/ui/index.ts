@@ -20,3 +20,4 @@ export * from './theme';
 export * from './toast';
 export * from './touchable';
 export * from './use-exit-prompt';
+export * from './virtual-list';

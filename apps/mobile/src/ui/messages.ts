@@ -1,4 +1,5 @@
 import { LIMITS, type Category, type Confidence } from '@lawn/contract';
+import { PhotoDecodeError, type DecodeFailure } from '@/platform/photo-preparation/types';
 import { isStorageFullError } from '@/platform/storage-error';
 import { BackendError, type BackendErrorKind } from '@/services/backend-error';
 
@@ -38,6 +39,11 @@ const BACKEND_ERROR_MESSAGES: Record<BackendErrorKind, string> = {
   server: 'Something went wrong on our server — try again',
 };
 
+const DECODE_ERROR_MESSAGES: Record<DecodeFailure, string> = {
+  unsupported_heic: "This browser can't open HEIC photos — choose a JPEG or PNG",
+  invalid_image: "That file is damaged or isn't a photo — choose a JPEG or PNG",
+};
+
 /** An error whose message is written for the user. */
 export class UserFacingError extends Error {
   override name = 'UserFacingError';
@@ -46,5 +52,6 @@ export class UserFacingError extends Error {
 export function describeError(error: unknown): string {
   if (error instanceof UserFacingError) return error.message;
   if (error instanceof BackendError) return BACKEND_ERROR_MESSAGES[error.kind];
+  if (error instanceof PhotoDecodeError) return DECODE_ERROR_MESSAGES[error.reason];
   return isStorageFullError(error) ? MESSAGES.storageFull : "That didn't work — try again";
 }

@@ -77,8 +77,6 @@ export const SPACING = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as cons
 export const RADIUS = { badge: 4, panel: 6 } as const;
 export const MIN_TARGET_SIZE = 44;
 export const MAX_CONTENT_WIDTH = 720;
-/** FlashList's `drawDistance`. A new filter renders the off-screen rows again too, and its web default is 500. */
-export const LIST_DRAW_DISTANCE = 150;
 
 export const TYPOGRAPHY = {
   display: { fontFamily: 'BarlowSemiCondensed_700Bold', fontSize: 34, lineHeight: 38 },

@@ -134,7 +134,7 @@ describe('with a backup of two scans and a device that has one', () => {
   const editArchive = (editFiles) => () => rewriteArchive(bytes, editFiles);
 
   function corruptLastPhoto() {
-    const photoOffset = Buffer.from(bytes).lastIndexOf(Buffer.from(TEST_PHOTO.image, 'base64'));
+    const photoOffset = Buffer.from(bytes).lastIndexOf(Buffer.from(TEST_PHOTO.image.bytes));
     return bytes.map((byte, offset) => (offset === photoOffset + 20 ? ~byte : byte));
   }
 

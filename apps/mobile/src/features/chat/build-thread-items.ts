@@ -10,6 +10,10 @@ export type ThreadItem = { key: string; dateLabel?: string } & (
 
 const UNKNOWN_FAILURE = "This message didn't get an answer";
 
+function getDayStart({ createdAt }: Message): number {
+  return new Date(createdAt).setHours(0, 0, 0, 0);
+}
+
 /** Joins the stored messages, oldest first, with the requests of this run of the app. */
 export function buildThreadItems(
   messages: readonly Message[],
@@ -17,9 +21,12 @@ export function buildThreadItems(
 ): ThreadItem[] {
   return messages.flatMap((message, index): ThreadItem[] => {
     const previousMessage = messages[index - 1];
-    const date = formatDate(message.createdAt);
-    const isFirstOfDay = !previousMessage || formatDate(previousMessage.createdAt) !== date;
-    const item = { key: message.id, message, dateLabel: isFirstOfDay ? date : undefined };
+    const isFirstOfDay = !previousMessage || getDayStart(previousMessage) !== getDayStart(message);
+    const item = {
+      key: message.id,
+      message,
+      dateLabel: isFirstOfDay ? formatDate(message.createdAt) : undefined,
+    };
     if (message.role === 'assistant') {
       const suggestedReplies = index === messages.length - 1 ? message.suggestedReplies : [];
       return [{ ...item, kind: 'answer', questionText: previousMessage?.text, suggestedReplies }];

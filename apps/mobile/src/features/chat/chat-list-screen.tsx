@@ -2,21 +2,18 @@ import { router } from 'expo-router';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import SquarePen from 'lucide-react-native/icons/square-pen';
 import { useState, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import { deleteConversation, observeConversations } from '@/database/conversations';
 import type { Conversation } from '@/database/records';
 import { useServices } from '@/services/services';
 import { useLiveQuery } from '@/state/use-live-query';
 import { usePageLimit } from '@/state/use-page-limit';
-import { Button, confirmAction, EmptyState, FixedContent, MESSAGES, Screen } from '@/ui';
+import { Button, confirmAction, EmptyState, FixedContent, MESSAGES, Screen, VirtualList } from '@/ui';
 import { ConversationRow } from './conversation-row';
 import { ConversationSheet } from './conversation-sheet';
 
-const PAGE_SIZE = 50;
-
 export function ChatListScreen(): ReactNode {
   const { database } = useServices();
-  const [limit, loadNextPage] = usePageLimit({ pageSize: PAGE_SIZE });
+  const [limit, loadNextPage] = usePageLimit();
   const conversations = useLiveQuery(observeConversations, limit);
   const [menuConversation, setMenuConversation] = useState<Conversation | null>(null);
 
@@ -52,12 +49,13 @@ export function ChatListScreen(): ReactNode {
         />
       ) : (
         <FixedContent>
-          <FlatList
+          <VirtualList
             data={conversations}
-            keyExtractor={({ id }) => id}
             onEndReached={() => loadNextPage(conversations)}
             renderItem={({ item }) => (
+              // The key keeps a recycled row from opening in another's swiped position.
               <ConversationRow
+                key={item.id}
                 conversation={item}
                 onOpenMenu={() => setMenuConversation(item)}
                 onDelete={() => confirmDeletion(item)}

@@ -114,16 +114,15 @@ function PopulatedHistory(): ReactNode {
 export function HistoryScreen(): ReactNode {
   const hasScans = useLiveQuery(observeHasScans);
   const startScan = useStartScan();
+  if (hasScans === undefined) return null;
   if (hasScans) return <PopulatedHistory />;
   return (
     <Screen kind="tab" title="History">
-      {hasScans === false && (
-        <ScrollContent>
-          <EmptyState icon={Sprout} title={MESSAGES.noScans}>
-            <Button label="Scan" icon={Camera} onPress={startScan} />
-          </EmptyState>
-        </ScrollContent>
-      )}
+      <ScrollContent>
+        <EmptyState icon={Sprout} title={MESSAGES.noScans}>
+          <Button label="Scan" icon={Camera} onPress={startScan} />
+        </EmptyState>
+      </ScrollContent>
     </Screen>
   );
 }

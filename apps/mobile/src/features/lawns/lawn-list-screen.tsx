@@ -1,5 +1,4 @@
 import { formatArea, normalizeSearchText } from '@lawn/agronomy';
-import { FlashList } from '@shopify/flash-list';
 import { router } from 'expo-router';
 import Fence from 'lucide-react-native/icons/fence';
 import Plus from 'lucide-react-native/icons/plus';
@@ -17,13 +16,13 @@ import {
   createThemedStyles,
   EmptyState,
   FixedContent,
-  LIST_DRAW_DISTANCE,
   ListRow,
   Row,
   Screen,
   ScrollContent,
   SearchField,
   SPACING,
+  VirtualList,
 } from '@/ui';
 import { ActiveLawnToggle } from './active-lawn-toggle';
 
@@ -106,12 +105,9 @@ export function LawnListScreen(): ReactNode {
       footer={<AddLawnButton />}
     >
       <FixedContent>
-        <FlashList
-          drawDistance={LIST_DRAW_DISTANCE}
+        <VirtualList
+          queryKey={searchText}
           data={matchingLawns}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
-          maintainVisibleContentPosition={{ disabled: true }}
           renderItem={({ item }) => <LawnRow lawn={item} />}
           ListEmptyComponent={<EmptyState icon={SearchX} title="No lawn matches" text="Try fewer letters." />}
         />

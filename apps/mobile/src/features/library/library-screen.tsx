@@ -1,11 +1,10 @@
 import { getCommonName, getTaxon, GUIDES, searchCatalog, type Guide, type Taxon } from '@lawn/agronomy';
 import { isDanger } from '@lawn/contract';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { NoMatchingTaxon, TaxonRow } from '@/components/taxon-row';
 import { useSettings } from '@/state/use-settings';
-import { FilterBar, FixedContent, LIST_DRAW_DISTANCE, Screen, SearchField } from '@/ui';
+import { FilterBar, FixedContent, Screen, SearchField, VirtualList } from '@/ui';
 
 const FILTERS = {
   All: () => true,
@@ -29,8 +28,6 @@ export function LibraryScreen(): ReactNode {
   const { country } = useSettings();
   const [searchText, setSearchText] = useState('');
   const [filterName, setFilterName] = useState<FilterName>('All');
-  const listRef = useRef<FlashListRef<Taxon>>(null);
-  useEffect(() => listRef.current?.scrollToOffset({ offset: 0, animated: false }), [filterName, searchText]);
   const taxa = listTaxa(searchText, country ?? undefined).filter(({ guide }) => FILTERS[filterName](guide));
   return (
     <Screen
@@ -41,13 +38,9 @@ export function LibraryScreen(): ReactNode {
     >
       <FixedContent>
         <FilterBar filters={FILTERS} value={filterName} onChange={setFilterName} />
-        <FlashList
-          ref={listRef}
-          drawDistance={LIST_DRAW_DISTANCE}
-          maintainVisibleContentPosition={{ disabled: true }}
+        <VirtualList
+          queryKey={filterName + searchText}
           data={taxa}
-          keyExtractor={({ id }) => id}
-          keyboardShouldPersistTaps="handled"
           ListEmptyComponent={NoMatchingTaxon}
           renderItem={({ item }) => (
             <TaxonRow taxon={item} onPress={() => router.navigate(`/library/${item.id}`)} />

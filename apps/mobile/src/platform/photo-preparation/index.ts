@@ -1,2 +1,2 @@
-export { preparePhoto, resizePhoto } from './prepare-photo';
+export { preloadPhotoPreparation, preparePhoto, resizePhoto } from './prepare-photo';
 export * from './types';

@@ -12,13 +12,13 @@ test.each([
   async (width, height, expectedWidth, expectedHeight) => {
     const { image, thumbnail } = await preparePhoto(createImageFile({ width, height }));
 
-    expect(JSON.parse(atob(image))).toEqual({
+    expect(JSON.parse(atob(image.base64))).toEqual({
       width: expectedWidth,
       height: expectedHeight,
       format: 'jpeg',
       compress: 0.8,
     });
-    const thumbnailSize = JSON.parse(atob(thumbnail));
+    const thumbnailSize = JSON.parse(Buffer.from(thumbnail.bytes).toString());
     expect(Math.max(thumbnailSize.width, thumbnailSize.height)).toBe(320);
     expect(Paths.cache.list()).toEqual([]);
   },

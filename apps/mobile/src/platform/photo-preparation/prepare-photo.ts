@@ -7,7 +7,7 @@ import {
   type ImageRef,
 } from 'expo-image-manipulator';
 import { limitImageSize, THUMBNAIL_LONG_EDGE_PIXELS } from './image-size';
-import { PhotoDecodeError, type PreparedPhoto, type ResizedPhoto } from './types';
+import { PhotoDecodeError, type JpegImage, type PreparedPhoto } from './types';
 
 function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
   return context.renderAsync().finally(() => context.release());
@@ -22,16 +22,21 @@ async function decodeImage(uri: string): Promise<ImageRef> {
   }
 }
 
-async function encodeJpeg(source: ImageRef, longEdge: number): Promise<string> {
+async function encodeJpeg(source: ImageRef, longEdge: number): Promise<JpegImage> {
   const image = await renderImage(
     ImageManipulator.manipulate(source).resize(limitImageSize(source, longEdge)),
   );
   const { uri, base64 } = await image
     .saveAsync({ format: SaveFormat.JPEG, compress: LIMITS.photoJpegQuality, base64: true })
     .finally(() => image.release());
-  new File(uri).delete();
-  return base64!;
+  const file = new File(uri);
+  const bytes = await file.bytes();
+  file.delete();
+  return { bytes, base64: base64!, aspectRatio: source.width / source.height };
 }
+
+/** Does nothing on a phone, whose image module is built in. */
+export function preloadPhotoPreparation(): void {}
 
 /** Deletes the file at `temporaryUri`, which may hold the user's location, whether or not it succeeds. */
 export async function preparePhoto(temporaryUri: string): Promise<PreparedPhoto> {
@@ -49,10 +54,10 @@ export async function preparePhoto(temporaryUri: string): Promise<PreparedPhoto>
   }
 }
 
-export async function resizePhoto(uri: string, longEdge: number): Promise<ResizedPhoto> {
+export async function resizePhoto(uri: string, longEdge: number): Promise<JpegImage> {
   const source = await decodeImage(uri);
   try {
-    return { base64: await encodeJpeg(source, longEdge), aspectRatio: source.width / source.height };
+    return await encodeJpeg(source, longEdge);
   } finally {
     source.release();
   }

@@ -1,63 +1,53 @@
 import { LIMITS } from '@lawn/contract';
-import { limitImageSize, THUMBNAIL_LONG_EDGE_PIXELS } from './image-size';
-import { PhotoDecodeError, type PreparedPhoto, type ResizedPhoto } from './types';
+import { wrap, type Remote } from 'comlink';
+import { THUMBNAIL_LONG_EDGE_PIXELS } from './image-size';
+import type { ReducePhoto } from './photo-worker';
+import { PhotoDecodeError, type JpegImage, type PreparedPhoto } from './types';
 
-const HEIC_SIGNATURE = /ftyp(hei|hev|mif1)/;
-const SIGNATURE_BYTE_COUNT = 12;
-
-/** Decodes off the main thread, which drawing an image element does not. */
-async function decodeImage(uri: string): Promise<ImageBitmap> {
-  const blob = await (await fetch(uri)).blob();
-  try {
-    return await createImageBitmap(blob);
-  } catch (error) {
-    // A picked file's media type comes from its name, so only the signature is reliable.
-    const isHeic = HEIC_SIGNATURE.test(await blob.slice(0, SIGNATURE_BYTE_COUNT).text());
-    throw new PhotoDecodeError(isHeic ? 'unsupported_heic' : 'invalid_image', error);
-  }
+interface PhotoWorker {
+  reducePhoto: Remote<ReducePhoto>;
+  /** Resolves if the worker's script fails to load, after which no call to it returns. */
+  pendingFailure: Promise<Error>;
 }
 
-function drawReducedImage(
-  source: ImageBitmap | HTMLCanvasElement,
-  longEdge: number,
-  smoothingQuality: ImageSmoothingQuality,
-): HTMLCanvasElement {
-  const canvas = Object.assign(document.createElement('canvas'), limitImageSize(source, longEdge));
-  // The canvas is only ever encoded, so drawing it on the GPU would add a read-back.
-  const context = canvas.getContext('2d', { willReadFrequently: true })!;
-  // Transparent pixels would otherwise turn black, which reads as a dark photo.
-  context.fillStyle = 'white';
-  context.fillRect(0, 0, canvas.width, canvas.height);
-  context.imageSmoothingQuality = smoothingQuality;
-  context.drawImage(source, 0, 0, canvas.width, canvas.height);
-  return canvas;
-}
+let photoWorker: PhotoWorker | undefined;
 
-function encodeJpeg(canvas: HTMLCanvasElement): string {
-  return canvas.toDataURL('image/jpeg', LIMITS.photoJpegQuality).split(',')[1]!;
-}
-
-/** Uses the canvas directly: expo-image-manipulator resamples in JavaScript, which blocks the page. */
-export async function preparePhoto(temporaryUri: string): Promise<PreparedPhoto> {
-  const source = await decodeImage(temporaryUri).finally(() => URL.revokeObjectURL(temporaryUri));
-  try {
-    const canvas = drawReducedImage(source, LIMITS.photoLongEdgePixels, 'high');
-    return {
-      image: encodeJpeg(canvas),
-      thumbnail: encodeJpeg(drawReducedImage(canvas, THUMBNAIL_LONG_EDGE_PIXELS, 'high')),
+/** A call after a failure starts a new worker. */
+function getPhotoWorker(): PhotoWorker {
+  if (photoWorker) return photoWorker;
+  const worker = new Worker(new URL('./photo-worker', window.location.href));
+  const pendingFailure = new Promise<Error>((resolve) => {
+    worker.onerror = () => {
+      photoWorker = undefined;
+      resolve(new Error('The photo worker failed to start'));
     };
-  } finally {
-    source.close();
-  }
+  });
+  photoWorker = { reducePhoto: wrap<ReducePhoto>(worker), pendingFailure };
+  return photoWorker;
 }
 
-/** Reduces a prepared photo by a small factor, for which the faster bilinear smoothing suffices. */
-export async function resizePhoto(uri: string, longEdge: number): Promise<ResizedPhoto> {
-  const source = await decodeImage(uri);
-  try {
-    const base64 = encodeJpeg(drawReducedImage(source, longEdge, 'low'));
-    return { base64, aspectRatio: source.width / source.height };
-  } finally {
-    source.close();
-  }
+/** Downloads the worker, so that a photo can later be prepared offline. */
+export function preloadPhotoPreparation(): void {
+  getPhotoWorker();
+}
+
+/** expo-image-manipulator would resample in JavaScript on the main thread. */
+async function reduceInWorker(uri: string, longEdges: number[]): Promise<JpegImage[]> {
+  const { reducePhoto, pendingFailure } = getPhotoWorker();
+  const result = await Promise.race([reducePhoto(uri, longEdges, LIMITS.photoJpegQuality), pendingFailure]);
+  if (result instanceof Error) throw result;
+  if (typeof result === 'string') throw new PhotoDecodeError(result);
+  return result;
+}
+
+export async function preparePhoto(temporaryUri: string): Promise<PreparedPhoto> {
+  const longEdges = [LIMITS.photoLongEdgePixels, THUMBNAIL_LONG_EDGE_PIXELS];
+  const images = await reduceInWorker(temporaryUri, longEdges).finally(() =>
+    URL.revokeObjectURL(temporaryUri),
+  );
+  return { image: images[0]!, thumbnail: images[1]! };
+}
+
+export async function resizePhoto(uri: string, longEdge: number): Promise<JpegImage> {
+  return (await reduceInWorker(uri, [longEdge]))[0]!;
 }

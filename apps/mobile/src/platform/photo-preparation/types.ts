@@ -1,22 +1,24 @@
-/** Upright JPEG images without metadata, in base64. */
-export interface PreparedPhoto {
-  image: string;
-  thumbnail: string;
-}
-
-export interface ResizedPhoto {
-  /** A JPEG image. */
+/** Upright, and without metadata. It has both encodings because JavaScript converts between them slowly. */
+export interface JpegImage {
+  bytes: Uint8Array;
   base64: string;
   /** Width divided by height. */
   aspectRatio: number;
 }
 
+export interface PreparedPhoto {
+  image: JpegImage;
+  thumbnail: JpegImage;
+}
+
+export type DecodeFailure = 'unsupported_heic' | 'invalid_image';
+
 export class PhotoDecodeError extends Error {
   override name = 'PhotoDecodeError';
 
   constructor(
-    readonly reason: 'unsupported_heic' | 'invalid_image',
-    cause: unknown,
+    readonly reason: DecodeFailure,
+    cause?: unknown,
   ) {
     super(`The photo could not be decoded: ${reason}`, { cause });
   }

@@ -1,7 +1,7 @@
 import type { GuideCard } from '@lawn/agronomy';
 import { GUIDE_SECTION_TITLES } from '@/components/care-guide-view';
 import { LIST_EMPHASES } from '@/components/guide-card-view';
-import type { ResizedPhoto } from '@/platform/photo-preparation';
+import type { JpegImage } from '@/platform/photo-preparation';
 import type { ReportSection } from '../report/report';
 import { addSpaceBefore, attachHeading, createRule, translateShapes, type Box } from './boxes';
 import { createList, createPanel, formatContinuation } from './panel';
@@ -22,10 +22,10 @@ function createPlaceholder(typesetter: Typesetter, width: number): Box {
 }
 
 /** Shows the whole photo, because a crop could cut off the plant. */
-function createPhoto({ base64, aspectRatio }: ResizedPhoto, maxWidth: number): Box {
+function createPhoto(image: JpegImage, maxWidth: number): Box {
+  const { aspectRatio } = image;
   const height = Math.min(maxWidth / aspectRatio, MAX_PHOTO_HEIGHT);
-  const dataUri = `data:image/jpeg;base64,${base64}`;
-  return { height, shapes: [{ kind: 'image', x: 0, y: 0, width: height * aspectRatio, height, dataUri }] };
+  return { height, shapes: [{ kind: 'image', x: 0, y: 0, width: height * aspectRatio, height, image }] };
 }
 
 function createCard(typesetter: Typesetter, title: string, content: Box[]): Box[] {

@@ -1,10 +1,11 @@
+import type { JpegImage } from '@/platform/photo-preparation';
 import type { ColorName } from '@/ui';
 import type { TextStyle } from './text-styles';
 
 /** Lengths are in points, from the top left corner. */
 export type Shape = { x: number; y: number } & (
   | { kind: 'rectangle'; width: number; height: number; color: ColorName }
-  | { kind: 'image'; width: number; height: number; dataUri: string }
+  | { kind: 'image'; width: number; height: number; image: JpegImage }
   /** SVG path data, filled unless it has a `strokeWidth`. */
   | { kind: 'path'; data: string; scale: number; color: ColorName; strokeWidth?: number }
   /** One line, whose baseline is at `y`. */

@@ -15,7 +15,7 @@ function renderShape(shape: Shape): string {
     case 'rectangle':
       return `<rect ${position} width="${shape.width}" height="${shape.height}" fill="${LIGHT_COLORS[shape.color]}"/>`;
     case 'image':
-      return `<image ${position} width="${shape.width}" height="${shape.height}" href="${shape.dataUri}"/>`;
+      return `<image ${position} width="${shape.width}" height="${shape.height}" href="data:image/jpeg;base64,${shape.image.base64}"/>`;
     case 'path': {
       const { x, y, scale, data, strokeWidth } = shape;
       const color = LIGHT_COLORS[shape.color];

@@ -1,4 +1,3 @@
-import { toByteArray } from 'base64-js';
 import type { PDFPage } from 'pdf-lib';
 import { APP_NAME } from '@/ui';
 import type { PagedDocument, Shape } from '../layout/shapes';
@@ -24,8 +23,8 @@ export async function renderPdf(pagedDocument: PagedDocument, resources: PdfReso
         return page.drawRectangle({ x, y: y - height, width, height, color: getPdfColor(pdfLib, color) });
       }
       case 'image': {
-        const { width, height, dataUri } = shape;
-        return page.drawImage(await pdf.embedJpg(toByteArray(dataUri.split(',')[1]!)), {
+        const { width, height, image } = shape;
+        return page.drawImage(await pdf.embedJpg(image.bytes), {
           x,
           y: y - height,
           width,

@@ -1,6 +1,6 @@
 import type { BuiltCareGuide } from '@lawn/agronomy';
 import type { Category, Confidence } from '@lawn/contract';
-import type { ResizedPhoto } from '@/platform/photo-preparation';
+import type { JpegImage } from '@/platform/photo-preparation';
 
 /** One scan. */
 export interface ReportSection {
@@ -16,7 +16,7 @@ export interface ReportSection {
   /** Empty when notes are excluded. */
   note: string;
   /** Null when the photo is missing, and undefined when photos are excluded. */
-  photo?: ResizedPhoto | null;
+  photo?: JpegImage | null;
 }
 
 /** The scans of one plant. */

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import dayjs from 'dayjs';
 import NotebookPen from 'lucide-react-native/icons/notebook-pen';
 import { useState, type ReactNode } from 'react';
@@ -8,7 +7,7 @@ import { observeTimeline, type TimelineItem } from '@/database/journal-entries';
 import type { Lawn } from '@/database/records';
 import { useLiveQuery } from '@/state/use-live-query';
 import { usePageLimit } from '@/state/use-page-limit';
-import { Column, EmptyState, FixedContent, Heading, LIST_DRAW_DISTANCE, Screen, SPACING } from '@/ui';
+import { Column, EmptyState, FixedContent, Heading, Screen, SPACING, VirtualList } from '@/ui';
 import { useRouteLawn } from '../use-route-lawn';
 import { CompareButton } from './compare-button';
 import { EntrySheet, type EntryDraft } from './entry-sheet';
@@ -37,12 +36,9 @@ function TimelineList({ lawn }: { lawn: Lawn }): ReactNode {
   if (!items) return null;
   return (
     <FixedContent>
-      <FlashList
-        drawDistance={LIST_DRAW_DISTANCE}
+      <VirtualList
         data={items}
-        keyExtractor={({ id }) => id}
         getItemType={({ type }) => type}
-        maintainVisibleContentPosition={{ disabled: true }}
         onEndReached={() => loadNextPage(items)}
         ListHeaderComponent={
           <Column gap="sm" style={styles.header}>

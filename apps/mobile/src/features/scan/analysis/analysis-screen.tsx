@@ -93,7 +93,7 @@ function JobAnalysis({ job }: { job: ScanJob }): ReactNode {
           <Button
             label="Save for later"
             variant="secondary"
-            onPress={() => saveForLater(services, job.scan, job.photo)}
+            onPress={async () => saveForLater(services, job.scan, await job.photo)}
             style={styles.grow}
           />
         )}

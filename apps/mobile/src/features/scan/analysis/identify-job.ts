@@ -16,11 +16,11 @@ export interface IdentifyOptions {
 
 /** Returns the job's photos in base64, leaving out a stored one that is missing. */
 async function readImages({ photoStore }: Services, job: ScanJob): Promise<string[]> {
-  if (job.kind === 'new') return [job.photo.image];
+  if (job.kind === 'new') return [(await job.photo).image.base64];
   const paths = [job.scan.imagePath, ...(job.kind === 'pending' ? [] : job.scan.additionalImagePaths)];
   const storedPhotos = await Promise.all(paths.map((path) => photoStore.readPhoto(path)));
   const storedImages = storedPhotos.flatMap((bytes) => (bytes ? fromByteArray(bytes) : []));
-  return job.kind === 'pending' ? storedImages : [...storedImages, job.photo.image];
+  return job.kind === 'pending' ? storedImages : [...storedImages, (await job.photo).image.base64];
 }
 
 async function waitForModels(

@@ -2,6 +2,7 @@ import type { IdentifyResponse } from '@lawn/contract';
 import { completePendingScan } from '@/database/pending-scans';
 import type { Scan } from '@/database/records';
 import { buildScan, convertResultToFields, saveAdditionalView, saveScan } from '@/database/scans';
+import type { PreparedPhoto } from '@/platform/photo-preparation';
 import type { Services } from '@/services/services';
 import { getLawnContext } from '@/state/lawn-context';
 import { interpretScan } from '@/state/scan-guide';
@@ -16,24 +17,24 @@ type JobOutcome =
 async function saveFusedResult(
   services: Services,
   scan: Scan,
-  image: string,
+  { image }: PreparedPhoto,
   result: IdentifyResponse,
 ): Promise<void> {
   if (result.unclearReason === 'no_plant') throw new UserFacingError('No plant found in that photo');
   const fields = convertResultToFields(result);
   const hasAnswers = Object.values(scan.traitAnswers).some(Boolean) && fields.candidates.length > 0;
-  await saveAdditionalView(services, scan, image, {
+  await saveAdditionalView(services, scan, image.bytes, {
     ...fields,
     ...(hasAnswers && interpretScan({ ...scan, ...fields }, await getLawnContext(services, scan.lawnId))),
   });
 }
 
 /** Saves and counts the scan of a new or pending job. */
-export function saveJobScan(services: Services, job: ScanJob, scan: Scan): Promise<void> {
+export async function saveJobScan(services: Services, job: ScanJob, scan: Scan): Promise<void> {
   const time = services.clock.getTime();
   return job.kind === 'pending'
     ? completePendingScan(services.database, scan, time)
-    : saveScan(services, scan, job.photo, time);
+    : saveScan(services, scan, await job.photo, time);
 }
 
 /** Identifies and saves `job`. Unless the outcome is `saved`, nothing has been stored or counted. */
@@ -50,7 +51,7 @@ export async function runScanJob(
   if (!result || options.signal.aborted) return { status: 'cancelled' };
 
   if (job.kind === 'additional_view') {
-    await saveFusedResult(services, job.scan, job.photo.image, result);
+    await saveFusedResult(services, job.scan, await job.photo, result);
     return { status: 'saved' };
   }
   const scan = buildScan(result, job.scan);

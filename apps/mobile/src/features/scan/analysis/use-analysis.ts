@@ -1,6 +1,7 @@
+import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useServices } from '@/services/services';
-import { navigateBack, showToast } from '@/ui';
+import { navigateBack, showErrorToast, showToast } from '@/ui';
 import { runScanJob } from './run-scan-job';
 import { openResult, type ScanJob } from './scan-job';
 
@@ -16,6 +17,19 @@ interface Analysis {
 
 const INITIAL_STATE: AnalysisState = { status: 'running', loadingProgress: null };
 
+/** Returns to Capture, and resolves to false, when the photo of `job` cannot be prepared. */
+async function waitForPhoto(job: ScanJob, signal: AbortSignal): Promise<boolean> {
+  try {
+    if (job.kind !== 'pending') await job.photo;
+    return !signal.aborted;
+  } catch (error) {
+    if (signal.aborted) return false;
+    showErrorToast(error);
+    router.replace({ pathname: '/capture', params: job.kind === 'new' ? {} : { scanId: job.scan.id } });
+    return false;
+  }
+}
+
 /** Runs `job` while the screen is mounted, and then opens its result. */
 export function useAnalysis(job: ScanJob): Analysis {
   const services = useServices();
@@ -26,6 +40,7 @@ export function useAnalysis(job: ScanJob): Analysis {
   useEffect(() => {
     const { signal } = controller;
     async function runAttempt(): Promise<void> {
+      if (!(await waitForPhoto(job, signal))) return;
       const outcome = await runScanJob(services, job, {
         signal,
         onLoadingProgress: (loadingProgress) => setState({ status: 'running', loadingProgress }),

@@ -71,7 +71,8 @@ export function Viewfinder({
   }
 
   async function capturePhoto(): Promise<void> {
-    const { uri } = await cameraRef.current!.takePictureAsync();
+    // A browser would otherwise encode the frame as a PNG, which is slower.
+    const { uri } = await cameraRef.current!.takePictureAsync({ imageType: 'jpg' });
     await onCapture(uri);
   }
 
