@@ -12,15 +12,22 @@ export interface PoisonHelp {
   contacts: EmergencyContact[];
 }
 
-type Service = 'person' | 'pet' | 'crisis';
+type Victim = Emergency['victims'][number];
+type Service = Victim | 'crisis';
 type CountryContacts = Record<Service, EmergencyContact[]> & { label: string; emergencyNumber: string };
 
 const CONTACTS_BY_COUNTRY: Record<string, CountryContacts> = contactFile;
 
 const NO_VOMITING_STEP = 'Do not make them vomit, and give nothing by mouth unless you are told to.';
+const SAMPLE_STEP =
+  'If a product, plant or mushroom is involved, keep the label or a sample, and note the time and amount.';
 
 const FIRST_AID_STEPS: Record<Exclude<Emergency['kind'], 'self_harm'>, string[]> = {
   critical: ['Keep them still and stay with them. Press firmly on any bleeding.', NO_VOMITING_STEP],
+  injury: [
+    'Switch off any machine. Press firmly on bleeding with a clean cloth, and cool a burn under running water for 20 minutes.',
+    'Do not pull out anything that is stuck in a wound or an eye, and do not rub or press the eye.',
+  ],
   swallowed: ['Wipe or rinse out anything left in the mouth.', NO_VOMITING_STEP],
   eye: ['Rinse the open eye at once with clean, running water for at least 15 minutes.'],
   inhaled: ['Get into fresh air at once, and stay away from the fumes.'],
@@ -40,23 +47,26 @@ function listContacts(services: readonly Service[], country?: string): Emergency
   );
 }
 
-function listCallSteps({ kind, victims }: Emergency, emergencyNumber: string): string[] {
-  const stepsByVictim =
-    kind === 'critical'
-      ? {
-          person: `Call ${emergencyNumber} for an ambulance now. For an allergic reaction, use their adrenaline pen if they have one.`,
-          pet: 'Take your pet to the nearest vet now, and phone on the way.',
-        }
-      : {
-          person: `Call a poison centre or doctor now, and do not wait to see how it goes. For trouble breathing, a fit or drowsiness, call ${emergencyNumber}.`,
-          pet: 'Call your vet or an animal poison line now. Do not wait, even if your pet seems well: some poisons take hours to show.',
-        };
-  return victims.map((victim) => stepsByVictim[victim]);
+/** True when an ambulance or a vet comes before a poison line. */
+function isUrgent(kind: Emergency['kind']): boolean {
+  return kind === 'critical' || kind === 'injury';
+}
+
+function describeCall(kind: Emergency['kind'], victim: Victim, emergencyNumber: string): string {
+  if (victim === 'pet') {
+    return isUrgent(kind)
+      ? 'Take your pet to the nearest vet now, and phone on the way.'
+      : 'Call your vet or an animal poison line now. Do not wait, even if the animal seems well: some poisons take hours to show.';
+  }
+  if (kind === 'injury')
+    return `Call ${emergencyNumber} now for heavy bleeding, a deep cut, a large burn, an eye injury or anyone trapped. For a smaller wound, see a doctor today.`;
+  return kind === 'critical'
+    ? `Call ${emergencyNumber} for an ambulance now. For an allergic reaction, use their adrenaline pen if they have one.`
+    : `Call a poison centre or doctor now, and do not wait to see how it goes. For trouble breathing, a fit or drowsiness, call ${emergencyNumber}.`;
 }
 
 /** Builds first aid and phone numbers. `country` is an ISO 3166-1 alpha-2 code. */
-export function buildPoisonHelp(emergency: Emergency, country?: string): PoisonHelp {
-  const { kind, victims } = emergency;
+export function buildPoisonHelp({ kind, victims }: Emergency, country?: string): PoisonHelp {
   const localNumber = CONTACTS_BY_COUNTRY[country ?? '']?.emergencyNumber;
   const emergencyNumber = localNumber ?? 'your emergency number (such as 911, 999, 112 or 000)';
   const hasPerson = victims.includes('person');
@@ -74,16 +84,16 @@ export function buildPoisonHelp(emergency: Emergency, country?: string): PoisonH
     };
   }
   const contacts = listContacts(victims, country);
-  const callSteps = listCallSteps(emergency, emergencyNumber);
-  const personTitle = kind === 'critical' ? 'Get emergency help now' : 'Get poison help now';
+  const callSteps = victims.map((victim) => describeCall(kind, victim, emergencyNumber));
+  const personTitle = isUrgent(kind) ? 'Get emergency help now' : 'Get poison help now';
   return {
     title: hasPerson ? personTitle : 'Call a vet now',
     steps: [
       // Seconds count for an eye, so rinsing comes before the call.
       ...(kind === 'eye' ? [...FIRST_AID_STEPS.eye, ...callSteps] : [...callSteps, ...FIRST_AID_STEPS[kind]]),
-      'If a product, plant or mushroom is involved, keep the label or a sample, and note the time and amount.',
+      ...(kind === 'injury' ? [] : [SAMPLE_STEP]),
     ],
-    contacts: kind === 'critical' ? [...ambulance, ...contacts] : [...contacts, ...ambulance],
+    contacts: isUrgent(kind) ? [...ambulance, ...contacts] : [...contacts, ...ambulance],
   };
 }
 

@@ -1,2 +1,3 @@
 export * from './build-poison-help';
 export * from './detect-emergency';
+export { encodeEmergencyTerms } from './tag-terms';

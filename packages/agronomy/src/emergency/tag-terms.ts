@@ -11,10 +11,9 @@ export interface Term {
   endIndex: number;
 }
 
-const MAX_PHRASE_WORD_COUNT = 6;
 /** A shorter word is too often one edit from an unrelated word. */
 const MIN_CORRECTABLE_LENGTH = 7;
-const CORRECTABLE_CLASSES: readonly TermClass[] = ['person', 'ingestion', 'chemical', 'plant', 'symptom'];
+const CORRECTABLE_CLASSES: readonly TermClass[] = ['child', 'ingestion', 'chemical', 'toxicPlant', 'symptom'];
 
 function splitWords(text: string): string[] {
   return normalizeSearchText(text.replace(/&/g, ' and ').replace(/\./g, ' ')).match(/[a-z]+|\d+/g) ?? [];
@@ -33,15 +32,21 @@ for (const [termClass, phrases] of [...Object.entries(vocabulary), ['chemical', 
   }
 }
 
-const firstWords = new Set([...classesByPhrase.keys()].map((phrase) => phrase.split(' ')[0]));
-const correctableWords = [...classesByPhrase]
-  .filter(([phrase]) => phrase.length >= MIN_CORRECTABLE_LENGTH && !phrase.includes(' '))
-  .filter(([, classes]) => classes.some((termClass) => CORRECTABLE_CLASSES.includes(termClass)))
-  .map(([word]) => word);
+const phrasePrefixes = new Set(
+  [...classesByPhrase.keys()].flatMap((phrase) =>
+    [...phrase.matchAll(/ /g)].map(({ index }) => phrase.slice(0, index)),
+  ),
+);
+const correctableWordsByInitial: Record<string, string[]> = {};
+for (const [phrase, classes] of classesByPhrase) {
+  const isCorrectable = classes.some((termClass) => CORRECTABLE_CLASSES.includes(termClass));
+  if (isCorrectable && phrase.length >= MIN_CORRECTABLE_LENGTH && !phrase.includes(' '))
+    (correctableWordsByInitial[phrase.charAt(0)] ??= []).push(phrase);
+}
 
 /** Accepts one insertion, deletion or transposition, and in a long word one substitution. */
 function isMisspelling(typedWord: string, word: string): boolean {
-  if (typedWord[0] !== word[0] || Math.abs(typedWord.length - word.length) > 1) return false;
+  if (Math.abs(typedWord.length - word.length) > 1) return false;
   let index = 1;
   while (index < word.length && typedWord[index] === word[index]) index += 1;
   const hasEqualSuffix = (typedOffset: number, offset: number): boolean =>
@@ -59,7 +64,7 @@ function findClasses(phrase: string): TermClass[] | undefined {
   const singular = phrase.replace(/([a-z]{3})s$/, '$1');
   const classes = classesByPhrase.get(phrase) ?? classesByPhrase.get(singular);
   if (classes || phrase.length < MIN_CORRECTABLE_LENGTH - 1 || phrase.includes(' ')) return classes;
-  const correction = correctableWords.find(
+  const correction = correctableWordsByInitial[phrase.charAt(0)]?.find(
     (word) => isMisspelling(phrase, word) || isMisspelling(singular, word),
   );
   return classesByPhrase.get(correction ?? '');
@@ -70,10 +75,9 @@ export function tagTerms(text: string): Term[] {
   const words = splitWords(text);
   const terms: Term[] = [];
   for (let startIndex = 0; startIndex < words.length; startIndex += 1) {
-    const maxEndIndex = Math.min(
-      words.length,
-      startIndex + (firstWords.has(words[startIndex]!) ? MAX_PHRASE_WORD_COUNT : 1),
-    );
+    let maxEndIndex = startIndex + 1;
+    while (maxEndIndex < words.length && phrasePrefixes.has(words.slice(startIndex, maxEndIndex).join(' ')))
+      maxEndIndex += 1;
     for (let endIndex = maxEndIndex; endIndex > startIndex; endIndex -= 1) {
       const classes = findClasses(words.slice(startIndex, endIndex).join(' '));
       if (!classes) continue;
@@ -83,4 +87,10 @@ export function tagTerms(text: string): Term[] {
     }
   }
   return terms;
+}
+
+/** Returns 1 for each class of the vocabulary that `text` has a term of, and 0 for the others. */
+export function encodeEmergencyTerms(text: string): number[] {
+  const classes = new Set<string>(tagTerms(text).flatMap((term) => term.classes));
+  return Object.keys(vocabulary).map((termClass) => Number(classes.has(termClass)));
 }
