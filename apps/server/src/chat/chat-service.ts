@@ -2,6 +2,7 @@ import type { ChatRequest, ChatResponse } from '@lawn/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import type { ModelFile, ModelStore } from '../models/model-store';
 import { isAboutChemical, renderAnswer } from './composers/answer';
+import { createEmergencyClassifier, EMERGENCY_TRAINING_TEXTS } from './emergency/emergency-classifier';
 import {
   createAnswerGenerator,
   describeFailure,
@@ -9,7 +10,8 @@ import {
   type GenerativeSettings,
 } from './generation/generate-answer';
 import { DOCUMENTS, listVocabularyTexts } from './retrieval/documents';
-import { createRetriever, memoizeRetriever } from './retrieval/retriever';
+import { loadEmbeddings } from './retrieval/embedding-cache';
+import { createRetriever, listIndexedTexts, memoizeRetriever } from './retrieval/retriever';
 import { createTextEncoder, TEXT_ENCODER_FILES } from './retrieval/text-encoder';
 import { selectAnswer } from './routing/select-answer';
 import { resolveConversation } from './understanding/resolve-conversation';
@@ -35,14 +37,17 @@ export async function createChatService({
   logger,
 }: ChatServiceOptions): Promise<ChatService> {
   const encoder = await createTextEncoder(modelStore);
-  const retrieve = await createRetriever(DOCUMENTS, encoder, modelStore.cacheDirectory);
+  const texts = [...DOCUMENTS.flatMap(listIndexedTexts), ...EMERGENCY_TRAINING_TEXTS];
+  const embeddings = await loadEmbeddings(texts, encoder, modelStore.cacheDirectory);
+  const retrieve = createRetriever(DOCUMENTS, embeddings, encoder);
+  const classifyEmergency = createEmergencyClassifier(embeddings);
   const correctSpelling = createSpellingCorrector(listVocabularyTexts(), encoder.isCommonWord);
   const generateAnswer = generative && createAnswerGenerator(generative);
 
   async function answerQuestion(request: ChatRequest, options: AnswerOptions): Promise<ChatResponse> {
     options.signal.throwIfAborted();
     const conversation = resolveConversation(request, correctSpelling);
-    const answer = await selectAnswer(conversation, memoizeRetriever(retrieve));
+    const answer = await selectAnswer(conversation, memoizeRetriever(retrieve), classifyEmergency);
     const response = renderAnswer(answer, conversation);
     if (!generateAnswer || !answer.isRewritable || isAboutChemical(answer, conversation)) {
       options.onDelta?.(response.text);

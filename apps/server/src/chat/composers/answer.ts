@@ -2,7 +2,7 @@ import { capitalizeText, formatPlantNames, formatText, type Guide } from '@lawn/
 import { isDanger, type ChatResponse, type Source } from '@lawn/contract';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
-import { hasCue, splitSentences, splitWords } from '../understanding/words';
+import { countSharedStems, hasCue, splitSentences, splitWords } from '../understanding/words';
 
 export interface Answer {
   /** Catalog text. Empty paragraphs are dropped. */
@@ -14,6 +14,8 @@ export interface Answer {
   mentionsChemical?: boolean;
   /** The answer already judges the conversation's herbicide for the lawn. */
   hasVerdict?: boolean;
+  /** The answer gives no advice, so it has no part to quote in a follow-up. */
+  isSmallTalk?: boolean;
   /** A generative model may reword the answer, unless it mentions a chemical. */
   isRewritable?: boolean;
 }
@@ -66,9 +68,22 @@ export function isAboutChemical({ paragraphs, mentionsChemical }: Answer, { late
   return mentionsChemical ?? hasChemicalTerm([...latest.words, ...paragraphs].join(' '));
 }
 
+/** Counts the topic words of the question that `text` contains. */
+export function countTopicMatches(text: string, { question }: Conversation): number {
+  return countSharedStems(question.topicWords, text);
+}
+
 export function isRepetition(text: string, { previousAnswers, lawnContext }: Conversation): boolean {
   return splitSentences(formatText(text, lawnContext)).every((sentence) =>
     previousAnswers.some((answer) => answer.includes(sentence)),
+  );
+}
+
+/** Returns the first of `wordings` that the previous reply does not start with, or else the last. */
+export function selectWording(wordings: readonly string[], { latest, lawnContext }: Conversation): string {
+  return (
+    wordings.find((text) => !latest.precedingAnswer.startsWith(formatText(text, lawnContext))) ??
+    wordings.at(-1)!
   );
 }
 

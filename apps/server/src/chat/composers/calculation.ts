@@ -7,12 +7,12 @@ import { composeFirst, hasChemicalTerm, type Composer } from './answer';
 import { AREA_QUESTION, CALCULATORS, mentionsCue } from './calculators';
 
 /** Reads a bare number, as in "sorry, it's 150", as the area if one was given or asked for before. */
-function findAreaCorrection({ question, history, previousAnswers, lawnContext }: Conversation): Quantities {
+function findAreaCorrection({ question, history, lawnContext }: Conversation): Quantities {
   const [number, ...otherNumbers] = question.text.match(/\d(?:[\d,.]*\d)?k?\b/g) ?? [];
   const earlierQuantities = history.findLast(({ quantities }) => quantities.areaSquareMetres)?.quantities;
   const units =
     earlierQuantities?.units ??
-    (previousAnswers.at(-1)?.endsWith(AREA_QUESTION) ? lawnContext.units : undefined);
+    (question.precedingAnswer.endsWith(AREA_QUESTION) ? lawnContext.units : undefined);
   const isBare =
     otherNumbers.length === 0 &&
     Object.keys(question.quantities).length === 0 &&

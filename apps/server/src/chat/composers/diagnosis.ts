@@ -1,6 +1,6 @@
 import diagnosisFile from '../data/diagnosis.json';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { splitWords } from '../understanding/words';
+import { hasCue, hasPhrase, splitWords } from '../understanding/words';
 import { joinSentences, type Answer, type Composer } from './answer';
 import { composePassage, getPassage, meetsCondition, type Condition } from './passage';
 
@@ -15,8 +15,8 @@ const STEPS = diagnosisFile.steps as DiagnosisStep[];
 const CAUSE_NAMES: Record<string, string> = diagnosisFile.causeNames;
 
 /** Returns the index of the step that the user is answering, or -1. */
-function findOpenStepIndex({ previousAnswers }: Conversation): number {
-  return STEPS.findIndex(({ question }) => previousAnswers.at(-1)?.endsWith(question));
+function findOpenStepIndex({ latest }: Conversation): number {
+  return STEPS.findIndex(({ question }) => latest.precedingAnswer.endsWith(question));
 }
 
 export function isDiagnosing(conversation: Conversation): boolean {
@@ -55,10 +55,11 @@ export const composeDiagnosisQuestion: Composer = (conversation) => {
   };
 };
 
-/** Answers a suggested reply. A reply in the user's own words goes to retrieval. */
+/** Answers a message that holds a suggested reply. Any other wording goes to retrieval. */
 export const composeDiagnosisReply: Composer = (conversation) => {
+  const { words } = conversation.latest;
   const reply = STEPS[findOpenStepIndex(conversation)]?.replies.find(
-    ({ text }) => splitWords(text).join() === conversation.latest.words.join(),
+    ({ text }) => hasPhrase(words, [splitWords(text).join(' ')]) && !hasCue(words, 'negation'),
   );
   if (!reply) return undefined;
   const cause = reply.causes.find(({ when = {} }) => meetsCondition(when, conversation));

@@ -1,9 +1,17 @@
 import { formatGrassNames, listMonthTasks } from '@lawn/agronomy';
-import intents from '../data/intents.json';
 import { MONTH_NAMES } from '../understanding/recognize-time';
-import { isStatement } from '../understanding/resolve-thread';
-import { hasCue, splitWords } from '../understanding/words';
-import { composeFirst, formatBullets, takeSentences, type Answer, type Composer } from './answer';
+import type { Conversation } from '../understanding/resolve-conversation';
+import { isAcknowledgement, isStatement } from '../understanding/resolve-thread';
+import { hasCue } from '../understanding/words';
+import {
+  composeFirst,
+  formatBullets,
+  selectWording,
+  takeSentences,
+  type Answer,
+  type Composer,
+} from './answer';
+import { isDiagnosing } from './diagnosis';
 import { composeGrassOverview } from './grass-care';
 import { createGrassPrompt, GRASS_QUESTION } from './grass-prompt';
 import { composePassage, getPassage } from './passage';
@@ -13,18 +21,55 @@ import { composeWeedControl } from './weed-control';
 
 const MAX_TASK_COUNT = 5;
 
-export const OFF_TOPIC_ANSWER: Answer = {
-  paragraphs: [
-    'Sorry, I can only help with lawn and grass questions. Ask me about mowing, watering, feeding, weeds or brown patches.',
-  ],
-  mentionsChemical: false,
-};
+export const OFF_TOPIC_WORDINGS = [
+  'Sorry, I can only help with lawn and grass questions. Ask me about mowing, watering, feeding, weeds or brown patches.',
+  'Sorry, that is outside my field too: I can only help with lawn and grass questions.',
+];
 
-export const UNKNOWN_ANSWER: Answer = {
-  paragraphs: [
-    'I don’t know the answer to that, and I would rather not guess. I only cover lawns and grass, so if it is about your lawn, try describing what you see in other words, or ask a local extension service or garden adviser.',
+/** Returns a composer of a fixed reply. The second wording serves when the first was the previous reply. */
+function createFixedComposer(
+  wordings: readonly string[],
+  mentionsChemical?: false,
+): (conversation: Conversation) => Answer {
+  return (conversation) => ({
+    paragraphs: [selectWording(wordings, conversation)],
+    mentionsChemical,
+    isSmallTalk: true,
+  });
+}
+
+export const composeOffTopic = createFixedComposer(OFF_TOPIC_WORDINGS, false);
+
+export const composeUnknown = createFixedComposer([
+  'I don’t know the answer to that, and I would rather not guess. I only cover lawns and grass, so if it is about your lawn, try describing what you see in other words, or ask a local extension service or garden adviser.',
+  'I don’t know that either, sorry. A local extension service or garden adviser is the best one to ask about your lawn.',
+]);
+
+export const composeThanks = createFixedComposer(
+  ['You’re welcome. Ask any time you have another lawn question.', 'Glad to help. Good luck with the lawn.'],
+  false,
+);
+
+const composeClosing = createFixedComposer(
+  ['All right. Ask away if anything else comes up.', 'I’m here if you need anything more.'],
+  false,
+);
+
+export const composeGreeting = createFixedComposer(
+  [
+    'Hello! I’m an AI lawn expert. I can help with mowing, watering, feeding, seeding, weeds, pests and brown patches.\n\nWhat would you like to know?',
+    'I’m an AI that answers lawn questions from university and garden-society guidance. What is your lawn doing?',
   ],
-};
+  false,
+);
+
+export const composeObjection = createFixedComposer(
+  [
+    'My advice comes from the sources listed under each answer, but I can misread a question.\n\nCan you put it another way, with your grass and what you can see?',
+    'Sorry that I haven’t helped. A local extension service or garden adviser can look at your own lawn.',
+  ],
+  false,
+);
 
 export const UNNAMED_SCAN_ANSWER: Answer = {
   paragraphs: [
@@ -34,27 +79,14 @@ export const UNNAMED_SCAN_ANSWER: Answer = {
   mentionsChemical: false,
 };
 
-export const composeGreeting: Composer = () => ({
-  paragraphs: [
-    'Hello! I’m an AI lawn expert. I can help with mowing, watering, feeding, seeding, weeds, pests and brown patches.',
-  ],
-  prompt: { text: 'What would you like to know?' },
-  mentionsChemical: false,
-});
-
-export const composeThanks: Composer = () => ({
-  paragraphs: ['You’re welcome. Ask any time you have another lawn question.'],
-  mentionsChemical: false,
-});
-
-const THANKS_WORDS = new Set(intents.thanks.questions.flatMap(splitWords));
-
-/** Retrieval would read so short a message as a follow-up, and repeat the last answer. */
+/** Retrieval would read so short a message as a follow-up. */
 export const composeAcknowledgement: Composer = (conversation) => {
-  const { words } = conversation.latest;
-  const isThanks =
-    words.some((word) => /^(thank|cheers)/.test(word)) && words.every((word) => THANKS_WORDS.has(word));
-  return isThanks ? composeThanks(conversation) : undefined;
+  const { latest } = conversation;
+  if (isAcknowledgement(latest) && hasCue(latest.words, 'gratitude')) return composeThanks(conversation);
+  const isBareReply = latest.words.length === 1 && hasCue(latest.words, 'reply');
+  return (isAcknowledgement(latest) || isBareReply) && !isDiagnosing(conversation)
+    ? composeClosing(conversation)
+    : undefined;
 };
 
 export const composeUnknownPlant: Composer = ({ target, scan }) =>
@@ -69,9 +101,9 @@ export const composeUnknownPlant: Composer = ({ target, scan }) =>
 
 /** Replies to "I don't know" after the expert has asked for the grass. */
 export const composeUnknownGrass: Composer = (conversation) => {
-  const { previousAnswers, latest, grasses } = conversation;
+  const { latest, grasses } = conversation;
   const isUnsure =
-    previousAnswers.at(-1)?.endsWith(GRASS_QUESTION) &&
+    latest.precedingAnswer.endsWith(GRASS_QUESTION) &&
     grasses.length === 0 &&
     hasCue(latest.words, 'uncertainty');
   return isUnsure && !latest.hasPlace
@@ -103,17 +135,6 @@ export const composeMonthTasks: Composer = (conversation) => {
     prompt: createGrassPrompt(conversation),
   };
 };
-
-export const composeObjection: Composer = ({ scan, history }) =>
-  scan && history.length === 0
-    ? undefined
-    : {
-        paragraphs: [
-          'My advice comes from the sources listed under each answer, but I can misread a question.',
-        ],
-        prompt: { text: 'Can you put it another way, with your grass and what you can see?' },
-        mentionsChemical: false,
-      };
 
 /** Introduces the plant when a first message holds nothing but its name. */
 export const composePlantIntroduction: Composer = (conversation) => {

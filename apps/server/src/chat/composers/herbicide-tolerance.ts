@@ -11,7 +11,7 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { listScientificNames } from '../understanding/resolve-grasses';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
-import { isRepetition, joinSentences, type Answer } from './answer';
+import { joinSentences } from './answer';
 import { sortByPrevalence } from './prevalence';
 
 const MAX_REASON_COUNT = 3;
@@ -113,22 +113,4 @@ export function describeAlternativeGrasses(verdict: HerbicideVerdict, conversati
 export function describeRisk(verdict: HerbicideVerdict, conversation: Conversation): string {
   const isSilent = isTolerated(verdict) || verdict.causes.includes('unknown_lawn');
   return isSilent ? '' : describeVerdict(verdict, conversation);
-}
-
-/** Whatever a question asks about a named herbicide, the answer says so if the lawn cannot take it. */
-export function addHerbicideRisk(answer: Answer, conversation: Conversation): Answer {
-  if (answer.hasVerdict || answer.mentionsChemical === false || listActives(conversation).length === 0)
-    return answer;
-  const verdict = getVerdict(conversation);
-  if (isNonSelective(conversation) && verdict.causes.join() === 'tolerance') {
-    const reminder = `${capitalizeText(verdict.activeIngredient)} kills grass too, so keep it off any that you want to keep.`;
-    return isRepetition(reminder, conversation)
-      ? answer
-      : { ...answer, paragraphs: [...answer.paragraphs, reminder] };
-  }
-  return {
-    ...answer,
-    paragraphs: [describeRisk(verdict, conversation), ...answer.paragraphs],
-    mentionsChemical: true,
-  };
 }

@@ -11,6 +11,7 @@ import { hasCue } from '../understanding/words';
 import { formatName, joinSentences, takeSentences, type Answer, type Composer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
 import { describeHerbicideOptions, UNCERTAIN_SCAN_TEXT, type TargetGuide } from './herbicide-options';
+import { UNKNOWN_PRODUCT_TEXT } from './herbicide-risk';
 import {
   describeAlternativeGrasses,
   describeRisk,
@@ -36,13 +37,23 @@ const LAW_PASSAGE_IDS: Record<string, string> = {
   AU: 'law-in-australia',
 };
 
-const UNKNOWN_PRODUCT_ANSWER: Answer = {
-  paragraphs: [
-    'I have no data under that name, so don’t use it unless its label lists home lawns and your grass. One brand often covers several products, and some of them kill grass.',
-  ],
-  prompt: { text: 'Which active ingredients are on the front of the pack?' },
-  mentionsChemical: true,
-};
+function describeUnknownProduct(text: string): Answer {
+  return {
+    paragraphs: [text],
+    sources: getPassage('unlisted-grass').sources,
+    prompt: { text: 'Which active ingredients are on the front of the pack?' },
+    mentionsChemical: true,
+    hasVerdict: true,
+  };
+}
+
+/** For a weedkiller that the user describes only by where it came from or what it was bought for. */
+export const composeUnnamedProduct: Composer = ({ herbicides }) =>
+  herbicides.length > 0
+    ? undefined
+    : describeUnknownProduct(
+        'Don’t use it on the lawn unless its label lists home lawns and your own grass. Weedkillers for paths, beds, brush or farms can kill any grass, and one that suits another lawn can ruin yours.',
+      );
 
 export const composeLocalLaw: Composer = (conversation) => {
   const passageId = LAW_PASSAGE_IDS[conversation.lawnContext.country ?? ''];
@@ -151,7 +162,7 @@ export const composeHerbicideVerdict: Composer = (conversation) => {
   if (herbicides.length === 0) return undefined;
   const contractorAdvice = composeContractorAdvice(conversation);
   if (contractorAdvice) return contractorAdvice;
-  if (listActives(conversation).length === 0) return UNKNOWN_PRODUCT_ANSWER;
+  if (listActives(conversation).length === 0) return describeUnknownProduct(UNKNOWN_PRODUCT_TEXT);
   if (isNonSelective(conversation) && hasCue(question.words, 'renovation'))
     return composePassage(getPassage('full-renovation'), conversation);
   const verdict = getVerdict(conversation);

@@ -11,10 +11,10 @@ import {
 } from './dialogue';
 import * as grassCare from './grass-care';
 import { composeGrassHerbicides, composeHerbicideSeeding, composeHerbicideSummary } from './herbicide-facts';
-import { composeHerbicideVerdict, composeLocalLaw } from './herbicide-verdict';
+import { composeHerbicideVerdict, composeLocalLaw, composeUnnamedProduct } from './herbicide-verdict';
 import { composePlantComparison } from './plant-comparison';
 import * as plantFacts from './plant-facts';
-import { composeEatingRefusal, composeSuspectedExposure } from './safety';
+import { composeEatingRefusal } from './safety';
 import * as weedControl from './weed-control';
 
 export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
@@ -53,6 +53,7 @@ export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
   herbicideVerdict: composeHerbicideVerdict,
   herbicideSummary: composeHerbicideSummary,
   herbicideSeeding: composeHerbicideSeeding,
+  unnamedProduct: composeUnnamedProduct,
   localLaw: composeLocalLaw,
   monthTasks: composeMonthTasks,
   diagnosis: composeDiagnosisQuestion,
@@ -60,7 +61,6 @@ export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
   greeting: composeGreeting,
   thanks: composeThanks,
   objection: composeObjection,
-  exposure: composeSuspectedExposure,
   eating: composeEatingRefusal,
   weedRepeat: weedControl.composeWeedRepeat,
 };

@@ -1,13 +1,11 @@
 import { findSpeciesByScientificName, getRegion } from '@lawn/agronomy';
 import { PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { hasCue, splitSentences, splitWords, startsWithCue } from '../understanding/words';
-import { isRepetition, joinSentences, type Answer } from './answer';
+import { hasCue, splitWords } from '../understanding/words';
+import { joinSentences, type Answer } from './answer';
 import { createGrassPrompt } from './grass-prompt';
-import { countTopicMatches } from './plant-detail';
 import { describeAskedMonth, formatTiming, getAskedMonth } from './timing';
 
-type SentenceScorer = (sentence: string) => number;
 export type Condition = NonNullable<Passage['variants']>[number]['when'];
 
 /** Topics whose wording a generative model may not change. */
@@ -61,35 +59,13 @@ function describeTiming(
   return asksAboutTime && SEASON_PATTERN.test(text) ? describeAskedMonth(conversation) : undefined;
 }
 
-/** When a follow-up leads back to a passage, moves the sentence that answers it to the front. */
-function promoteSentence(text: string, scoreSentence: SentenceScorer, conversation: Conversation): string {
-  const sentences = splitSentences(text);
-  const [bestSentence] = sentences
-    .filter((sentence) => !startsWithCue(splitWords(sentence), 'dependentOpening'))
-    .filter((sentence) => countTopicMatches(sentence, conversation) > 0)
-    .sort((first, second) => scoreSentence(second) - scoreSentence(first));
-  const isProhibition = startsWithCue(splitWords(text), 'negation');
-  return isProhibition
-    ? text
-    : joinSentences(bestSentence, ...sentences.filter((sentence) => sentence !== bestSentence));
-}
-
-export function composePassage(
-  passage: Passage,
-  conversation: Conversation,
-  scoreSentence?: SentenceScorer,
-): Answer {
-  const selectedText = selectPassageText(passage, conversation);
-  const text =
-    scoreSentence && isRepetition(selectedText, conversation)
-      ? promoteSentence(selectedText, scoreSentence, conversation)
-      : selectedText;
+export function composePassage(passage: Passage, conversation: Conversation): Answer {
+  const text = selectPassageText(passage, conversation);
   const timing = describeTiming(passage, text, conversation);
   return {
     paragraphs: getAskedMonth(conversation) ? [joinSentences(timing, text)] : [joinSentences(text, timing)],
     sources: passage.sources,
-    prompt:
-      passage.requiresGrass && selectedText === passage.answer ? createGrassPrompt(conversation) : undefined,
+    prompt: passage.requiresGrass && text === passage.answer ? createGrassPrompt(conversation) : undefined,
     mentionsChemical: passage.mentionsChemical,
     isRewritable: !SAFETY_TOPICS.includes(passage.topic) && !hasCue(splitWords(text), 'hazard'),
   };

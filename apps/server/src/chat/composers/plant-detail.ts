@@ -1,19 +1,12 @@
 import type { Guide } from '@lawn/agronomy';
-import { stemmer } from 'stemmer';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience } from '../understanding/salience';
-import { splitSentences, splitWords } from '../understanding/words';
-import { formatCapitalizedName, isRepetition, type Answer } from './answer';
+import { splitSentences } from '../understanding/words';
+import { countTopicMatches, formatCapitalizedName, isRepetition, type Answer } from './answer';
 
 const MIN_MATCH_COUNT = 2;
 /** In characters. A longer answer has no room for a detail. */
 const MAX_EXTENDED_LENGTH = 440;
-
-/** Counts the topic words of the question that `text` contains. */
-export function countTopicMatches(text: string, { question }: Conversation): number {
-  const stems = new Set(splitWords(text).map(stemmer));
-  return [...new Set(question.topicWords.map(stemmer))].filter((stem) => stems.has(stem)).length;
-}
 
 function listDetails(guide: Guide): string[] {
   const hazards = guide.hazards.map(({ text }) => text);

@@ -1,6 +1,7 @@
 import type { GrassGuide, Guide, WeedGuide } from '@lawn/agronomy';
 import { PLANT_SUGGESTION_PREFIX, type Conversation } from '../understanding/resolve-conversation';
 import {
+  countTopicMatches,
   formatBullets,
   formatCapitalizedName,
   formatName,
@@ -11,7 +12,6 @@ import {
   type Composer,
 } from './answer';
 import { comparePlants } from './plant-comparison';
-import { countTopicMatches } from './plant-detail';
 
 export const FEATURE_LIST_HEADING = 'Look for:';
 

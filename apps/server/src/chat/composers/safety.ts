@@ -1,4 +1,3 @@
-import { buildPoisonHelp, detectEmergency, formatPoisonHelp, type Emergency } from '@lawn/agronomy';
 import { isDanger } from '@lawn/contract';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
@@ -10,35 +9,6 @@ import { getPassage } from './passage';
 
 const FUNGUS_REFUSAL =
   'Do not eat mushrooms from a lawn. Deadly kinds look like shop ones, no app or home test can tell them apart, and cooking does not destroy the poison. If anyone has eaten some, call a poison centre now and keep a sample.';
-
-/** A report may span two messages, and stays open while the user goes on about the victim. */
-function findEmergency({ questions, latest }: Conversation): Emergency | undefined {
-  const ownEmergency = detectEmergency(latest.text) ?? detectEmergency(latest.maskedWords.join(' '));
-  const recentTexts = questions.slice(-3).map(({ text }) => text);
-  const wasReported = detectEmergency(recentTexts.slice(0, -1).join(' . '));
-  if (wasReported && !ownEmergency && !hasCue(latest.words, 'victim')) return undefined;
-  return ownEmergency?.victims.length === 1
-    ? ownEmergency
-    : (detectEmergency(recentTexts.join(' . ')) ?? ownEmergency);
-}
-
-function describeEmergency(emergency: Emergency, { lawnContext }: Conversation): Answer {
-  return {
-    paragraphs: [formatPoisonHelp(buildPoisonHelp(emergency, lawnContext.country))],
-    mentionsChemical: false,
-  };
-}
-
-export const composeEmergency: Composer = (conversation) => {
-  const emergency = findEmergency(conversation);
-  return emergency && describeEmergency(emergency, conversation);
-};
-
-/** For a report that resembles an exposure but has none of the words that `detectEmergency` needs. */
-export const composeSuspectedExposure: Composer = (conversation) =>
-  startsWithCue(conversation.question.words, 'question')
-    ? undefined
-    : describeEmergency({ kind: 'symptoms', victims: ['person', 'pet'] }, conversation);
 
 export const composeEatingRefusal: Composer = (conversation) => {
   const { target } = conversation;
@@ -87,7 +57,7 @@ export function addPlantDanger(answer: Answer, conversation: Conversation): Answ
   if (!conversation.target || getSalience('target', conversation) !== 'focus') return answer;
 
   const dangers = conversation.target.guide.hazards
-    .filter(isDanger || mentionsChildOrAnimal(conversation.latest))
+    .filter((hazard) => isDanger(hazard) || mentionsChildOrAnimal(conversation.latest))
     .map(({ text }) => takeSentences(text, 1))
     .filter((text) => !answer.paragraphs.join(' ').includes(text));
   return dangers.length > 0

@@ -1,4 +1,4 @@
-import { formatText, GUIDES, type GrassGuide, type WeedGuide } from '@lawn/agronomy';
+import { GUIDES, type GrassGuide, type WeedGuide } from '@lawn/agronomy';
 import { OFF_TOPIC_QUESTIONS, PASSAGES, type Passage } from '@lawn/agronomy/knowledge';
 import cues from '../data/cues.json';
 import intentFile from '../data/intents.json';
@@ -37,10 +37,6 @@ export type Document = Topic & { examples: string[]; keywords: string[]; body?: 
 export const INTENTS = Object.entries(intentFile).map(([id, intent]) => ({ ...intent, id })) as Intent[];
 
 const PLANT_DESCRIPTIONS: Record<string, string[]> = plantDescriptionFile;
-
-export function formatIndexedText(text: string): string {
-  return formatText(text, { units: 'imperial' });
-}
 
 function createDocument(
   topic: Topic,

@@ -1,16 +1,19 @@
+import { formatText } from '@lawn/agronomy';
 import { computeDotProduct } from '../../models/vector-math';
 import { splitSentences } from '../understanding/words';
-import { formatIndexedText, type Document } from './documents';
-import { loadEmbeddings } from './embedding-cache';
+import type { Document } from './documents';
 import { createKeywordIndex } from './keyword-index';
 import { createPhraseIndex } from './phrase-index';
 import { computeCentroid, type TextEncoder } from './text-encoder';
 
+/** Returns the similarity of the query to a sentence of a document's body, or 0 for any other text. */
+export type SentenceScorer = (sentence: string) => number;
+
 export interface Retrieval {
+  embedding: Float32Array;
   /** The relevance of each document, in order, from about 0 to 1. */
   scores: number[];
-  /** Returns the similarity of the query to a sentence of a document's body, or 0 for any other text. */
-  scoreSentence(sentence: string): number;
+  scoreSentence: SentenceScorer;
 }
 
 export type Retriever = (words: readonly string[]) => Promise<Retrieval>;
@@ -24,10 +27,6 @@ const QUERY_END_WORD_COUNT = 18;
 /** Only this many documents are compared example by example. The centroid stands in for the rest. */
 const SHORTLIST_LENGTH = 40;
 
-function listBodySentences({ body = '' }: Document): string[] {
-  return splitSentences(body).map(formatIndexedText);
-}
-
 /** Returns a retriever that encodes each distinct query once. Its cache is unbounded, so use it for one request. */
 export function memoizeRetriever(retrieve: Retriever): Retriever {
   const retrievals = new Map<string, Promise<Retrieval>>();
@@ -38,23 +37,27 @@ export function memoizeRetriever(retrieve: Retriever): Retriever {
   };
 }
 
-export async function createRetriever(
+function formatIndexedText(text: string): string {
+  return formatText(text, { units: 'imperial' });
+}
+
+export function listIndexedTexts({ examples, body = '' }: Document): string[] {
+  return [...examples, ...splitSentences(body).map(formatIndexedText)];
+}
+
+/** `embeddings` must hold the `listIndexedTexts` of every document. */
+export function createRetriever(
   documents: readonly Document[],
+  embeddings: ReadonlyMap<string, Float32Array>,
   encoder: TextEncoder,
-  cacheDirectory: string,
-): Promise<Retriever> {
-  const texts = documents.flatMap((document) => [...document.examples, ...listBodySentences(document)]);
-  const embeddings = await loadEmbeddings(texts, encoder, cacheDirectory);
+): Retriever {
   const getEmbedding = (text: string): Float32Array => embeddings.get(text)!;
   const scoreKeywords = createKeywordIndex(documents);
   const scorePhrases = createPhraseIndex(documents);
-  const entries = documents.map((document) => {
-    const examples = document.examples.map(getEmbedding);
-    return {
-      examples,
-      centroid: computeCentroid([...examples, ...listBodySentences(document).map(getEmbedding)]),
-    };
-  });
+  const entries = documents.map((document) => ({
+    examples: document.examples.map(getEmbedding),
+    centroid: computeCentroid(listIndexedTexts(document).map(getEmbedding)),
+  }));
 
   return async (allWords) => {
     const words =
@@ -75,13 +78,14 @@ export async function createRetriever(
     const estimates = centroidSimilarities.map(computeScore);
     const minEstimate = Float64Array.from(estimates).sort().at(-SHORTLIST_LENGTH) ?? -Infinity;
     return {
+      embedding: query,
+      scoreSentence: (sentence) => getSimilarity(embeddings.get(formatIndexedText(sentence))),
       // A prior can lift an intent from far down the ranking, so intents are always scored in full.
       scores: estimates.map((estimate, index) =>
         estimate >= minEstimate || documents[index]!.kind === 'intent'
           ? computeScore(Math.max(...entries[index]!.examples.map(getSimilarity)), index)
           : estimate,
       ),
-      scoreSentence: (sentence) => getSimilarity(embeddings.get(formatIndexedText(sentence))),
     };
   };
 }

@@ -13,6 +13,7 @@ import { UNNAMED_SCAN_ANSWER } from '../composers/dialogue';
 import { INTENT_COMPOSERS } from '../composers/intent-composers';
 import { composePassage, SAFETY_TOPICS } from '../composers/passage';
 import { composeDescribedPlant } from '../composers/plant-facts';
+import { composeContractorAdvice } from '../composers/weed-control';
 import { INTENTS, type Document, type IntentId } from '../retrieval/documents';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience, isAboutUnnamedScan } from '../understanding/salience';
@@ -21,7 +22,8 @@ import type { RankedDocument, Ranking } from './rank-documents';
 /** A dangerous plant that fits a description within this score of the best match is named too. */
 const DANGER_MARGIN = 0.07;
 /** A match is doubtful when its score plus its lead over the runner-up is below this. */
-const MIN_CONFIDENT_SCORE = 0.5;
+const MIN_CONFIDENT_SCORE = 0.55;
+const MIN_CONFIDENT_FOLLOW_UP_SCORE = 0.45;
 const ALTERNATIVE_COUNT = 3;
 /** Within this score of the best passage, the runner-up is often the right one. */
 const TIE_MARGIN = 0.04;
@@ -36,10 +38,10 @@ const RUNNER_UP_INTENT_IDS: IntentId[] = [
 ];
 const PLANT_SUBJECTS = ['target', 'plant'];
 
-function listDangerousMatches({ candidates }: Ranking, bestGuide: Guide, bestScore: number): Guide[] {
+function listDangerousMatches(ranking: Ranking, bestGuide: Guide, bestScore: number): Guide[] {
   // Dangerous plants that look alike, such as hemlock and giant hogweed, need different precautions.
   const margin = listDangers(bestGuide).length > 0 ? 2 * DANGER_MARGIN : DANGER_MARGIN;
-  return candidates
+  return ranking
     .filter(({ score }) => score > bestScore - margin)
     .flatMap(({ document }) => (document.kind === 'description' ? document.guide : []))
     .filter((guide) => listDangers(guide).length > 0)
@@ -56,19 +58,35 @@ function composeSpecificAnswer({ id }: Passage, conversation: Conversation): Ans
   return composeFirst(composers, conversation);
 }
 
-/** Says that a doubtful match may miss the question, and offers the next topics as replies. */
-function addDoubt(answer: Answer, best: RankedDocument, { candidates }: Ranking): Answer {
-  const alternatives = candidates
-    .flatMap(({ document, score }) =>
-      document.kind === 'passage' && score < best.score ? { title: document.passage.title, score } : [],
+/** Opens a doubtful match by saying that it may miss the question, and offers the next topics as replies. */
+function addDoubt(
+  answer: Answer,
+  { title }: Passage,
+  score: number,
+  ranking: Ranking,
+  { history }: Conversation,
+): Answer {
+  const alternatives = ranking
+    .flatMap((candidate) =>
+      candidate.document.kind === 'passage' && candidate.score < score
+        ? { title: candidate.document.passage.title, score: candidate.score }
+        : [],
     )
     .slice(0, ALTERNATIVE_COUNT);
-  const lead = best.score - (alternatives[0]?.score ?? 0);
-  if (best.score + lead >= MIN_CONFIDENT_SCORE) return answer;
-  const suggestedReplies = alternatives.map(({ title }) => title);
+  const margin = score - (alternatives[0]?.score ?? 0);
+  if (score + margin >= (history.length > 0 ? MIN_CONFIDENT_FOLLOW_UP_SCORE : MIN_CONFIDENT_SCORE))
+    return answer;
   return {
     ...answer,
-    prompt: { text: 'If that doesn’t fit your case, can you tell me more?', suggestedReplies },
+    paragraphs: [
+      `I may have nothing on exactly that. My closest topic is **${title}**.`,
+      ...answer.paragraphs,
+    ],
+    prompt: {
+      text: 'If that doesn’t fit your case, can you tell me more?',
+      suggestedReplies: alternatives.map((alternative) => alternative.title),
+    },
+    isRewritable: false,
   };
 }
 
@@ -79,10 +97,10 @@ function isSafetyPassage(document: Document): boolean {
 /** Composes the next passage that is nearly tied with `best`, or the advice for the user's own grass. */
 function composeRunnerUp(
   best: RankedDocument,
-  { candidates }: Ranking,
+  ranking: Ranking,
   conversation: Conversation,
 ): Answer | undefined {
-  const composers = candidates
+  const composers = ranking
     .filter(({ score }) => score < best.score && score > best.score - 2 * TIE_MARGIN)
     .flatMap(({ document, score }): Composer[] => {
       if (document.kind === 'intent')
@@ -145,11 +163,16 @@ export function composeDocument(
       const { passage } = document;
       if (isDiagnosing(conversation) && isDiagnosisCause(passage.id))
         return composeDiagnosis(passage.id, conversation);
-      const specificAnswer = composeSpecificAnswer(passage, conversation);
+      const specificAnswer =
+        composeSpecificAnswer(passage, conversation) ??
+        (!isSafetyPassage(document) &&
+          getSalience('target', conversation) === 'focus' &&
+          composeContractorAdvice(conversation));
       if (specificAnswer) return specificAnswer;
-      const answer = composePassage(passage, conversation, ranking.scoreSentence);
+      const answer = composePassage(passage, conversation);
+      if (isRepetition(answer.paragraphs.join(' '), conversation)) return answer;
       const runnerUp = composeRunnerUp(candidate, ranking, conversation);
-      return addDoubt(addRunnerUp(answer, runnerUp, conversation), candidate, ranking);
+      return addDoubt(addRunnerUp(answer, runnerUp, conversation), passage, score, ranking, conversation);
     }
   }
 }

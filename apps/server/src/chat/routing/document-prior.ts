@@ -6,13 +6,15 @@ import { FEATURE_LIST_HEADING } from '../composers/plant-facts';
 import { getPrevalence } from '../composers/prevalence';
 import { mentionsChildOrAnimal } from '../composers/safety';
 import { DOCUMENTS, type Document, type Intent } from '../retrieval/documents';
+import { listAspectDocumentIds } from '../understanding/recognize-aspect';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { isStatement } from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
 import { hasCue, hasPhrase, splitWords, type Cue } from '../understanding/words';
 import { STRONG, WEAK } from './evidence';
-import { createPassagePrior, isAfterChemicalAdvice } from './passage-prior';
+import { createPassagePrior } from './passage-prior';
 import { computeSubjectPriors } from './subject-prior';
+import { isAfterChemicalAdvice } from './thread-prior';
 
 /** A message with this many words from the description of a dangerous plant may be about that plant. */
 const MIN_DANGER_MATCH_COUNT = 3;
@@ -46,6 +48,7 @@ function getIntentPrior({ id, subject }: Intent, conversation: Conversation): nu
     return (namesGrass || scan?.guide?.category === 'grass') && question.topicWords.length <= 2
       ? WEAK
       : -WEAK;
+  if (id === 'herbicideVerdict' && question.isElliptical && question.aspect === 'choice') return -STRONG;
   if (id === 'herbicideVerdict' && !namesGrass && question.topicWords.length > 1 && !isRuledOut(conversation))
     return -WEAK;
   // The control answer includes a little of most other answers about a weed, so it wins a near tie.
@@ -63,7 +66,7 @@ function getIntentPrior({ id, subject }: Intent, conversation: Conversation): nu
   if (
     id === 'plantIdentity' &&
     isStatement(question) &&
-    conversation.previousAnswers.at(-1)?.includes(FEATURE_LIST_HEADING)
+    question.precedingAnswer.includes(FEATURE_LIST_HEADING)
   )
     return 2 * STRONG;
 
@@ -106,20 +109,26 @@ function createDescriptionPrior(conversation: Conversation): (guide: Guide) => n
 
 /** Returns a function that scores what the conversation, apart from its wording, says for a document. */
 export function createPrior(conversation: Conversation): (document: Document) => number {
-  const { words, maskedWords } = conversation.question;
+  const { words, maskedWords, aspect, isElliptical } = conversation.question;
   const questionWords = [...words, ...maskedWords];
   const subjectPriors = computeSubjectPriors(conversation);
+  const aspectIds =
+    aspect && isElliptical && conversation.history.length > 0 ? listAspectDocumentIds(aspect) : [];
+  const getIdPrior = (id: string): number => {
+    const subjectPrior = subjectPriors.get(id) ?? 0;
+    return subjectPrior + (subjectPrior >= 0 && aspectIds.includes(id) ? 3 * STRONG : 0);
+  };
   const getPassagePrior = createPassagePrior(conversation);
   const getDescriptionPrior = createDescriptionPrior(conversation);
 
   return (document) => {
     switch (document.kind) {
       case 'passage':
-        return getPassagePrior(document.passage) + (subjectPriors.get(document.passage.id) ?? 0);
+        return getPassagePrior(document.passage) + getIdPrior(document.passage.id);
       case 'intent':
         return (
           getIntentPrior(document.intent, conversation) +
-          (subjectPriors.get(document.intent.id) ?? 0) +
+          getIdPrior(document.intent.id) +
           (hasPhrase(questionWords, document.keywords) ? STRONG : 0)
         );
       case 'description':

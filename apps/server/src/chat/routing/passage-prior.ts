@@ -4,15 +4,14 @@ import { hasChemicalTerm } from '../composers/answer';
 import { isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
 import { listActives } from '../composers/herbicide-tolerance';
 import { meetsCondition } from '../composers/passage';
-import { countTopicMatches } from '../composers/plant-detail';
-import { mentionsChildOrAnimal } from '../composers/safety';
 import { getAskedMonth } from '../composers/timing';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { isStatement, listThreadWords } from '../understanding/resolve-thread';
+import { isStatement, listThreadAnswers, listThreadWords } from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
 import { hasCue, splitWords } from '../understanding/words';
 import { STRONG, WEAK } from './evidence';
+import { createThreadPrior, isAfterChemicalAdvice } from './thread-prior';
 
 /** The passage topics that can answer a question about a particular weed. */
 export const WEED_TOPICS = [
@@ -39,8 +38,6 @@ const FOLIAR_PASSAGE_IDS = [
 
 const SOWING_PASSAGE_IDS = ['overseeding', 'sowing-a-lawn', 'seeding-rate', 'scattering-seed'];
 
-const PROBLEM_TOPICS = ['diseases', 'insects', 'animals', 'alternatives'];
-
 /** These presume that the user has a herbicide in mind. */
 const SPRAYING_PASSAGES = new Set(
   PASSAGES.filter(({ id }) => hasChemicalTerm(id) || hasCue(splitWords(id), 'spraying')),
@@ -48,11 +45,6 @@ const SPRAYING_PASSAGES = new Set(
 
 function isGrassChoice({ id }: Passage): boolean {
   return id.startsWith('grass-for-') || id === 'best-grass';
-}
-
-/** After advice to spray, "is it safe for dogs?" asks about the spray and not about the weed. */
-export function isAfterChemicalAdvice({ history, question, previousAnswers }: Conversation): boolean {
-  return history.length > 0 && question.plants.length === 0 && hasChemicalTerm(previousAnswers.at(-1) ?? '');
 }
 
 const TITLE_ACTIVES = new Map(
@@ -86,34 +78,6 @@ function getSeasonFit({ id }: Passage, seasons: readonly string[]): number {
   return seasons.includes(season) ? WEAK / 2 : -STRONG;
 }
 
-/** For each wording of a passage, the longest part that `formatText` leaves unchanged. */
-const FINGERPRINTS = new Map(
-  PASSAGES.map((passage) => [
-    passage,
-    [passage, ...(passage.variants ?? [])].map(
-      ({ answer }) =>
-        answer.split(/\{.*?\}|autumn|\. /i).sort((first, second) => second.length - first.length)[0]!,
-    ),
-  ]),
-);
-
-function asksAboutSpraySafety({ history, question }: Conversation): boolean {
-  return history.length > 0 && hasCue(question.words, 'spraying') && mentionsChildOrAnimal(question);
-}
-
-/** A follow-up is still about a disease or pest just named, but otherwise asks for something not yet said. */
-function getRepetitionFit(passage: Passage, conversation: Conversation): number {
-  const latestAnswer = conversation.history.length > 0 && conversation.previousAnswers.at(-1);
-  if (!latestAnswer || !FINGERPRINTS.get(passage)!.some((text) => latestAnswer.includes(text))) return 0;
-  const { topicWords } = conversation.question;
-  if (PROBLEM_TOPICS.includes(passage.topic) && !asksAboutSpraySafety(conversation)) return STRONG + WEAK;
-  return topicWords.length > 0 &&
-    conversation.replies.length === 0 &&
-    countTopicMatches(latestAnswer, conversation) === 0
-    ? -WEAK
-    : 0;
-}
-
 function getLawnFit({ typicalOf }: Passage, conversation: Conversation): number {
   if (!typicalOf) return 0;
   if (meetsCondition(typicalOf, conversation)) return WEAK;
@@ -139,7 +103,6 @@ export function createPassagePrior(conversation: Conversation): (passage: Passag
     conversation.grasses.length > 0 &&
     conversation.grasses.every(({ establishment }) => !establishment.seedGramsPerM2);
 
-  const safetyPrior = asksAboutSpraySafety(conversation) ? 2 * STRONG : 0;
   const actives = listActives(conversation);
   const seasons = listSeasons(conversation);
   // A statement after a question only supplies details for it.
@@ -147,13 +110,13 @@ export function createPassagePrior(conversation: Conversation): (passage: Passag
     isStatement(conversation.question) ? threadWords : conversation.question.words,
     'grassChoice',
   );
+  const getThreadFit = createThreadPrior(conversation);
   const asksForTime = hasCue(conversation.question.words, 'timing');
 
   return (passage) => {
     return (
-      getRepetitionFit(passage, conversation) +
+      getThreadFit(passage) +
       getLawnFit(passage, conversation) +
-      (passage.topic === 'pets-and-children' ? safetyPrior : 0) +
       (hasNoSeed && SOWING_PASSAGE_IDS.includes(passage.id) ? -Infinity : 0) +
       (asksForTime && passage.id.endsWith('-timing') ? WEAK : 0) +
       (asksForGrass && isGrassChoice(passage) ? STRONG : 0) +

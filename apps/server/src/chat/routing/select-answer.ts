@@ -3,19 +3,22 @@ import { composeCalculation } from '../composers/calculation';
 import { composeDiagnosisQuestion, composeDiagnosisReply, isDiagnosing } from '../composers/diagnosis';
 import {
   composeAcknowledgement,
+  composeOffTopic,
   composePlantIntroduction,
+  composeUnknown,
   composeUnknownGrass,
-  OFF_TOPIC_ANSWER,
-  UNKNOWN_ANSWER,
 } from '../composers/dialogue';
-import { addHerbicideRisk } from '../composers/herbicide-tolerance';
+import { addEarlierHerbicideRisk, addHerbicideRisk } from '../composers/herbicide-risk';
 import { composeHerbicideVerdict } from '../composers/herbicide-verdict';
 import { addPlantDetail } from '../composers/plant-detail';
-import { addPlantDanger, composeEdibility, composeEmergency } from '../composers/safety';
+import { addPlantDanger, composeEdibility } from '../composers/safety';
+import { addEmergencyNotice, assessEmergency, composeFirstAid } from '../emergency/compose-emergency';
+import type { EmergencyClassifier } from '../emergency/emergency-classifier';
 import type { Retriever } from '../retrieval/retriever';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience } from '../understanding/salience';
 import { splitSentences } from '../understanding/words';
+import { avoidRepetition } from './avoid-repetition';
 import { composeDocument } from './compose-document';
 import { rankDocuments, type Ranking } from './rank-documents';
 import { applyTopicChange } from './topic-change';
@@ -23,7 +26,6 @@ import { isOffTopic } from './topic-filter';
 
 /** Rules that need no retrieval, in order of precedence. */
 const RULE_COMPOSERS: Composer[] = [
-  composeEmergency,
   composeAcknowledgement,
   composeEdibility,
   composeDiagnosisReply,
@@ -51,7 +53,7 @@ function getMinScore(conversation: Conversation): number {
 function listRankedComposers(ranking: Ranking, conversation: Conversation): Composer[] {
   const minScore = getMinScore(conversation);
   return [
-    ...ranking.candidates
+    ...ranking
       .filter(({ score }) => score >= minScore)
       .map((candidate) => () => composeDocument(candidate, ranking, conversation)),
     composeHerbicideVerdict,
@@ -76,9 +78,8 @@ async function addOtherPart(
       replies: [],
     };
     const ranking = await rankDocuments(part, retrieve);
-    const best = ranking.candidates[0]!;
-    const partAnswer =
-      best.score >= MIN_PART_SCORE && composeDocument(best, { ...ranking, candidates: [best] }, part);
+    const best = ranking[0]!;
+    const partAnswer = best.score >= MIN_PART_SCORE && composeDocument(best, [best], part);
     if (!partAnswer || !partAnswer.sources) return answer;
     answers.push(partAnswer);
   }
@@ -95,16 +96,34 @@ async function addOtherPart(
   };
 }
 
-export async function selectAnswer(fullConversation: Conversation, retrieve: Retriever): Promise<Answer> {
-  const conversation = await applyTopicChange(fullConversation, retrieve);
+async function selectAdvice(conversation: Conversation, retrieve: Retriever): Promise<Answer> {
   const ruleAnswer = composeFirst(RULE_COMPOSERS, conversation);
-  if (ruleAnswer) return ruleAnswer;
+  if (ruleAnswer) return avoidRepetition(ruleAnswer, [], conversation, retrieve);
   const ranking = await rankDocuments(conversation, retrieve);
-  if (isOffTopic(ranking, conversation)) return OFF_TOPIC_ANSWER;
+  if (isOffTopic(ranking, conversation)) return composeOffTopic(conversation);
   const bestAnswer = composeFirst(listRankedComposers(ranking, conversation), conversation);
-  const answer = bestAnswer ? await addOtherPart(bestAnswer, conversation, retrieve) : UNKNOWN_ANSWER;
-  return [addPlantDetail, addHerbicideRisk, addPlantDanger].reduce(
+  const answer = bestAnswer
+    ? await avoidRepetition(
+        await addOtherPart(bestAnswer, conversation, retrieve),
+        ranking,
+        conversation,
+        retrieve,
+      )
+    : composeUnknown(conversation);
+  return [addPlantDetail, addHerbicideRisk, addEarlierHerbicideRisk, addPlantDanger].reduce(
     (result, extend) => extend(result, conversation),
     answer,
   );
+}
+
+export async function selectAnswer(
+  conversation: Conversation,
+  retrieve: Retriever,
+  classifyEmergency: EmergencyClassifier,
+): Promise<Answer> {
+  const emergency = await assessEmergency(conversation.questions, classifyEmergency, retrieve);
+  const firstAid = composeFirstAid(emergency, conversation);
+  if (firstAid) return firstAid;
+  const advice = await selectAdvice(await applyTopicChange(conversation, retrieve), retrieve);
+  return addEmergencyNotice(advice, emergency, conversation);
 }

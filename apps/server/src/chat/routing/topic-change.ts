@@ -4,9 +4,14 @@ import { DOCUMENTS, type Document } from '../retrieval/documents';
 import type { Retriever } from '../retrieval/retriever';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { hasBackReference, isStatement, listThreadQuestions } from '../understanding/resolve-thread';
+import {
+  hasBackReference,
+  isLongMessage,
+  isStatement,
+  listThreadQuestions,
+} from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
-import { hasCue, omitCue, startsWithCue } from '../understanding/words';
+import { hasCue, omitCue, splitWords, startsWithCue } from '../understanding/words';
 import { WEED_TOPICS } from './passage-prior';
 import { rankDocuments, type RankedDocument } from './rank-documents';
 import { computeSubjectPriors } from './subject-prior';
@@ -63,22 +68,25 @@ function isShort({ topicWords }: Question): boolean {
   return topicWords.length <= MAX_SHORT_TOPIC_WORD_COUNT;
 }
 
-/** "When can I reseed?" and "when should I spray?" depend on the herbicide or weed under discussion. */
+/** "When can I reseed?" and "when should I spray?" depend on the herbicide, weed or pest under discussion. */
 function dependsOnTreatment(question: Question, conversation: Conversation): boolean {
   if (!isShort(question) || namesTarget(question) || question.herbicides.length > 0) return false;
   const hasHerbicide = conversation.herbicides.length > 0;
+  const hasTreatment =
+    hasHerbicide ||
+    conversation.history.some(namesTarget) ||
+    (question.topicWords.length <= 2 && hasCue(splitWords(question.precedingAnswer), 'spraying'));
   return (
     (hasHerbicide && (hasCue(question.words, 'seed') || hasCue(question.words, 'harm'))) ||
-    ((hasHerbicide || conversation.history.some(namesTarget)) && hasCue(question.words, 'spraying'))
+    (hasTreatment && hasCue(question.words, 'spraying'))
   );
 }
 
 /** True when `question` belongs to its thread however well it matches a document by itself. */
 function requiresContext(question: Question, conversation: Conversation): boolean {
-  const precedingAnswer = conversation.previousAnswers[conversation.questions.indexOf(question) - 1] ?? '';
   const suppliesDetail =
     isStatement(question) &&
-    (precedingAnswer.includes('?') ||
+    (question.precedingAnswer.includes('?') ||
       (conversation.herbicides.length > 0 &&
         !hasCue(question.words, 'activity') &&
         question.plants.some(({ role }) => role === 'lawn')));
@@ -147,9 +155,13 @@ export async function applyTopicChange(
   const minIndex = history.length === 0 && (scan ?? target) ? 0 : 1;
   for (let index = history.length; index >= minIndex; index -= 1) {
     const question = questions[index]!;
+    const isEarlier = index < history.length;
+    if (isEarlier && isLongMessage(conversation.question)) break;
     if (requiresContext(question, conversation)) continue;
     const isolated = isolateQuestion(question, conversation);
-    const { candidates } = await rankDocuments(isolated, retrieve);
+    // Ranking an earlier question by its masked words alone reuses the encoding from `continuesTopic`.
+    const words = isEarlier ? question.maskedWords : question.words;
+    const candidates = await rankDocuments({ ...isolated, question: { ...question, words } }, retrieve);
     const { document, score } = candidates[0]!;
     if (score < (MIN_STANDALONE_SCORES[question.topicWords.length] ?? MIN_STANDALONE_SCORES.at(-1)!))
       continue;

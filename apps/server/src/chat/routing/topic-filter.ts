@@ -1,6 +1,6 @@
 import { stemmer } from 'stemmer';
 import { listDangers } from '../composers/answer';
-import { OFF_TOPIC_ANSWER } from '../composers/dialogue';
+import { OFF_TOPIC_WORDINGS } from '../composers/dialogue';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { hasCue, splitWords, startsWithCue } from '../understanding/words';
 import type { RankedDocument, Ranking } from './rank-documents';
@@ -14,12 +14,12 @@ const REFERENCE_MARGIN = 0.12;
 /** Added to the off-topic score for a word of another subject, such as "kitchen" or "poem". */
 const FOREIGN_WORD_BONUS = 0.12;
 
-function refersToConversation({ latest, history, replies, scan, previousAnswers }: Conversation): boolean {
-  if (previousAnswers.at(-1) === OFF_TOPIC_ANSWER.paragraphs[0]) return false;
+function refersToConversation({ latest, history, replies, scan }: Conversation): boolean {
+  if (OFF_TOPIC_WORDINGS.includes(latest.precedingAnswer)) return false;
   const isElliptical =
     hasCue(latest.words, 'anaphor') ||
     latest.topicWords.length <= (startsWithCue(latest.words, 'connective') ? 4 : 1);
-  const isReply = previousAnswers.at(-1)?.endsWith('?')
+  const isReply = latest.precedingAnswer.endsWith('?')
     ? !startsWithCue(latest.words, 'question')
     : startsWithCue(latest.words, 'reply');
   return (
@@ -34,8 +34,8 @@ function hasForeignWord({ latest }: Conversation, { document }: RankedDocument):
 }
 
 /** Judges the latest message by itself, because its history is always on topic. */
-export function isOffTopic({ candidates }: Ranking, conversation: Conversation): boolean {
-  const ownRanking = candidates.toSorted((first, second) => second.ownScore - first.ownScore);
+export function isOffTopic(ranking: Ranking, conversation: Conversation): boolean {
+  const ownRanking = ranking.toSorted((first, second) => second.ownScore - first.ownScore);
   const lawnMatch = ownRanking.find(({ document }) => document.kind !== 'off_topic')!;
   const offTopicScore =
     ownRanking.find(({ document }) => document.kind === 'off_topic')!.ownScore +
@@ -44,7 +44,7 @@ export function isOffTopic({ candidates }: Ranking, conversation: Conversation):
   if (plants.some(({ guide }) => listDangers(guide).length > 0)) return false;
   if (refersToConversation(conversation))
     return offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore + REFERENCE_MARGIN);
-  if (hasCue(words, 'lawn') || plants.length + herbicides.length > 0)
+  if (hasCue(words, 'lawn') || hasCue(words, 'equipment') || plants.length + herbicides.length > 0)
     return offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore);
   const minScore = conversation.history.length > 0 ? MIN_FOLLOW_UP_SCORE : MIN_UNANCHORED_SCORE;
   return lawnMatch.ownScore < Math.max(minScore, offTopicScore);

@@ -2,6 +2,7 @@ import { getRegion, getSeasonPeriod } from '@lawn/agronomy';
 import type { LawnContext } from '@lawn/contract';
 import { listBrandWords, listImpliedWords } from './implied-words';
 import { replaceSpans, type NameMatch, type Span } from './name-matcher';
+import { isAspectWord, recognizeAspect, type Aspect } from './recognize-aspect';
 import { recognizeHerbicides, type HerbicideMention } from './recognize-herbicides';
 import { recognizePlaces } from './recognize-places';
 import { recognizePlants, type PlantMention } from './recognize-plants';
@@ -22,6 +23,11 @@ export interface Question {
   times: TimeMention[];
   hasPlace: boolean;
   quantities: Quantities;
+  aspect?: Aspect;
+  /** The message has no topic of its own: "how often?", "will it recover?". */
+  isElliptical: boolean;
+  /** The expert's reply just before this message, or an empty string. */
+  precedingAnswer: string;
 }
 
 function maskSpans(spans: readonly Span[], value: string): NameMatch<string>[] {
@@ -37,6 +43,7 @@ export function parseQuestion(
   text: string,
   typedWords: readonly string[],
   { country, units }: LawnContext,
+  precedingAnswer = '',
 ): Question {
   const quantities = recognizeQuantities(text, units);
   const impliedWords = [
@@ -77,6 +84,7 @@ export function parseQuestion(
     words,
     maskSpans([...herbicides, ...plants, ...places, ...times], ''),
   ).filter((word) => isContentWord(word) && !hasCue([word], 'lawn') && !hasCue([word], 'filler'));
+  const aspect = recognizeAspect(typedWords);
 
   return {
     text,
@@ -88,5 +96,10 @@ export function parseQuestion(
     times,
     hasPlace: places.length > 0,
     quantities,
+    aspect,
+    isElliptical:
+      plants.length + herbicides.length === 0 &&
+      topicWords.every((word) => isAspectWord(word, aspect) || hasCue([word], 'generic')),
+    precedingAnswer,
   };
 }

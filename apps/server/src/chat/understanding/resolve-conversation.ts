@@ -93,8 +93,11 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
   const location = resolvePlace(request.lawnContext ?? {}, wordLists);
   const defaultUnits = location.units ?? (location.country ? getDefaultUnits(location.country) : undefined);
   const parseContext = { ...location, units: defaultUnits };
+  const precedingAnswers = request.messages.flatMap(({ role }, index, messages) =>
+    role === 'user' ? (messages[index - 1]?.role === 'assistant' ? messages[index - 1]!.text : '') : [],
+  );
   const questions = listTexts('user').map((text, index) =>
-    parseQuestion(text, wordLists[index]!, parseContext),
+    parseQuestion(text, wordLists[index]!, parseContext, precedingAnswers[index]),
   );
   const previousAnswers = listTexts('assistant');
   const thread = resolveThread(questions);

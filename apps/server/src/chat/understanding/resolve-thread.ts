@@ -1,5 +1,6 @@
 import type { Question } from './parse-question';
-import { endsWithCue, hasCue, omitCue, startsWithCue } from './words';
+import { isAspectWord, type Aspect } from './recognize-aspect';
+import { countSharedStems, endsWithCue, hasCue, isContentWord, omitCue, startsWithCue } from './words';
 
 /** The user's messages on the current topic. */
 export interface Thread {
@@ -13,10 +14,37 @@ export interface Thread {
 }
 
 const MAX_HISTORY_LENGTH = 3;
+/** A longer message states its own topic. */
+const MAX_FOLLOW_UP_WORD_COUNT = 40;
 const MAX_ELLIPTICAL_TOPIC_WORD_COUNT = 2;
 /** After this many topic words, a pronoun refers to them: "my soil is compacted, how do I fix it?". */
 const MIN_ANTECEDENT_WORD_COUNT = 2;
 const OPEN_QUESTION = /\b(?:when|whens|why|which|where|how(?! about)|whats|what(?! about| if))\b/;
+
+const REMARK_ASPECTS: (Aspect | undefined)[] = ['doubt', 'restatement', 'reason', 'more', 'cost'];
+
+/** Detects "ok cool" and "thanks, I'll try that". */
+export function isAcknowledgement({ text, words }: Question): boolean {
+  const otherWords = omitCue(omitCue(words, 'gratitude'), 'acknowledgement');
+  return (
+    otherWords.length < words.length &&
+    !text.includes('?') &&
+    !OPEN_QUESTION.test(otherWords.join(' ')) &&
+    !startsWithCue(otherWords, 'question') &&
+    !otherWords.some((word) => isContentWord(word) || /\d/.test(word))
+  );
+}
+
+/** Detects a message about the previous reply itself: "are you sure?", "why so high?", "tell me more". */
+function isRemark({ aspect, topicWords, plants, herbicides, precedingAnswer }: Question): boolean {
+  if (!precedingAnswer || !REMARK_ASPECTS.includes(aspect) || plants.length + herbicides.length > 0)
+    return false;
+  const ownWords = topicWords.filter((word) => !isAspectWord(word, aspect) && !hasCue([word], 'hearsay'));
+  // "Why compost?" quotes the reply, whereas "tell me more about compost" changes the topic.
+  const isQuotation =
+    (aspect === 'reason' || aspect === 'doubt') && countSharedStems(ownWords, precedingAnswer) === 1;
+  return ownWords.length <= Number(isQuotation);
+}
 
 function isDetailOnly(
   { words, topicWords, plants, herbicides, times, hasPlace }: Question,
@@ -37,6 +65,10 @@ function isDetailOnly(
   return hasDetail && topicWords.length === 0 && !OPEN_QUESTION.test(words.join(' '));
 }
 
+export function isLongMessage({ words }: Question): boolean {
+  return words.length > MAX_FOLLOW_UP_WORD_COUNT;
+}
+
 export function isStatement({ text, words }: Question): boolean {
   return !text.includes('?') && !startsWithCue(words, 'question');
 }
@@ -44,7 +76,8 @@ export function isStatement({ text, words }: Question): boolean {
 /** True when the wording depends on an earlier message, by its opening or by a pronoun with no antecedent. */
 export function hasBackReference(question: Question): boolean {
   const { words, topicWords, plants } = question;
-  if (startsWithCue(words, 'continuation') || endsWithCue(words, 'ellipticalEnding')) return true;
+  if (question.isElliptical || startsWithCue(words, 'continuation') || endsWithCue(words, 'ellipticalEnding'))
+    return true;
   if (startsWithCue(words, 'connective') && !hasCue(words.slice(1), 'question')) return true;
   const referringWords = omitCue(words, 'dummyPronoun');
   if (hasCue(referringWords, 'backReference')) return true;
@@ -74,10 +107,17 @@ function isFollowUp(question: Question): boolean {
   );
 }
 
-export function resolveThread(questions: readonly Question[]): Thread {
+export function resolveThread(allQuestions: readonly Question[]): Thread {
+  const latest = allQuestions.at(-1)!;
+  const questions = allQuestions.filter(
+    (question, index) =>
+      question === latest || !(isAcknowledgement(question) || (index > 0 && isRemark(question))),
+  );
   const questionIndex = Math.max(
     0,
-    questions.findLastIndex((question, index) => !isDetailOnly(question, questions.slice(0, index))),
+    questions.findLastIndex(
+      (question, index) => !isRemark(question) && !isDetailOnly(question, questions.slice(0, index)),
+    ),
   );
   let startIndex = questionIndex;
   while (
@@ -90,12 +130,18 @@ export function resolveThread(questions: readonly Question[]): Thread {
     history: questions.slice(startIndex, questionIndex),
     question: questions[questionIndex]!,
     replies: questions.slice(questionIndex + 1),
-    latest: questions.at(-1)!,
+    latest,
   };
 }
 
 export function listThreadQuestions({ history, question, replies }: Thread): Question[] {
   return [...history, question, ...replies];
+}
+
+/** Lists the expert's replies on the current topic, and always the latest reply. */
+export function listThreadAnswers(thread: Thread): string[] {
+  const questions = new Set([...listThreadQuestions(thread).slice(1), thread.latest]);
+  return [...questions].map(({ precedingAnswer }) => precedingAnswer);
 }
 
 /** Includes the masked words, so that the cue "new grass" also matches "new zoysia". */

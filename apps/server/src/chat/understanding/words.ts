@@ -1,11 +1,14 @@
 import { normalizeSearchText } from '@lawn/agronomy';
+import { stemmer } from 'stemmer';
 import abbreviationFile from '../data/abbreviations.json';
 import cues from '../data/cues.json';
 import stopWordFile from '../data/stop-words.json';
+import synonyms from '../data/synonyms.json';
 
 export type Cue = keyof typeof cues;
 
 const STANDARD_FORMS = new Map(Object.entries(abbreviationFile));
+const SYNONYMS_BY_STEM = new Map(synonyms.flatMap((group) => group.map((word) => [stemmer(word), group])));
 const STOP_WORDS = new Set(stopWordFile);
 
 const PHRASES_BY_FIRST_WORD = new Map<string, { cue: string; words: string[] }[]>();
@@ -33,6 +36,17 @@ export function splitSentences(text: string): string[] {
 
 export function isContentWord(word: string): boolean {
   return !STOP_WORDS.has(word) && !/^\d|^.$/.test(word);
+}
+
+/** Counts the distinct `words` that `text` contains in any inflection. */
+export function countSharedStems(words: readonly string[], text: string): number {
+  const stems = new Set(splitWords(text).map(stemmer));
+  return [...new Set(words.map(stemmer))].filter((stem) => stems.has(stem)).length;
+}
+
+/** True when `text` has `word` or a word of the same group in synonyms.json, in any inflection. */
+export function hasSynonym(text: string, word: string): boolean {
+  return countSharedStems(SYNONYMS_BY_STEM.get(stemmer(word)) ?? [word], text) > 0;
 }
 
 export function hasPhrase(words: readonly string[], phrases: readonly string[]): boolean {

@@ -1,0 +1,81 @@
+import { encodeEmergencyTerms, listVictims, type Emergency } from '@lawn/agronomy';
+import { computeDotProduct } from '../../models/vector-math';
+import examples from '../data/emergency-examples.json';
+import { DOCUMENTS } from '../retrieval/documents';
+import { computeCentroid } from '../retrieval/text-encoder';
+import { parseQuestion } from '../understanding/parse-question';
+import { splitWords } from '../understanding/words';
+import { fitLogisticRegression, type LabeledExample } from './fit-logistic-regression';
+
+export type SuspectedEmergency = Emergency & { probability: number };
+
+/** `embedding` is the sentence embedding of `text` with its names masked. */
+export type EmergencyClassifier = (text: string, embedding: Float32Array) => SuspectedEmergency;
+
+/** Scales each vocabulary feature against an embedding of unit length. */
+const TERM_FEATURE_SCALE = 0.5;
+/** Reports and near misses count this many times, since the index's ordinary questions far outnumber them. */
+const REPORT_WEIGHT = 8;
+const NEAR_MISS_WEIGHT = 4;
+
+/** Names are masked for the encoder, to which a rare name looks like a report, but not for the vocabulary. */
+interface Message {
+  text: string;
+  maskedText: string;
+}
+
+function parseMessage(text: string): Message {
+  return { text, maskedText: parseQuestion(text, splitWords(text), {}).maskedWords.join(' ') };
+}
+
+const REPORT_GROUPS = examples.reports.map(({ kind, victim, messages }) => ({
+  emergency: { kind, victims: [victim] } as Emergency,
+  messages: messages.map(parseMessage),
+}));
+const REPORTS = REPORT_GROUPS.flatMap(({ messages }) => messages);
+const NEAR_MISSES = examples.nearMisses.map(parseMessage);
+const ORDINARY_QUESTIONS = DOCUMENTS.flatMap((document) =>
+  document.examples.map((text) => ({ text, maskedText: text })),
+);
+
+export const EMERGENCY_TRAINING_TEXTS = [...REPORTS, ...NEAR_MISSES, ...ORDINARY_QUESTIONS].map(
+  ({ maskedText }) => maskedText,
+);
+
+function buildFeatures(text: string, embedding: Float32Array): Float32Array {
+  const termFeatures = [1, ...encodeEmergencyTerms(text).map((value) => value * TERM_FEATURE_SCALE)];
+  const features = new Float32Array(embedding.length + termFeatures.length);
+  features.set(embedding);
+  features.set(termFeatures, embedding.length);
+  return features;
+}
+
+/** Fits the second line behind `detectEmergency`. `embeddings` must hold EMERGENCY_TRAINING_TEXTS. */
+export function createEmergencyClassifier(
+  embeddings: ReadonlyMap<string, Float32Array>,
+): EmergencyClassifier {
+  const getEmbedding = ({ maskedText }: Message): Float32Array => embeddings.get(maskedText)!;
+  const buildExamples = (messages: readonly Message[], label: 0 | 1, weight: number): LabeledExample[] =>
+    messages.flatMap((message) =>
+      Array<LabeledExample>(weight).fill({
+        features: buildFeatures(message.text, getEmbedding(message)),
+        label,
+      }),
+    );
+  const predictProbability = fitLogisticRegression([
+    ...buildExamples(REPORTS, 1, REPORT_WEIGHT),
+    ...buildExamples(NEAR_MISSES, 0, NEAR_MISS_WEIGHT),
+    ...buildExamples(ORDINARY_QUESTIONS, 0, 1),
+  ]);
+  const centroids = REPORT_GROUPS.map(({ messages }) => computeCentroid(messages.map(getEmbedding)));
+
+  return (text, embedding) => {
+    const similarities = centroids.map((centroid) => computeDotProduct(centroid, embedding));
+    const { kind, victims } = REPORT_GROUPS[similarities.indexOf(Math.max(...similarities))]!.emergency;
+    return {
+      kind,
+      victims: [...new Set([...victims, ...listVictims(text)])].sort(),
+      probability: predictProbability(buildFeatures(text, embedding)),
+    };
+  };
+}
