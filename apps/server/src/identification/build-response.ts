@@ -6,10 +6,10 @@ import {
   interpretCandidates,
   resolveLocation,
   SPECIES_TAXA,
+  sumGrassLikeProbability,
   type Interpretation,
 } from '@lawn/agronomy';
 import type { Candidate, IdentifyResponse, LawnContext } from '@lawn/contract';
-import { sumValues } from '../models/vector-math';
 import { ARTIFICIAL_TURF, isPlantAbsent, type Distribution } from './classifier';
 import type { Evidence } from './fuse-views';
 
@@ -24,13 +24,6 @@ function isTurf({ taxonId }: Candidate): boolean {
   return getTaxon(taxonId)!.guide.category === 'grass';
 }
 
-function isGrassLike(candidate: Candidate): boolean {
-  const { guide } = getTaxon(candidate.taxonId)!;
-  return guide.category === 'weed'
-    ? ['grass', 'sedge', 'grass_like'].includes(guide.weedType)
-    : isTurf(candidate);
-}
-
 function selectCandidates(distribution: Distribution, lawnContext?: LawnContext): Candidate[] {
   const { country } = resolveLocation(lawnContext);
   const species = SPECIES_TAXA.map((taxon) => ({
@@ -40,8 +33,7 @@ function selectCandidates(distribution: Distribution, lawnContext?: LawnContext)
     probability: distribution.get(taxon.id) ?? 0,
   }));
   const ranked = applyRegionalPrior(species, lawnContext);
-  const mayBeGrass =
-    sumValues(ranked.filter(isGrassLike).map(({ probability }) => probability)) >= MIN_GRASS_LIKE_PROBABILITY;
+  const mayBeGrass = sumGrassLikeProbability(ranked) >= MIN_GRASS_LIKE_PROBABILITY;
   return ranked.filter(
     (candidate, index) =>
       index < MIN_CANDIDATE_COUNT ||

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { SPECIES_TAXA } from '../catalog/catalog';
-import { sumProbabilities } from '../traits/arithmetic';
+import { sumProbabilities } from './arithmetic';
 import { applyRegionalPrior } from './apply-regional-prior';
 
 const UNCERTAIN_TURF = [

@@ -4,7 +4,7 @@ import type { Species } from '../catalog/schema';
 import { getDefaultClimate } from '../regions/countries';
 import { resolveLocation } from '../regions/jurisdiction';
 import { getRegion } from '../regions/region';
-import { sumProbabilities } from '../traits/arithmetic';
+import { sumProbabilities } from './arithmetic';
 import type { CompactCandidate } from './candidates';
 
 /** Above zero, because plants spread and the location may only be the phone's locale. */

@@ -1,5 +1,6 @@
 import type { Candidate } from '@lawn/contract';
 import { getTaxon, type Taxon } from '../catalog/catalog';
+import type { Guide } from '../catalog/schema';
 
 /** The fields of a candidate that the device stores. */
 export type CompactCandidate = Pick<Candidate, 'taxonId' | 'probability'>;
@@ -19,4 +20,26 @@ export function sumProbabilitiesBy<Key>(
 
 export function getGenus({ scientificName }: Pick<Taxon, 'scientificName'>): string {
   return scientificName.split(' ')[0]!;
+}
+
+/** True for lawn grasses, and for the weeds that can be mistaken for them. */
+export function isGrassLike(guide: Guide): boolean {
+  return guide.category === 'weed'
+    ? ['grass', 'sedge', 'grass_like'].includes(guide.weedType)
+    : guide.category === 'grass';
+}
+
+function sumMatchingProbability(
+  candidates: readonly CompactCandidate[],
+  isMatch: (guide: Guide) => boolean,
+): number {
+  return new Map(sumProbabilitiesBy(candidates, ({ guide }) => isMatch(guide))).get(true) ?? 0;
+}
+
+export function sumGrassLikeProbability(candidates: readonly CompactCandidate[]): number {
+  return sumMatchingProbability(candidates, isGrassLike);
+}
+
+export function sumTurfProbability(candidates: readonly CompactCandidate[]): number {
+  return sumMatchingProbability(candidates, ({ category }) => category === 'grass');
 }

@@ -3,7 +3,7 @@ import { findSpeciesByScientificName, getCommonName, getTaxon } from '../catalog
 import type { Guide } from '../catalog/schema';
 import { formatText } from '../quantities/format-text';
 import { resolveLocation } from '../regions/jurisdiction';
-import { sumBy } from '../traits/arithmetic';
+import { sumBy } from './arithmetic';
 import { getGenus, sumProbabilitiesBy, type CompactCandidate } from './candidates';
 
 const PLAUSIBLE_DANGER_PROBABILITY = 0.025;

@@ -34,7 +34,7 @@ test.each([
     'Digitaria',
     'high',
   ],
-  ['relatives whose advice differs', { 'poa-pratensis': 0.45, 'poa-annua': 0.5 }, 'Poa annua', 'medium'],
+  ['relatives whose advice differs', { 'poa-pratensis': 0.45, 'poa-annua': 0.5 }, 'Poa annua', 'low'],
   [
     'a guide of several genera',
     { 'convolvulus-arvensis': 0.55, 'calystegia-sepium': 0.4 },
@@ -86,4 +86,16 @@ test.each([
 test('needs more probability for Medium on a lawn grass than on a weed', () => {
   expect(interpretCandidates([{ taxonId: 'poa-pratensis', probability: 0.6 }]).confidence).toBe('low');
   expect(interpretCandidates([{ taxonId: 'poa-annua', probability: 0.6 }]).confidence).toBe('medium');
+});
+
+test.each([
+  ['eleusine-indica', 0.85, 0.02, 'high'],
+  ['eleusine-indica', 0.85, 0.1, 'medium'],
+  ['eleusine-indica', 0.6, 0.02, 'medium'],
+  ['eleusine-indica', 0.6, 0.1, 'low'],
+  ['trifolium-repens', 0.6, 0.1, 'medium'],
+])('%s at %f beside a lawn grass at %f is %s', (taxonId, probability, turfProbability, confidence) => {
+  expect(
+    interpretProbabilities({ [taxonId]: probability, 'cynodon-dactylon': turfProbability }),
+  ).toMatchObject({ taxonId, confidence });
 });

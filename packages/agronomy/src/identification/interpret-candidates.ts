@@ -1,8 +1,14 @@
 import type { Category, Confidence, LawnContext } from '@lawn/contract';
 import { getCommonName, getTaxon } from '../catalog/catalog';
 import { resolveLocation } from '../regions/jurisdiction';
-import { sumProbabilities } from '../traits/arithmetic';
-import { getGenus, sumProbabilitiesBy, type CompactCandidate } from './candidates';
+import { sumProbabilities } from './arithmetic';
+import {
+  getGenus,
+  isGrassLike,
+  sumProbabilitiesBy,
+  sumTurfProbability,
+  type CompactCandidate,
+} from './candidates';
 
 export interface Interpretation {
   taxonId: string | null;
@@ -19,6 +25,9 @@ const MEDIUM_CONFIDENCE_PROBABILITIES: Record<Category, number> = { grass: 0.65,
 const OTHER_PLANT_PROBABILITY = 0.65;
 /** Below this share of its guide's probability, a species is displayed as its genus. */
 const CERTAIN_SPECIES_SHARE = 0.9;
+/** A grass-like weed loses one band below these odds against the lawn grasses, because an error sprays the lawn. */
+const MIN_WEED_TO_TURF_ODDS = 15;
+const LOWER_CONFIDENCE: Record<Confidence, Confidence> = { high: 'medium', medium: 'low', low: 'low' };
 
 function getConfidence(probability: number, category: Category): Confidence {
   if (probability >= HIGH_CONFIDENCE_PROBABILITY) return 'high';
@@ -57,11 +66,17 @@ export function interpretCandidates(
     speciesProbability >= CERTAIN_SPECIES_SHARE * guideProbability;
   const isGenusNamed = !isSpeciesCertain && guide.scientificName === getGenus(species);
   const taxon = isGenusNamed ? getTaxon(guide.id)! : species;
+  const probability = isGenusNamed ? guideProbability : speciesProbability;
+  const confidence = getConfidence(probability, category);
+  const mayBeTurf =
+    category === 'weed' &&
+    isGrassLike(guide) &&
+    probability < MIN_WEED_TO_TURF_ODDS * sumTurfProbability(candidates);
   return {
     taxonId: taxon.id,
     commonName: getCommonName(taxon, resolveLocation(lawnContext).country),
     scientificName: taxon.scientificName,
     category,
-    confidence: getConfidence(isGenusNamed ? guideProbability : speciesProbability, category),
+    confidence: mayBeTurf ? LOWER_CONFIDENCE[confidence] : confidence,
   };
 }

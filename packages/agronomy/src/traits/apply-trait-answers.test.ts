@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { collectHazards, interpretCandidates } from '../identification';
 import { applyTraitAnswers } from './apply-trait-answers';
-import { sumProbabilities } from './arithmetic';
+import { sumProbabilities } from '../identification/arithmetic';
 import { answersArbitrary, candidatesArbitrary, createCandidates, PROPERTY_OPTIONS } from './test/fixtures';
 
 const TOLERANCE = 1e-9;
@@ -67,6 +67,20 @@ describe('applyTraitAnswers', () => {
     );
   });
 
+  it('names a grass that the photo left unnamed when every answer matches it', () => {
+    const candidates = createCandidates({ 'stenotaphrum-secundatum': 0.2, 'axonopus-compressus': 0.05 });
+    expect(interpretCandidates(applyTraitAnswers(candidates, ST_AUGUSTINE_ANSWERS)).taxonId).toBe(
+      'stenotaphrum-secundatum',
+    );
+  });
+
+  it('prefers the lawn grass to an equally probable weed when the answers match both', () => {
+    const candidates = createCandidates({ 'poa-annua': 0.5, 'poa-pratensis': 0.5 });
+    expect(
+      getProbability(applyTraitAnswers(candidates, { leaf_tip: 'boat' }), 'poa-pratensis'),
+    ).toBeGreaterThan(0.6);
+  });
+
   it('raises a danger card when a presumed wild garlic has a bulb but no onion smell', () => {
     const candidates = createCandidates({ 'allium-vineale': 0.7 });
     const posterior = applyTraitAnswers(candidates, { runners: 'bulb', smell: 'none' });
@@ -84,9 +98,9 @@ describe('applyTraitAnswers', () => {
     fc.assert(property, PROPERTY_OPTIONS);
   });
 
-  it('leaves at least the square of the unassigned probability unassigned', () => {
+  it('leaves at least a quarter of the unassigned probability unassigned', () => {
     const property = fc.property(candidatesArbitrary, answersArbitrary, (candidates, answers) => {
-      const lowerBound = (1 - sumProbabilities(candidates)) ** 2;
+      const lowerBound = (1 - sumProbabilities(candidates)) / 4;
       expect(1 - sumProbabilities(applyTraitAnswers(candidates, answers))).toBeGreaterThan(
         lowerBound - TOLERANCE,
       );

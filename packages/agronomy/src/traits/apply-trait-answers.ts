@@ -1,9 +1,12 @@
-import type { CompactCandidate } from '../identification/candidates';
+import { sumGrassLikeProbability, type CompactCandidate } from '../identification/candidates';
 import { computeLikelihood, listObservations, type Observation } from './answer-model';
-import { buildKeyPrior, getUnassignedProbability } from './key-prior';
+import { buildKeyPrior } from './key-prior';
 import type { TraitAnswers } from './questions';
-import { scaleProbabilities, sumProbabilities } from './arithmetic';
-import { isKeySpecies, sumKeyProbability } from './trait-catalog';
+import { scaleProbabilities, sumProbabilities } from '../identification/arithmetic';
+import { isKeySpecies } from './trait-catalog';
+
+/** The assumed share of plants outside the catalog that have the traits of the key species that they resemble. */
+const INDISTINGUISHABLE_PLANT_SHARE = 0.25;
 
 function computePosterior(
   candidates: readonly CompactCandidate[],
@@ -20,9 +23,9 @@ function computePosterior(
     ...keyJoint,
     ...scaleProbabilities(nonKeyPrior, () => Math.min(keyLikelihood, baselineLikelihood)),
   ];
-  // A plant outside the catalog may share every trait with a key species, so answers never count against it.
-  const outOfCatalogJoint =
-    getUnassignedProbability([...keyPrior, ...nonKeyPrior]) * Math.max(keyLikelihood, baselineLikelihood);
+  const outOfCatalogLikelihood =
+    baselineLikelihood + INDISTINGUISHABLE_PLANT_SHARE * Math.max(0, keyLikelihood - baselineLikelihood);
+  const outOfCatalogJoint = Math.max(0, 1 - sumProbabilities(candidates)) * outOfCatalogLikelihood;
   const evidence = sumProbabilities(joint) + outOfCatalogJoint;
   return scaleProbabilities(joint, () => 1 / evidence);
 }
@@ -37,7 +40,7 @@ export function applyTraitAnswers(
   answers: TraitAnswers,
 ): CompactCandidate[] {
   const observations = listObservations(answers);
-  const hasEvidence = observations.length > 0 && sumKeyProbability(candidates) > 0;
+  const hasEvidence = observations.length > 0 && sumGrassLikeProbability(candidates) > 0;
   const posterior = hasEvidence ? computePosterior(candidates, observations) : [...candidates];
   return posterior.sort((first, second) => second.probability - first.probability);
 }

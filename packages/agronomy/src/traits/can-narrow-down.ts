@@ -1,17 +1,30 @@
 import { getTaxon } from '../catalog/catalog';
-import type { CompactCandidate } from '../identification/candidates';
+import { isGrassLike, sumGrassLikeProbability, type CompactCandidate } from '../identification/candidates';
 import type { Interpretation } from '../identification/interpret-candidates';
 import { selectNextQuestion } from './select-next-question';
-import { isKeySpecies, isProbablyGrassLike } from './trait-catalog';
+import { isProbablyGrassLike } from './trait-catalog';
 
 interface NarrowDownQuery extends Pick<Interpretation, 'taxonId' | 'category' | 'confidence'> {
   candidates: readonly CompactCandidate[];
+  unclearPhoto?: boolean;
 }
 
+/** A grass in an unfamiliar view is often named "Other plant". */
+const MIN_UNNAMED_GRASS_PROBABILITY = 0.15;
+
 /** True for a grass or grass-like result below High for which the key has at least one question. */
-export function canNarrowDown({ taxonId, category, confidence, candidates }: NarrowDownQuery): boolean {
+export function canNarrowDown({
+  taxonId,
+  category,
+  confidence,
+  candidates,
+  unclearPhoto,
+}: NarrowDownQuery): boolean {
   if (confidence === 'high') return false;
-  const isNamedInKey = getTaxon(taxonId)?.guide.species.some(({ id }) => isKeySpecies(id));
-  const isGrassLike = isNamedInKey || (category !== 'other' && isProbablyGrassLike(candidates));
-  return isGrassLike && selectNextQuestion(candidates, {}) !== undefined;
+  const guide = getTaxon(taxonId)?.guide;
+  const mayBeInCatalog =
+    category !== 'other' ||
+    (!unclearPhoto && sumGrassLikeProbability(candidates) >= MIN_UNNAMED_GRASS_PROBABILITY);
+  const isCoveredByKey = (guide && isGrassLike(guide)) || (mayBeInCatalog && isProbablyGrassLike(candidates));
+  return isCoveredByKey && selectNextQuestion(candidates, {}) !== undefined;
 }

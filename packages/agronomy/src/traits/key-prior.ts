@@ -1,46 +1,34 @@
+import { isDanger } from '@lawn/contract';
 import type { SpeciesTaxon } from '../catalog/catalog';
-import type { CompactCandidate } from '../identification/candidates';
-import { sumBy, sumProbabilities } from './arithmetic';
-import { KEY_SPECIES, sumKeyProbability } from './trait-catalog';
+import { scaleProbabilities, sumBy, sumProbabilities } from '../identification/arithmetic';
+import { sumGrassLikeProbability, type CompactCandidate } from '../identification/candidates';
+import { KEY_SPECIES } from './trait-catalog';
 
-/** The share of the key's probability spread over all its species, so that answers can overrule the photo. */
+/** Flattens the photo's probabilities: the key is used on the photos that the classifier finds hard. */
+const PHOTO_EXPONENT = 0.8;
+/** The share that is spread over all key species, so that answers can reach one that the photo omits. */
 const SMOOTHING_WEIGHT = 0.05;
+/** The classifier is calibrated on 2.5 grassy weed photos for each turf photo. The key treats both as equally common. */
+const TURF_WEIGHT = 2.5;
+/** Lets two answers raise the card of a dangerous species that the photo omits. */
+const DANGER_SMOOTHING_FACTOR = 4;
 
-/** Each prevalence level doubles the weight. */
-function getPrevalenceWeight({ species }: SpeciesTaxon): number {
-  return sumBy(Object.values(species.prevalence), (level) => 2 ** level);
+function getSmoothingShare({ guide }: SpeciesTaxon): number {
+  return (
+    (SMOOTHING_WEIGHT / KEY_SPECIES.length) * (guide.hazards.some(isDanger) ? DANGER_SMOOTHING_FACTOR : 1)
+  );
 }
 
-const TOTAL_PREVALENCE_WEIGHT = sumBy(KEY_SPECIES, getPrevalenceWeight);
-
-/**
- * The key species that `candidates` omit share the unassigned probability in the proportion that the
- * photo gave to key species. None exceeds the lowest candidate, or it would have been listed.
- */
-function estimateUnlistedCandidates(candidates: readonly CompactCandidate[]): CompactCandidate[] {
-  const unlistedSpecies = KEY_SPECIES.filter(({ id }) => !candidates.some(({ taxonId }) => taxonId === id));
-  const unlistedProbability = getUnassignedProbability(candidates) * sumKeyProbability(candidates);
-  const totalWeight = sumBy(unlistedSpecies, getPrevalenceWeight);
-  const upperBound = Math.min(...candidates.map(({ probability }) => probability));
-  return unlistedSpecies.map((taxon) => ({
-    taxonId: taxon.id,
-    probability: Math.min(upperBound, (unlistedProbability * getPrevalenceWeight(taxon)) / totalWeight),
-  }));
-}
-
-export function getUnassignedProbability(candidates: readonly CompactCandidate[]): number {
-  return Math.max(0, 1 - sumProbabilities(candidates));
-}
-
-/** Returns the probability of every key species before any answer, whether or not `candidates` list it. */
+/** Shares the grass-like probability of `candidates`, which must be positive, among all key species. */
 export function buildKeyPrior(candidates: readonly CompactCandidate[]): CompactCandidate[] {
-  const allCandidates = [...candidates, ...estimateUnlistedCandidates(candidates)];
-  const probabilities = new Map(allCandidates.map(({ taxonId, probability }) => [taxonId, probability]));
-  const keyProbability = sumKeyProbability(allCandidates);
-  return KEY_SPECIES.map((taxon) => ({
-    taxonId: taxon.id,
-    probability:
-      (1 - SMOOTHING_WEIGHT) * probabilities.get(taxon.id)! +
-      (SMOOTHING_WEIGHT * keyProbability * getPrevalenceWeight(taxon)) / TOTAL_PREVALENCE_WEIGHT,
-  }));
+  const probabilities = new Map(candidates.map(({ taxonId, probability }) => [taxonId, probability]));
+  const getPhotoWeight = ({ id }: SpeciesTaxon): number => (probabilities.get(id) ?? 0) ** PHOTO_EXPONENT;
+  const totalPhotoWeight = sumBy(KEY_SPECIES, getPhotoWeight);
+  const weighted = KEY_SPECIES.map((taxon) => {
+    const share =
+      ((1 - SMOOTHING_WEIGHT) * getPhotoWeight(taxon)) / totalPhotoWeight + getSmoothingShare(taxon);
+    return { taxonId: taxon.id, probability: share * (taxon.guide.category === 'grass' ? TURF_WEIGHT : 1) };
+  });
+  const scale = sumGrassLikeProbability(candidates) / sumProbabilities(weighted);
+  return scaleProbabilities(weighted, () => scale);
 }

@@ -67,7 +67,8 @@ export const TRAIT_QUESTIONS = [
     hint: 'Check along fences and edges that the mower misses, and trace the stalk back to the same plant.',
     options: [
       { id: 'panicle', label: 'Branched, like a tiny tree' },
-      { id: 'spike', label: 'One slim spike' },
+      { id: 'spike', label: 'One slim, tightly packed spike' },
+      { id: 'ear', label: 'A flat, zigzag ear, like thin wheat' },
       { id: 'fork', label: 'A V or Y shape' },
       { id: 'fingers', label: 'Three or more fingers at the top' },
       { id: 'side_branches', label: 'Rows of seeds on spaced side arms' },

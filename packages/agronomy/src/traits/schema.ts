@@ -1,7 +1,7 @@
 import { sourceSchema } from '@lawn/contract';
 import { z } from 'zod';
 import { TRAIT_QUESTIONS, type TraitQuestion } from './questions';
-import { sumBy } from './arithmetic';
+import { sumBy } from '../identification/arithmetic';
 
 function createProbabilitiesSchema({ options }: TraitQuestion): z.ZodType {
   return z

@@ -1,10 +1,9 @@
 import { getTaxon } from '../catalog/catalog';
-import type { CompactCandidate } from '../identification/candidates';
+import { sumGrassLikeProbability, type CompactCandidate } from '../identification/candidates';
 import { ANSWER_RATES, computeLikelihood, getAnswerProbability, listObservations } from './answer-model';
 import { buildKeyPrior } from './key-prior';
 import { MAX_TRAIT_QUESTIONS, TRAIT_QUESTIONS, type TraitAnswers, type TraitQuestion } from './questions';
-import { scaleProbabilities, sumBy, sumProbabilities } from './arithmetic';
-import { sumKeyProbability } from './trait-catalog';
+import { scaleProbabilities, sumBy, sumProbabilities } from '../identification/arithmetic';
 
 /** Below this expected gain, a further question rarely changes the name or its band. */
 const MIN_INFORMATION_GAIN_BITS = 0.015;
@@ -65,7 +64,7 @@ export function selectNextQuestion(
 ): TraitQuestion | undefined {
   const unaskedQuestions = TRAIT_QUESTIONS.filter(({ id }) => answers[id] === undefined);
   const askedCount = TRAIT_QUESTIONS.length - unaskedQuestions.length;
-  if (askedCount >= MAX_TRAIT_QUESTIONS || sumKeyProbability(candidates) === 0) return undefined;
+  if (askedCount >= MAX_TRAIT_QUESTIONS || sumGrassLikeProbability(candidates) === 0) return undefined;
 
   const observations = listObservations(answers);
   const jointByGuide = groupByGuide(

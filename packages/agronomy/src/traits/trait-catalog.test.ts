@@ -3,6 +3,7 @@ import grassLikePlants from '../../data/traits/grass-like-plants.json';
 import grassyWeeds from '../../data/traits/grassy-weeds.json';
 import turf from '../../data/traits/turf.json';
 import { GRASS_GUIDES, SPECIES_TAXA } from '../catalog/catalog';
+import { isGrassLike } from '../identification/candidates';
 import { TRAIT_QUESTIONS } from './questions';
 import { traitFileSchema } from './schema';
 import { getTypicalAnswer } from './test/typical-answers';
@@ -24,11 +25,7 @@ describe('trait data', () => {
   });
 
   it('has exactly one entry for each grass-like species of the catalog', () => {
-    const expectedIds = SPECIES_TAXA.filter(
-      ({ guide }) =>
-        guide.category === 'grass' ||
-        (guide.category === 'weed' && ['grass', 'sedge', 'grass_like'].includes(guide.weedType)),
-    ).map(({ id }) => id);
+    const expectedIds = SPECIES_TAXA.filter(({ guide }) => isGrassLike(guide)).map(({ id }) => id);
     const actualIds = Object.values(TRAIT_FILES).flatMap(({ species }) => Object.keys(species));
     expect(actualIds.sort()).toEqual(expectedIds.sort());
   });

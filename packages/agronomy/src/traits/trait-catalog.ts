@@ -2,14 +2,14 @@ import grassLikePlants from '../../data/traits/grass-like-plants.json';
 import grassyWeeds from '../../data/traits/grassy-weeds.json';
 import turf from '../../data/traits/turf.json';
 import { getTaxon, SPECIES_TAXA, type SpeciesTaxon } from '../catalog/catalog';
-import type { CompactCandidate } from '../identification/candidates';
+import { sumGrassLikeProbability, type CompactCandidate } from '../identification/candidates';
 import {
   TRAIT_QUESTIONS,
   type TraitOptionId,
   type TraitProbabilities,
   type TraitQuestionId,
 } from './questions';
-import { sumBy, sumProbabilities } from './arithmetic';
+import { sumBy, sumProbabilities } from '../identification/arithmetic';
 
 // The tests validate each file against traitFileSchema, which keeps validation out of app start-up.
 const traitsBySpeciesId = new Map<string, Partial<Record<TraitQuestionId, TraitProbabilities>>>(
@@ -23,13 +23,9 @@ export function isKeySpecies(taxonId: string): boolean {
 /** The species that the turf key covers. */
 export const KEY_SPECIES: readonly SpeciesTaxon[] = SPECIES_TAXA.filter(({ id }) => isKeySpecies(id));
 
-export function sumKeyProbability(candidates: readonly CompactCandidate[]): number {
-  return sumBy(candidates, ({ taxonId, probability }) => (isKeySpecies(taxonId) ? probability : 0));
-}
-
 /** True when key species hold most of the probability that `candidates` assign. */
 export function isProbablyGrassLike(candidates: readonly CompactCandidate[]): boolean {
-  return sumKeyProbability(candidates) > sumProbabilities(candidates) / 2;
+  return sumGrassLikeProbability(candidates) > sumProbabilities(candidates) / 2;
 }
 
 function averageTrait(

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import type { CompactCandidate } from '../../identification/candidates';
-import { sumBy } from '../arithmetic';
+import { sumBy } from '../../identification/arithmetic';
 import { TRAIT_QUESTIONS, type TraitAnswers } from '../questions';
 import { KEY_SPECIES } from '../trait-catalog';
 

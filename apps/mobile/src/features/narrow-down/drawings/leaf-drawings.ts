@@ -4,7 +4,7 @@ import {
   drawLine,
   getEllipsePath,
   MATCHSTICK,
-  placeShapes,
+  transformShapes,
   repeatShapes,
   type Shape,
 } from './shapes';
@@ -17,7 +17,7 @@ const PENCIL = [
 ];
 
 function drawWidthComparison(bladeWidth: number, reference: Shape[]): Shape[] {
-  return [...placeShapes([drawBlade(78, bladeWidth)], 45, 84), ...placeShapes(reference, 75, 84)];
+  return [...transformShapes([drawBlade(78, bladeWidth)], 45, 84), ...transformShapes(reference, 75, 84)];
 }
 
 export const BLADE_WIDTH_DRAWINGS = {
@@ -25,7 +25,7 @@ export const BLADE_WIDTH_DRAWINGS = {
   narrow: drawWidthComparison(5.5, MATCHSTICK),
   medium: drawWidthComparison(
     11,
-    [-3, 3].flatMap((x) => placeShapes(MATCHSTICK, x, 0)),
+    [-3, 3].flatMap((x) => transformShapes(MATCHSTICK, x, 0)),
   ),
   wide: drawWidthComparison(20, PENCIL),
 };
@@ -93,7 +93,7 @@ export const COLLAR_DRAWINGS = {
 };
 
 /** A wide blade that rises from (60, 91). */
-const BROAD_BLADE = placeShapes([drawBlade(88, 34)], 60, 91);
+const BROAD_BLADE = transformShapes([drawBlade(88, 34)], 60, 91);
 const MIDRIB = drawLine('M60 90V10');
 
 export const LEAF_UNDERSIDE_DRAWINGS = {

@@ -6,7 +6,7 @@ import {
   drawTuft,
   getEllipsePath,
   MATCHSTICK,
-  placeShapes,
+  transformShapes,
   repeatShapes,
   type DrawingColor,
   type Shape,
@@ -31,7 +31,7 @@ const SPREADING_PLANT = [
 ];
 
 const BULB = [
-  ...[-12, 12, 0].flatMap((degrees) => placeShapes([drawBlade(48, 3.5)], 0, -26, degrees)),
+  ...[-12, 12, 0].flatMap((degrees) => transformShapes([drawBlade(48, 3.5)], 0, -26, degrees)),
   drawLine('M0 0l-8 6m8 -6v7m0 -7l8 6', 'straw'),
   drawArea('M-3 -28C-3 -20 -14 -18 -14 -9C-14 4 14 4 14 -9C14 -18 3 -20 3 -28z', 'white', 'highlight'),
   drawLine('M-1 -22Q-9 -10 -4 -2M1 -22Q9 -10 4 -2', 'highlight', 0.7),
@@ -42,11 +42,11 @@ export const RUNNER_DRAWINGS = {
   surface: [...SPREADING_PLANT, SURFACE_RUNNER],
   underground: [...SPREADING_PLANT, UNDERGROUND_RUNNER],
   both: [...SPREADING_PLANT, SURFACE_RUNNER, UNDERGROUND_RUNNER],
-  bulb: [drawSoil(GROUND_Y), ...placeShapes(BULB, 60, 80)],
+  bulb: [drawSoil(GROUND_Y), ...transformShapes(BULB, 60, 80)],
 };
 
 const SNOWFLAKE = repeatShapes(3, (index) =>
-  placeShapes([drawLine('M-9 0H9M-8 -3l3 3l-3 3M8 -3l-3 3l3 3', 'ice', 1.4)], 100, 16, 60 * index),
+  transformShapes([drawLine('M-9 0H9M-8 -3l3 3l-3 3M8 -3l-3 3l3 3', 'ice', 1.4)], 100, 16, 60 * index),
 );
 
 function drawWinterLawn(tuftXs: number[], fill?: DrawingColor, stroke?: DrawingColor): Shape[] {
@@ -64,7 +64,7 @@ function drawRunnerComparison(width: number): Shape[] {
     ...drawTuft(34, 44, 26),
     ...drawTuft(86, 44, 26),
     drawLine('M8 46H112', 'highlight', width),
-    ...placeShapes(MATCHSTICK, 26, 70, 90),
+    ...transformShapes(MATCHSTICK, 26, 70, 90),
   ];
 }
 
@@ -76,7 +76,7 @@ function drawRunnerNodes(listAngles: (nodeIndex: number) => number[]): Shape[] {
     drawLine('M4 45H116', 'highlight', 3.5),
     ...repeatShapes(4, (index) => [
       ...listAngles(index).flatMap((degrees) =>
-        placeShapes([drawBlade(38, 7)], 14 + 27 * index, 45, degrees),
+        transformShapes([drawBlade(38, 7)], 14 + 27 * index, 45, degrees),
       ),
       drawArea(getEllipsePath(14 + 27 * index, 45, 4), 'highlight', 'soil'),
     ]),
@@ -99,7 +99,7 @@ export const STIFFNESS_DRAWINGS = {
     PRESSURE_ARROW,
   ],
   stiff: [
-    ...repeatShapes(9, (index) => placeShapes([drawBlade(52, 5)], 20 + 10 * index, 81, 2 * index - 8)),
+    ...repeatShapes(9, (index) => transformShapes([drawBlade(52, 5)], 20 + 10 * index, 81, 2 * index - 8)),
     drawSoil(80),
     PRESSURE_ARROW,
   ],
@@ -107,18 +107,18 @@ export const STIFFNESS_DRAWINGS = {
 
 function drawShoots(baseColor: DrawingColor): Shape[] {
   const shoot = [
-    ...[-24, 24, 0].flatMap((degrees) => placeShapes([drawBlade(40, 7)], 0, -32, degrees)),
+    ...[-24, 24, 0].flatMap((degrees) => transformShapes([drawBlade(40, 7)], 0, -32, degrees)),
     drawLine('M0 0l-8 8m8 -8v10m0 -10l8 8', 'straw'),
     drawArea('M-5 -34h10V-20H-5z'),
     drawArea('M-5 -22h10V-4a5 5 0 0 1 -10 0z', baseColor),
   ];
-  return [...placeShapes(shoot, 42, 77, -6), ...placeShapes(shoot, 78, 77, 6)];
+  return [...transformShapes(shoot, 42, 77, -6), ...transformShapes(shoot, 78, 77, 6)];
 }
 
 export const BASE_COLOR_DRAWINGS = { red: drawShoots('red'), pale: drawShoots('white') };
 
 const ONION_WITH_SCENT = [
-  ...placeShapes(BULB, 46, 79),
+  ...transformShapes(BULB, 46, 79),
   ...repeatShapes(3, (index) => drawLine(`M${70 + 9 * index} 64q-6 -8 0 -16t0 -16`, 'highlight', 2)),
 ];
 

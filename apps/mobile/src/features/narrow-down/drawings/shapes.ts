@@ -32,7 +32,7 @@ export function getEllipsePath(x: number, y: number, radiusX: number, radiusY = 
 }
 
 /** Moves the origin of `shapes` to (x, y), and turns them clockwise by `degrees` around it. */
-export function placeShapes(shapes: Shape[], x: number, y: number, degrees = 0): Shape[] {
+export function transformShapes(shapes: Shape[], x: number, y: number, degrees = 0): Shape[] {
   return shapes.map((shape) => ({
     ...shape,
     transform: `translate(${x} ${y}) rotate(${degrees}) ${shape.transform ?? ''}`.trim(),
@@ -62,7 +62,7 @@ export function drawTuft(
   stroke?: DrawingColor,
 ): Shape[] {
   return [-38, 38, -18, 18, 0].flatMap((degrees) =>
-    placeShapes([drawBlade(height * (1 - Math.abs(degrees) / 200), 3.5, fill, stroke)], x, y, degrees),
+    transformShapes([drawBlade(height * (1 - Math.abs(degrees) / 200), 3.5, fill, stroke)], x, y, degrees),
   );
 }
 

@@ -1,4 +1,4 @@
-import type { CompactCandidate } from '../identification/candidates';
+import type { CompactCandidate } from './candidates';
 
 export function sumBy<Item>(items: readonly Item[], getValue: (item: Item) => number): number {
   return items.reduce((sum, item) => sum + getValue(item), 0);
