@@ -3,6 +3,10 @@ const preset = require('jest-expo/jest-preset');
 const ESM_PACKAGES =
   'msw|@mswjs|rettime|until-async|@open-draft|@shopify/flash-list|lucide-react-native|uuid';
 
+// Metro turns React Compiler on through its caller, and never for dependencies.
+const [transformer, options] = preset.transform['\\.[jt]sx?$'];
+const compilerOptions = { ...options, caller: { ...options.caller, supportsReactCompiler: true } };
+
 module.exports = {
   preset: 'jest-expo',
   roots: ['<rootDir>/src', '<rootDir>/test'],
@@ -10,7 +14,10 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', './test/mock-native-modules.ts'],
   setupFilesAfterEnv: ['./test/setup.ts'],
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+  transform: {
+    '/apps/mobile/src/.+(?<!\\.test)\\.tsx?$': [transformer, compilerOptions],
+    '\\.mjs$': [transformer, options],
+  },
   transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
     pattern.replace('.pnpm', ESM_PACKAGES),
   ),

@@ -1,3 +1,10 @@
-const { name, slug, scheme, userInterfaceStyle, web } = require('../app.json').expo;
+const { name, slug, scheme, userInterfaceStyle, experiments, web } = require('../app.json').expo;
 
-module.exports = { name, slug, scheme, userInterfaceStyle, web: { ...web, favicon: `../${web.favicon}` } };
+module.exports = {
+  name,
+  slug,
+  scheme,
+  userInterfaceStyle,
+  experiments,
+  web: { ...web, favicon: `../${web.favicon}` },
+};

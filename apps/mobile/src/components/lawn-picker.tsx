@@ -4,7 +4,7 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { observeLawns } from '@/database/lawns';
+import { observeHasLawns, observeLawn, observeLawns } from '@/database/lawns';
 import { updateSettings } from '@/database/settings';
 import { useServices } from '@/services/services';
 import { useLiveQuery } from '@/state/use-live-query';
@@ -22,28 +22,58 @@ interface LawnPickerProps {
   color?: ColorName;
 }
 
-/** Shows a lawn's name and opens the list of lawns. It renders nothing until the user has a lawn. */
-export function LawnPicker({
-  label,
-  lawnId,
-  onChange,
-  emptyLabel = 'No lawn',
-  color = 'primary',
-}: LawnPickerProps): ReactNode {
+interface LawnSheetProps extends Required<Omit<LawnPickerProps, 'color'>> {
+  onClose: () => void;
+}
+
+function LawnSheet({ label, lawnId, emptyLabel, onChange, onClose }: LawnSheetProps): ReactNode {
   const { country } = useSettings();
   const lawns = useLiveQuery(observeLawns);
-  const [isOpen, setIsOpen] = useState(false);
-  if (!lawns?.length) return null;
+  if (!lawns) return null;
 
   function openLawnForm(): void {
-    setIsOpen(false);
+    onClose();
     router.navigate('/lawns/new');
   }
 
-  const lawnName = lawns.find(({ id }) => id === lawnId)?.name ?? emptyLabel;
+  return (
+    <PickerSheet
+      title={label}
+      options={[
+        { value: null, label: emptyLabel },
+        ...lawns.map((lawn) => ({
+          value: lawn.id,
+          label: lawn.name,
+          detail: describeLawnGrasses(lawn, country),
+        })),
+      ]}
+      value={lawnId}
+      onChange={onChange}
+      onClose={onClose}
+      footer={<Button label="Add a lawn" variant="secondary" icon={Plus} onPress={openLawnForm} />}
+    />
+  );
+}
+
+/** Shows a lawn's name and opens the list of lawns. It renders nothing until the user has a lawn. */
+export function LawnPicker({
+  emptyLabel = 'No lawn',
+  color = 'primary',
+  ...props
+}: LawnPickerProps): ReactNode {
+  const hasLawns = useLiveQuery(observeHasLawns);
+  const lawn = useLiveQuery(observeLawn, props.lawnId);
+  const [isOpen, setIsOpen] = useState(false);
+  if (!hasLawns || lawn === undefined) return null;
+
+  const lawnName = lawn?.name ?? emptyLabel;
   return (
     <>
-      <Touchable aria-label={`${label}: ${lawnName}`} onPress={() => setIsOpen(true)} style={styles.button}>
+      <Touchable
+        aria-label={`${props.label}: ${lawnName}`}
+        onPress={() => setIsOpen(true)}
+        style={styles.button}
+      >
         <Row gap="xs">
           <Icon glyph={MapPin} color={color} size={18} />
           <Text variant="button" color={color} numberOfLines={1}>
@@ -52,23 +82,7 @@ export function LawnPicker({
           <Icon glyph={ChevronDown} color={color} size={18} />
         </Row>
       </Touchable>
-      {isOpen && (
-        <PickerSheet
-          title={label}
-          options={[
-            { value: null, label: emptyLabel },
-            ...lawns.map((lawn) => ({
-              value: lawn.id,
-              label: lawn.name,
-              detail: describeLawnGrasses(lawn, country),
-            })),
-          ]}
-          value={lawnId}
-          onChange={onChange}
-          onClose={() => setIsOpen(false)}
-          footer={<Button label="Add a lawn" variant="secondary" icon={Plus} onPress={openLawnForm} />}
-        />
-      )}
+      {isOpen && <LawnSheet {...props} emptyLabel={emptyLabel} onClose={() => setIsOpen(false)} />}
     </>
   );
 }

@@ -1,58 +1,49 @@
 import type { Category, Confidence } from '@lawn/contract';
 import UserCheck from 'lucide-react-native/icons/user-check';
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
 import type { Scan } from '@/database/records';
 import {
   CATEGORY_LABELS,
   CONFIDENCE_LABELS,
+  createThemedStyles,
   Icon,
   RADIUS,
-  Row,
   SPACING,
   Text,
-  useColors,
   type Tone,
 } from '@/ui';
 
 export const CATEGORY_TONES: Record<Category, Tone> = { grass: 'primary', weed: 'weed', other: 'other' };
 export const FILLED_BAR_COUNTS: Record<Confidence, number> = { high: 3, medium: 2, low: 1 };
-const BAR_HEIGHTS = [6, 10, 14];
 
-export const CategoryBadge = memo(function CategoryBadge({ category }: { category: Category }): ReactNode {
-  const tone = CATEGORY_TONES[category];
+export function CategoryBadge({ category }: { category: Category }): ReactNode {
+  const styles = useStyles();
   return (
-    <View style={[styles.badge, { backgroundColor: useColors()[`${tone}Soft`] }]}>
-      <Text variant="label" color={tone}>
-        {CATEGORY_LABELS[category]}
-      </Text>
-    </View>
+    <Text variant="label" color={CATEGORY_TONES[category]} style={[styles.badge, styles[category]]}>
+      {CATEGORY_LABELS[category]}
+    </Text>
   );
-});
+}
 
-const ConfidenceBars = memo(function ConfidenceBars({ confidence }: { confidence: Confidence }): ReactNode {
-  const colors = useColors();
-  const fillColor = confidence === 'high' ? colors.primary : colors.caution;
-  return (
-    <View style={styles.bars}>
-      {BAR_HEIGHTS.map((height, index) => (
-        <View
-          key={height}
-          style={{
-            width: 4,
-            height,
-            backgroundColor: fillColor,
-            opacity: index < FILLED_BAR_COUNTS[confidence] ? 1 : 0.25,
-          }}
-        />
-      ))}
-    </View>
-  );
-});
+function ConfidenceBars({ confidence }: { confidence: Confidence }): ReactNode {
+  const styles = useStyles();
+  return [styles.shortBar, styles.middleBar, styles.tallBar].map((size, index) => (
+    <View
+      key={index}
+      style={[
+        styles.bar,
+        size,
+        confidence === 'high' && styles.highBar,
+        index >= FILLED_BAR_COUNTS[confidence] && styles.emptyBar,
+      ]}
+    />
+  ));
+}
 
 interface ScanBadgesProps {
   scan: Pick<Scan, 'category' | 'confidence' | 'isUserChosen'>;
-  /** Omits the word "confidence". */
+  /** Suits a list row, and omits the word "confidence". */
   isCompact?: boolean;
 }
 
@@ -61,19 +52,24 @@ export function ScanBadges({
   scan: { category, confidence, isUserChosen },
   isCompact,
 }: ScanBadgesProps): ReactNode {
+  const styles = useStyles();
   const confidenceLabel = `${CONFIDENCE_LABELS[confidence]}${isCompact ? '' : ' confidence'}`;
   return (
-    <Row wrap gap="xs">
+    <View style={[styles.badges, isCompact && styles.compactBadges]}>
       <CategoryBadge category={category} />
-      <Row gap="xs" style={[styles.badge, { backgroundColor: useColors().surfaceMuted }]}>
+      <View style={[styles.badge, styles.confidence]}>
         {isUserChosen ? <Icon glyph={UserCheck} size={16} /> : <ConfidenceBars confidence={confidence} />}
-        <Text variant="label">{isUserChosen ? 'Chosen by you' : confidenceLabel}</Text>
-      </Row>
-    </Row>
+        <Text variant="label" style={styles.confidenceLabel}>
+          {isUserChosen ? 'Chosen by you' : confidenceLabel}
+        </Text>
+      </View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles((colors) => ({
+  badges: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  compactBadges: { marginVertical: 3 },
   badge: {
     maxWidth: '100%',
     alignSelf: 'flex-start',
@@ -81,5 +77,15 @@ const styles = StyleSheet.create({
     paddingVertical: 2,
     borderRadius: RADIUS.badge,
   },
-  bars: { flexDirection: 'row', alignItems: 'flex-end', gap: 2 },
-});
+  grass: { backgroundColor: colors[`${CATEGORY_TONES.grass}Soft`] },
+  weed: { backgroundColor: colors[`${CATEGORY_TONES.weed}Soft`] },
+  other: { backgroundColor: colors[`${CATEGORY_TONES.other}Soft`] },
+  confidence: { flexDirection: 'row', alignItems: 'center', gap: 2, backgroundColor: colors.surfaceMuted },
+  confidenceLabel: { marginLeft: 2 },
+  bar: { width: 4, backgroundColor: colors.caution },
+  highBar: { backgroundColor: colors.primary },
+  emptyBar: { opacity: 0.25 },
+  shortBar: { height: 6, marginTop: 8 },
+  middleBar: { height: 10, marginTop: 4 },
+  tallBar: { height: 14 },
+}));

@@ -56,9 +56,7 @@ export const ScanRow = memo(function ScanRow({
       onPress={() => onPress(scan)}
       onLongPress={onLongPress && (() => onLongPress(scan))}
     >
-      <View style={styles.badges}>
-        <ScanBadges scan={scan} isCompact />
-      </View>
+      <ScanBadges scan={scan} isCompact />
       {isNoteShown && scan.note ? (
         <Text variant="caption" numberOfLines={1}>
           {scan.note.slice(0, NOTE_PREVIEW_LENGTH)}
@@ -70,5 +68,4 @@ export const ScanRow = memo(function ScanRow({
 
 const styles = StyleSheet.create({
   thumbnail: { width: 72, height: 72, borderRadius: RADIUS.panel },
-  badges: { marginVertical: 3 },
 });

@@ -1,7 +1,7 @@
 import { Q, type Database } from '@nozbe/watermelondb';
 import { map, type Observable } from 'rxjs';
 import { stagePreference } from './preferences';
-import { getRecord, getRecords, observeRecord, observeRecords } from './read';
+import { getRecord, getRecords, observeHasRecords, observeRecord, observeRecords } from './read';
 import type { BaseRecord, Lawn } from './records';
 import { getSettings, SETTINGS } from './settings';
 import { runTransaction, type Transaction } from './transaction';
@@ -23,6 +23,10 @@ export function getLawn(database: Database, lawnId: string | null): Promise<Lawn
 
 export function observeLawn(database: Database, lawnId: string | null): Observable<Lawn | null> {
   return observeRecord(database, 'lawns', lawnId);
+}
+
+export function observeHasLawns(database: Database): Observable<boolean> {
+  return observeHasRecords(database, 'lawns');
 }
 
 /** Sorted by name. */

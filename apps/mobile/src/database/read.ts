@@ -83,3 +83,7 @@ export function observeRecord<Table extends TableName>(
 ): Observable<RecordOf<Table> | null> {
   return observeTables(database, [table], () => getRecord(database, table, id));
 }
+
+export function observeHasRecords(database: Database, table: TableName): Observable<boolean> {
+  return observeTables(database, [table], async () => (await queryTable(database, table).fetchCount()) > 0);
+}

@@ -11,7 +11,15 @@ import {
   saveWithPhotos,
   type LocalStore,
 } from './photos';
-import { getRecord, getRecords, observeRecord, observeRecords, observeTables, queryTable } from './read';
+import {
+  getRecord,
+  getRecords,
+  observeHasRecords,
+  observeRecord,
+  observeRecords,
+  observeTables,
+  queryTable,
+} from './read';
 import type { Scan } from './records';
 import { runTransaction } from './transaction';
 import { incrementUsage } from './usage';
@@ -54,11 +62,7 @@ export function observeScanIds(database: Database, filter: ScanFilter): Observab
 }
 
 export function observeHasScans(database: Database): Observable<boolean> {
-  return observeTables(
-    database,
-    ['scans'],
-    async () => (await queryTable(database, 'scans').fetchCount()) > 0,
-  );
+  return observeHasRecords(database, 'scans');
 }
 
 export function getScan(database: Database, scanId: string | null): Promise<Scan | null> {

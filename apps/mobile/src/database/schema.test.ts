@@ -1,6 +1,6 @@
 import Sqlite from 'better-sqlite3';
 import { dumpStore, restoreBackupBytes } from '../../test/archives';
-import { createTestServices, JPEG_BYTES } from '../../test/create-test-services';
+import { createTestServices, JPEG_BASE64 } from '../../test/create-test-services';
 import { reserveDatabasePath } from '../../test/database-file';
 import { FIXTURE_VERSIONS, readFixture } from '../../test/stored-formats';
 import { createDatabase } from './create-database';
@@ -60,7 +60,7 @@ test.each(FIXTURE_VERSIONS)('a backup of version %i restores every record and ph
     expect(await getRecords(services.database, table)).toMatchObject(records[table] ?? []);
   const { photos, settings } = await dumpStore(services);
   expect(photos).toEqual(
-    Object.fromEntries(listSnapshotPhotoPaths({ records }).map((path) => [path, JPEG_BYTES])),
+    Object.fromEntries(listSnapshotPhotoPaths({ records }).map((path) => [path, JPEG_BASE64])),
   );
   expect(settings).toMatchObject({
     subdivision: 'US-IL',

@@ -10,6 +10,20 @@ interface FilterBarProps<Label extends string> {
   onChange: (label: Label) => void;
 }
 
+interface FilterChipProps<Label extends string> extends Pick<FilterBarProps<Label>, 'onChange'> {
+  label: Label;
+  isSelected: boolean;
+}
+
+/** A component of its own, so that a change of filter renders only two chips. */
+function FilterChip<Label extends string>({
+  label,
+  isSelected,
+  onChange,
+}: FilterChipProps<Label>): ReactNode {
+  return <Chip label={label} isSelected={isSelected} onPress={() => onChange(label)} style={styles.chip} />;
+}
+
 /** A single choice above a list. */
 export function FilterBar<Label extends string>({
   filters,
@@ -25,13 +39,7 @@ export function FilterBar<Label extends string>({
         contentContainerStyle={styles.chips}
       >
         {(Object.keys(filters) as Label[]).map((label) => (
-          <Chip
-            key={label}
-            label={label}
-            isSelected={label === value}
-            onPress={() => onChange(label)}
-            style={styles.chip}
-          />
+          <FilterChip key={label} label={label} isSelected={label === value} onChange={onChange} />
         ))}
       </ScrollView>
     </View>

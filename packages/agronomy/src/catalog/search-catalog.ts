@@ -7,14 +7,19 @@ function compactName(name: string): string {
   return normalizeSearchText(name).replaceAll(' ', '');
 }
 
-/** Returns one spelling of each name. The only species of a guide also has the guide's names. */
-export function listCommonNames(taxon: Taxon): string[] {
+/** The only species of a guide also has the guide's names. */
+function listNameSpellings(taxon: Taxon): string[] {
   const namedItems = taxon.guide.species.length === 1 ? [taxon, taxon.guide] : [taxon];
-  const names = namedItems.flatMap(({ commonName, regionalNames = {}, aliases = [] }) => [
+  return namedItems.flatMap(({ commonName, regionalNames = {}, aliases = [] }) => [
     commonName,
     ...Object.values(regionalNames),
     ...aliases,
   ]);
+}
+
+/** Returns one spelling of each name. */
+export function listCommonNames(taxon: Taxon): string[] {
+  const names = listNameSpellings(taxon);
   const compactNames = names.map(compactName);
   return names.filter((_, index) => compactNames.indexOf(compactNames[index]!) === index);
 }
@@ -23,7 +28,7 @@ function buildSearchIndex(): { taxon: Taxon; names: string[] }[] {
   const groupTaxa = GUIDES.filter(({ species }) => species.length > 1).map(({ id }) => getTaxon(id)!);
   return [...groupTaxa, ...SPECIES_TAXA].map((taxon) => ({
     taxon,
-    names: [...listCommonNames(taxon), taxon.scientificName, ...(taxon.species?.synonyms ?? [])].map(
+    names: [...listNameSpellings(taxon), taxon.scientificName, ...(taxon.species?.synonyms ?? [])].map(
       compactName,
     ),
   }));

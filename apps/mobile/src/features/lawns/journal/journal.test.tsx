@@ -69,7 +69,7 @@ test("the timeline pages through one lawn's entries and scans, newest first", as
   await screen.findByText('May 2026');
   const list = screen.UNSAFE_root.find(({ props }) => props.getItemType);
 
-  for (const itemCount of [30, 60, 70]) {
+  for (const itemCount of [20, 40, 60, 70]) {
     await waitFor(() => expect(list.props.data.map(({ id }) => id)).toEqual(expectedIds.slice(0, itemCount)));
     if (itemCount < 70) fireEvent(list, 'endReached');
   }
