@@ -1,4 +1,4 @@
-import { getGenus, getTaxon, sumProbabilitiesBy, type Interpretation } from '@lawn/agronomy';
+import { getGenus, getTaxon, sumProbabilitiesBy } from '@lawn/agronomy';
 import { isDanger, confidenceSchema, type Category, type Hazard } from '@lawn/contract';
 import { ARTIFICIAL_TURF, NO_PLANT, OTHER_PLANT } from '../../src/identification/classifier';
 import type { Photo } from '../train/manifest';
@@ -36,7 +36,7 @@ export function isDangerousPlant({ isNamed, labels }: Photo): boolean {
 }
 
 /** A guide's name is right for each of its species. */
-function isNameCorrect({ labels }: Photo, { taxonId }: Interpretation): boolean {
+function isNameCorrect({ photo: { labels }, response: { taxonId } }: Trial): boolean {
   return labels.some((label) => label === taxonId || getTaxon(label)?.guide.id === taxonId);
 }
 
@@ -53,12 +53,27 @@ function isHigh({ response }: Trial): boolean {
   return response.confidence === 'high';
 }
 
+function measureTurfKey(trials: readonly Trial[]): Measure[] {
+  const grasses = trials.filter(({ photo }) => ['turf_grass', 'grassy_weed'].includes(photo.kind));
+  const simulateUsers = (errorRate: number): Trial[] =>
+    grasses.map((trial) => simulateTurfQuestions(trial, errorRate));
+  const withErrors = simulateUsers(0.1);
+  return [
+    createMeasure('Key, true answers: name right', simulateUsers(0), isNameCorrect),
+    createMeasure('Key, 10% wrong and 10% skipped: name right', withErrors, isNameCorrect),
+    createMeasure(
+      'Key, 10% wrong and 10% skipped: name right when high',
+      withErrors.filter(isHigh),
+      isNameCorrect,
+    ),
+  ];
+}
+
 function measureNames(trials: readonly Trial[]): Measure[] {
   const named = trials.filter(({ photo }) => photo.isNamed && photo.kind !== 'other_plant');
   const withSpecies = named.filter(({ photo }) => photo.labels.length === 1);
   const turf = named.filter(({ photo }) => photo.kind === 'turf_grass');
   const fused = simulateThreePhotos(withSpecies);
-  const isCorrect = ({ photo, response }: Trial): boolean => isNameCorrect(photo, response);
   return [
     createMeasure('Species top-1', withSpecies, (trial) => isSpeciesInTop(trial, 1)),
     createMeasure('Species top-3', withSpecies, (trial) => isSpeciesInTop(trial, 3)),
@@ -66,19 +81,19 @@ function measureNames(trials: readonly Trial[]): Measure[] {
     ...confidenceSchema.options.flatMap((band) => {
       const isInBand = ({ response }: Trial): boolean => response.confidence === band;
       return [
-        createMeasure(`Name right when ${band}`, named.filter(isInBand), isCorrect),
+        createMeasure(`Name right when ${band}`, named.filter(isInBand), isNameCorrect),
         createMeasure(`Share that is ${band}`, named, isInBand),
       ];
     }),
     createMeasure('Three photos: species top-1', fused, (trial) => isSpeciesInTop(trial, 1)),
-    createMeasure('Three photos: name right when high', fused.filter(isHigh), isCorrect),
+    createMeasure('Three photos: name right when high', fused.filter(isHigh), isNameCorrect),
     createMeasure('Three photos: share that is high', fused, isHigh),
-    createMeasure('Turf key, true answers: name right', turf, (trial) =>
-      isNameCorrect(trial.photo, simulateTurfQuestions(trial, 0)),
+    createMeasure(
+      'Lawn grass named as a weed above low',
+      turf,
+      ({ response }) => response.category === 'weed' && response.confidence !== 'low',
     ),
-    createMeasure('Turf key, 10% wrong and 10% skipped', turf, (trial) =>
-      isNameCorrect(trial.photo, simulateTurfQuestions(trial, 0.1)),
-    ),
+    ...measureTurfKey(named),
     createMeasure('High with the genus left out', named.map(simulateMissingGenus), isHigh),
     createMeasure(
       'Danger card: poison ivy, poison oak, hemlock, parsnip',

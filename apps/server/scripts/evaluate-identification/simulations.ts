@@ -5,7 +5,6 @@ import {
   getTraitProbabilities,
   interpretCandidates,
   selectNextQuestion,
-  type Interpretation,
   type TraitAnswers,
   type TraitOptionId,
   type TraitQuestion,
@@ -61,10 +60,9 @@ function sampleAnswer(
  * Answers the turf key for a specimen drawn from the species' trait distributions. Each answer is
  * skipped with probability `errorRate`, and wrong with the same probability.
  */
-export function simulateTurfQuestions(
-  { photo, response: { candidates } }: Trial,
-  errorRate: number,
-): Interpretation {
+export function simulateTurfQuestions(trial: Trial, errorRate: number): Trial {
+  const { photo, response } = trial;
+  const { candidates } = response;
   let drawCount = 0;
   const getRandom = (): number => hashToUnitInterval(candidates[0]!.probability, drawCount++);
   const speciesId = photo.labels[Math.floor(getRandom() * photo.labels.length)]!;
@@ -72,5 +70,8 @@ export function simulateTurfQuestions(
   for (let question; (question = selectNextQuestion(candidates, answers));) {
     answers[question.id] = sampleAnswer(speciesId, question, errorRate, getRandom);
   }
-  return interpretCandidates(applyTraitAnswers(candidates, answers));
+  return {
+    ...trial,
+    response: { ...response, ...interpretCandidates(applyTraitAnswers(candidates, answers)) },
+  };
 }

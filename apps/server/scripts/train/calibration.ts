@@ -5,20 +5,41 @@ import type { Dataset } from './dataset';
 import type { EmbeddedPhoto } from './embed-photos';
 import type { PrototypeModel } from './fit-prototypes';
 import { fitSoftmax, type SoftmaxExample } from './fit-softmax';
+import type { Photo } from './manifest';
 import { PROTOTYPE_GROUPS, type PrototypeDefinition } from './prototypes';
 
 /** The assumed frequency of plants outside the catalog, relative to weeds inside it. */
 const LEFT_OUT_GENUS_WEIGHT = 0.1;
+/** Photos without a species share a label but not a subject, so they are not grouped. */
+const UNNAMED_PHOTO_WEIGHT = 0.5;
 
-function listBiasTerms({ definitions }: Dataset, { scarcities, hubness }: PrototypeModel): Float32Array[] {
+/** A feature has one coefficient for each term, so that text can outweigh photos where those say little. */
+function listScaleTerms({ scarcities, variances }: PrototypeModel): Float32Array[] {
+  return [scarcities.map(() => 1), scarcities, variances];
+}
+
+function listBiasTerms(
+  { definitions }: Dataset,
+  { scarcities, variances, hubness }: PrototypeModel,
+): Float32Array[] {
   return [
     scarcities,
+    variances,
     hubness,
     Float32Array.from(definitions, ({ taxon }) =>
       Math.max(0, ...Object.values(taxon?.species.prevalence ?? [])),
     ),
     ...PROTOTYPE_GROUPS.map((name) => Float32Array.from(definitions, ({ group }) => Number(group === name))),
   ];
+}
+
+/** One owner's photos of one species are correlated, so together they weigh the square root of their count. */
+function computePhotoWeight({ isNamed, owner, labels }: Photo, photos: readonly Photo[]): number {
+  if (!isNamed) return UNNAMED_PHOTO_WEIGHT;
+  const group = photos.filter(
+    (photo) => photo.isNamed && photo.owner === owner && photo.labels[0] === labels[0],
+  );
+  return 1 / Math.sqrt(group.length);
 }
 
 /**
@@ -30,27 +51,29 @@ export function buildCalibrationExamples(
   model: PrototypeModel,
   photos: readonly EmbeddedPhoto[],
 ): SoftmaxExample[] {
+  const scaleTerms = listScaleTerms(model);
   const biasTerms = listBiasTerms(dataset, model);
   const findIndices = (isMatch: (definition: PrototypeDefinition) => unknown): number[] =>
     [...dataset.definitions.keys()].filter((index) => isMatch(dataset.definitions[index]!));
   const otherPlantIndices = findIndices(({ label }) => label === OTHER_PLANT);
 
-  return photos.flatMap(({ embeddings, labels, isNamed, kind }) => {
-    // Each feature has two coefficients, so that text can outweigh photos where photos are scarce.
+  return photos.flatMap((photo) => {
+    const { embeddings, labels, isNamed, kind } = photo;
     const scoreTerms = computeFeatures(model.whitenings, embeddings).flatMap((feature, featureIndex) => {
       const scores = Float32Array.from(model.directionsByFeature[featureIndex]!, (direction) =>
         computeDotProduct(feature, direction),
       );
-      return [scores, scores.map((score, index) => score * model.scarcities[index]!)];
+      return scaleTerms.map((scales) => scores.map((score, index) => score * scales[index]!));
     });
     const terms = [...scoreTerms, ...biasTerms];
-    const example = { terms, targetIndices: findIndices(({ label }) => labels.includes(label)), weight: 1 };
+    const weight = computePhotoWeight(photo, photos);
+    const example = { terms, targetIndices: findIndices(({ label }) => labels.includes(label)), weight };
     if (!isNamed || kind === 'turf_grass') return example;
     const genus = getGenus(getTaxon(labels[0])!);
     const excludedIndices = findIndices(({ taxon }) => taxon && getGenus(taxon) === genus);
     return [
       example,
-      { terms, targetIndices: otherPlantIndices, excludedIndices, weight: LEFT_OUT_GENUS_WEIGHT },
+      { terms, targetIndices: otherPlantIndices, excludedIndices, weight: LEFT_OUT_GENUS_WEIGHT * weight },
     ];
   });
 }
@@ -79,19 +102,21 @@ export function applyCalibration(
   model: PrototypeModel,
   coefficients: number[],
 ): Omit<Classifier, 'patchiness'> {
-  const { whitenings, directionsByFeature, scarcities } = model;
+  const { whitenings, directionsByFeature } = model;
+  const scaleTerms = listScaleTerms(model);
+  const scalesByFeature = directionsByFeature.map((_, featureIndex) =>
+    combineVectors(scaleTerms, coefficients.slice(scaleTerms.length * featureIndex)),
+  );
   const biases = combineVectors(
     listBiasTerms(dataset, model),
-    coefficients.slice(2 * directionsByFeature.length),
+    coefficients.slice(scaleTerms.length * directionsByFeature.length),
   );
   const prototypes = dataset.definitions.map(({ label }, index) => ({
     label,
     bias: biases[index]!,
-    weights: directionsByFeature.map((directions, featureIndex) => {
-      const scale =
-        coefficients[2 * featureIndex]! + coefficients[2 * featureIndex + 1]! * scarcities[index]!;
-      return directions[index]!.map((value) => scale * value);
-    }),
+    weights: directionsByFeature.map((directions, featureIndex) =>
+      directions[index]!.map((value) => scalesByFeature[featureIndex]![index]! * value),
+    ),
   }));
   return { encoderId: dataset.encoderId, whitenings, prototypes };
 }

@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { computeFeatures } from '../../src/identification/classifier';
 import { computeDotProduct } from '../../src/models/vector-math';
 import { fitDiscriminant } from './fit-discriminant';
+import { fitShrinkage } from './fit-shrinkage';
 
 // Axis 0 separates the species. Axis 1 varies widely within both, and its means differ by chance.
 const VECTORS = [
@@ -24,7 +25,12 @@ const KERNEL = new Matrix([
 
 const createEmbeddings = (vector) => ({ classToken: Float32Array.from(vector), siglip: Float32Array.of(1) });
 const photos = VECTORS.map((vector) => ({ isNamed: true, embeddings: createEmbeddings(vector) }));
-const { whitening, directions } = fitDiscriminant('classToken', photos, MEMBERSHIPS, KERNEL);
+const { whitening, directions } = fitDiscriminant(
+  'classToken',
+  photos,
+  MEMBERSHIPS,
+  fitShrinkage([2, 2, 0], KERNEL),
+);
 
 test('variation within species counts less than the difference between them', () => {
   const [, feature] = computeFeatures([whitening], createEmbeddings([0.3, -0.5, 20]));

@@ -1,4 +1,4 @@
-import { CholeskyDecomposition, Matrix, solve } from 'ml-matrix';
+import { CholeskyDecomposition, Matrix } from 'ml-matrix';
 import { whitenVector, type Whitening } from '../../src/identification/classifier';
 import {
   combineVectors,
@@ -8,13 +8,12 @@ import {
   sumValues,
 } from '../../src/models/vector-math';
 import type { EmbeddedPhoto } from './embed-photos';
+import type { Shrinkage } from './fit-shrinkage';
 
 /** Added to the covariance diagonal, as a multiple of the mean eigenvalue. */
 const COVARIANCE_SHRINKAGE = 0.3;
-/** The variance of one photo around its prototype, in the units of the prototype kernel. */
-const PHOTO_VARIANCE = 4;
 
-export interface Discriminant {
+interface Discriminant {
   whitening: Whitening;
   /** A unit vector in the whitened space for each prototype. */
   directions: Float32Array[];
@@ -40,24 +39,12 @@ function factorCovariance(residuals: readonly Float32Array[]): Pick<Whitening, '
   };
 }
 
-/** Kernel ridge regression: the fewer photos a prototype has, the more its mean follows its relatives'. */
-function shrinkMeans(means: readonly Float32Array[], photoCounts: number[], kernel: Matrix): Float32Array[] {
-  const observedIndices = [...photoCounts.keys()].filter((index) => photoCounts[index]! > 0);
-  const noise = Matrix.diag(observedIndices.map((index) => PHOTO_VARIANCE / photoCounts[index]!));
-  const weights = solve(
-    kernel.selection(observedIndices, observedIndices).add(noise),
-    kernel.subMatrixRow(observedIndices),
-  );
-  const observedMeans = observedIndices.map((index) => means[index]!);
-  return means.map((_, index) => combineVectors(observedMeans, weights.getColumn(index)));
-}
-
 /** Linear discriminant analysis. `memberships` holds, for each prototype, its share of each photo. */
 export function fitDiscriminant(
   embeddingName: Whitening['embeddingName'],
   photos: readonly EmbeddedPhoto[],
   memberships: readonly number[][],
-  kernel: Matrix,
+  { shrinkMeans }: Shrinkage,
 ): Discriminant {
   const vectors = photos.map(({ embeddings }) => normalizeVector(embeddings[embeddingName]));
   const mean = combineVectors(vectors);
@@ -77,6 +64,6 @@ export function fitDiscriminant(
   const whitening = { embeddingName, mean: [...mean], ...factorCovariance(residuals) };
   return {
     whitening,
-    directions: shrinkMeans(means, photoCounts, kernel).map((vector) => whitenVector(whitening, vector)),
+    directions: shrinkMeans(means).map((vector) => whitenVector(whitening, vector)),
   };
 }

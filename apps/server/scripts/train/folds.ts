@@ -7,7 +7,7 @@ export interface Fold {
   testPhotos: EmbeddedPhoto[];
 }
 
-export type DuplicateIndex = Map<EmbeddedPhoto, EmbeddedPhoto[]>;
+type DuplicateIndex = Map<EmbeddedPhoto, EmbeddedPhoto[]>;
 
 const FOLD_COUNT = 5;
 /** Two photos are near-duplicates when both encoders' embeddings have at least this cosine. */

@@ -1,7 +1,7 @@
 import { findSpeciesByScientificName, getGenus, SPECIES_TAXA, type SpeciesTaxon } from '@lawn/agronomy';
 import { Matrix } from 'ml-matrix';
 import { computeDotProduct, normalizeVector } from '../../src/models/vector-math';
-import { type PrototypeDefinition } from './prototypes';
+import type { PrototypeDefinition } from './prototypes';
 
 /** The prior covariance that each kind of relation adds between two prototype means. */
 const KERNEL_WEIGHTS = {

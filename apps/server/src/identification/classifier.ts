@@ -11,7 +11,7 @@ export const OTHER_PLANT = 'other_plant';
 export const NO_PLANT = 'no_plant';
 export const ARTIFICIAL_TURF = 'artificial_turf';
 
-const MIN_NO_PLANT_PROBABILITY = 0.2;
+const MIN_NO_PLANT_PROBABILITY = 0.12;
 
 /** Probabilities by label: a species id, OTHER_PLANT, NO_PLANT or ARTIFICIAL_TURF. */
 export type Distribution = Map<string, number>;
