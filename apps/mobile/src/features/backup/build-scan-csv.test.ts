@@ -10,6 +10,15 @@ test.each([
   ['- sprayed', "'- sprayed"],
   ['1/2', "'1/2"],
   ['007', "'007"],
+  ['.5', "'.5"],
+  ['1 1/2', "'1 1/2"],
+  ['£45.50', "'£45.50"],
+  ['(20)', "'(20)"],
+  ['3 May', "'3 May"],
+  ['Sept 3, 2027 9:30am', "'Sept 3, 2027 9:30am"],
+  ['true', "'true"],
+  ['May', 'May'],
+  ['3 marigolds', '3 marigolds'],
 ])('the note %j stays text', async (note, expectedCell) => {
   const services = await createTestServices();
   await seedScan(services, { note, createdAt: new Date(2027, 4, 3, 9, 5).getTime() });
