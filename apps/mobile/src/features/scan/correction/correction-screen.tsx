@@ -1,26 +1,15 @@
 import { getCommonName, searchCatalog, type Taxon } from '@lawn/agronomy';
 import { useLocalSearchParams } from 'expo-router';
-import SearchX from 'lucide-react-native/icons/search-x';
 import { useState, type ReactNode } from 'react';
 import { SectionList, StyleSheet } from 'react-native';
 import { NotFoundScreen } from '@/components/not-found-screen';
+import { NoMatchingTaxon, TaxonRow } from '@/components/taxon-row';
 import type { Scan } from '@/database/records';
 import { correctScan, observeScan } from '@/database/scans';
 import { useServices } from '@/services/services';
 import { useLawnContext } from '@/state/lawn-context';
 import { useLiveQuery } from '@/state/use-live-query';
-import {
-  CATEGORY_LABELS,
-  EmptyState,
-  FixedContent,
-  Heading,
-  ListRow,
-  navigateBack,
-  Screen,
-  SearchField,
-  SPACING,
-  Text,
-} from '@/ui';
+import { FixedContent, Heading, navigateBack, Screen, SearchField, SPACING } from '@/ui';
 import { listAlternatives } from './list-alternatives';
 
 function Correction({ scan }: { scan: Scan }): ReactNode {
@@ -61,26 +50,14 @@ function Correction({ scan }: { scan: Scan }): ReactNode {
           keyboardDismissMode="on-drag"
           stickySectionHeadersEnabled={false}
           initialNumToRender={16}
-          ListEmptyComponent={
-            <EmptyState
-              icon={SearchX}
-              title="No plant by that name"
-              text="Try fewer letters, or another of its names."
-            />
-          }
+          ListEmptyComponent={NoMatchingTaxon}
           renderSectionHeader={({ section }) => (
             <Heading variant="label" color="textMuted" style={styles.sectionHeader}>
               {section.title}
             </Heading>
           )}
           renderItem={({ item: { taxon, check } }) => (
-            <ListRow
-              title={getCommonName(taxon, country)}
-              subtitle={check}
-              onPress={() => chooseTaxon(taxon)}
-            >
-              <Text variant="caption">{`${CATEGORY_LABELS[taxon.guide.category]} · ${taxon.scientificName}`}</Text>
-            </ListRow>
+            <TaxonRow taxon={taxon} subtitle={check} onPress={() => chooseTaxon(taxon)} />
           )}
         />
       </FixedContent>

@@ -6,6 +6,11 @@ import { pressControl } from '../../../../test/render-app';
 import { findHeading, renderScanDetail } from '../../../../test/scan-flow';
 import { listAlternatives } from './list-alternatives';
 
+const SERVER_ONLY_DANGER = {
+  taxonId: 'newer-plant',
+  hazards: [{ severity: 'danger', text: 'The sap burns skin.' }],
+};
+
 async function choosePlant(searchText, name) {
   await pressControl('Not right?');
   fireEvent.changeText(await screen.findByLabelText('Search plants'), searchText);
@@ -13,8 +18,8 @@ async function choosePlant(searchText, name) {
   await findHeading(name);
 }
 
-function listAlternativesOf(probabilities) {
-  return listAlternatives({ ...buildFakeResult(probabilities), traitAnswers: {} }, {});
+function listAlternativesOf(probabilities, scanFields = {}) {
+  return listAlternatives({ ...buildFakeResult(probabilities), traitAnswers: {}, ...scanFields }, {});
 }
 
 test('the guide follows each correction, and Undo restores the first result', async () => {
@@ -33,21 +38,22 @@ test('the guide follows each correction, and Undo restores the first result', as
 
 test.each([
   ['a catalog plant', { probabilities: { 'Conium maculatum': 0.95 } }, /Poison hemlock cannot be ruled out/],
-  [
-    'a plant that only the server knows',
-    {
-      taxonId: 'newer-plant',
-      candidates: [],
-      hazards: [{ severity: 'danger', text: 'The sap burns skin.' }],
-    },
-    'The sap burns skin.',
-  ],
+  ['a plant that only the server knows', { ...SERVER_ONLY_DANGER, candidates: [] }, 'The sap burns skin.'],
 ])('the danger card of %s survives a correction', async (_, scanFields, expectedText) => {
   await renderScanDetail(scanFields);
 
   await choosePlant('white clover', 'White clover');
 
   expect(screen.getByText(expectedText)).toBeVisible();
+});
+
+test('the list of plants marks a dangerous one', async () => {
+  await renderScanDetail();
+  await pressControl('Not right?');
+
+  fireEvent.changeText(await screen.findByLabelText('Search plants'), 'conium');
+
+  expect(await screen.findByRole('button', { name: 'Poison hemlock' })).toHaveTextContent(/Danger/);
 });
 
 test('alternatives are grouped by guide, and leave out the named guide and implausible plants', () => {
@@ -64,8 +70,11 @@ test('alternatives are grouped by guide, and leave out the named guide and impla
   expect(alternatives[0].check).toMatch(/catsear.*dandelion/i);
 });
 
-test('no hand check is offered while the plant may be dangerous', () => {
-  const [{ taxon, check }] = listAlternativesOf({ 'Toxicodendron radicans': 0.7, 'Glechoma hederacea': 0.3 });
+test.each([
+  ['a catalog plant', { 'Toxicodendron radicans': 0.7 }, {}],
+  ['a plant that only the server knows', {}, SERVER_ONLY_DANGER],
+])('no hand check is offered while the photo may show a danger of %s', (_, probabilities, scanFields) => {
+  const [{ taxon, check }] = listAlternativesOf({ ...probabilities, 'Glechoma hederacea': 0.3 }, scanFields);
 
   expect(taxon.guide.id).toBe('ground-ivy');
   expect(taxon.guide.handCheck).toMatch(/crush|roll/i);

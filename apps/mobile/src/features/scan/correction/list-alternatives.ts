@@ -38,7 +38,7 @@ function selectCheck(guide: Guide, namedGuide: Guide | undefined, mayBeDangerous
 /** Returns the plausible guides other than the scan's own, likeliest first. */
 export function listAlternatives(scan: Scan, lawnContext: LawnContext): Alternative[] {
   const namedGuide = getTaxon(scan.taxonId)?.guide;
-  const mayBeDangerous = collectHazards(scan.taxonId, scan.candidates).some(isDanger);
+  const mayBeDangerous = [...scan.hazards, ...collectHazards(scan.taxonId, scan.candidates)].some(isDanger);
   return sumProbabilitiesBy(listScanCandidates(scan), ({ guide }) => guide)
     .filter(([guide, probability]) => guide !== namedGuide && probability >= MIN_PROBABILITY)
     .map(([guide]) => ({
