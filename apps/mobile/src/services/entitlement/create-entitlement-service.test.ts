@@ -87,8 +87,9 @@ describe.each(['ios', 'android'])('on %s', (platform) => {
   test.each([
     ['unverified', {}, () => failValidation('internal_error')],
     ['on_hold', { isSuspendedAndroid: true }, () => mockValidation('on_hold')],
+    ['on_hold', { isSuspendedAndroid: true }, () => failValidation('internal_error')],
     ['purchased', {}, () => mockValidation()],
-  ])('an account whose subscription is %s is not sold a second plan', async (outcome, fields, mockRoute) => {
+  ])('an account that is %s is not sold a second plan (case %#)', async (outcome, fields, mockRoute) => {
     addTransaction({ isFinished: true, ...fields });
     mockRoute();
     expect(await service.purchaseProduct('premium_monthly')).toBe(outcome);

@@ -63,6 +63,8 @@ async function applyValidations(
     }
     return { outcome: 'unverified' };
   }
+  // A suspended subscription can resume, so `not_found` would let the account pay for two plans.
+  if (failedValidations.some(({ purchase }) => purchase.state === 'suspended')) return { outcome: 'on_hold' };
   if (failedValidations.length === 0) {
     await saveEntitlement(database, {
       isPremium: false,

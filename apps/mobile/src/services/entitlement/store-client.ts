@@ -8,7 +8,7 @@ export interface StorePurchase {
   id: string;
   receipt: EntitlementRequest;
   /** What the store on the device reports. Only the backend's validation grants Premium. */
-  state: 'pending' | 'active' | 'inactive';
+  state: 'pending' | 'active' | 'suspended' | 'inactive';
   /** Does nothing for a transaction that is already finished. */
   finishTransaction(): Promise<void>;
 }
@@ -32,6 +32,13 @@ function getExpiryTime(purchase: Iap.Purchase): number {
   return (purchase as Iap.PurchaseIOS).expirationDateIOS ?? Infinity;
 }
 
+function getPurchaseState(purchase: Iap.Purchase): StorePurchase['state'] {
+  if (purchase.purchaseState === 'pending') return 'pending';
+  if ((purchase as Iap.PurchaseAndroid).isSuspendedAndroid) return 'suspended';
+  const { revocationDateIOS } = purchase as Iap.PurchaseIOS;
+  return revocationDateIOS || getExpiryTime(purchase) <= Date.now() ? 'inactive' : 'active';
+}
+
 /** `onPurchase` receives the purchases that answer no `requestPurchase` call, such as renewals. */
 export function createStoreClient(onPurchase: (purchase: StorePurchase) => void): StoreClient {
   const platform = Platform.OS === 'ios' ? 'ios' : 'android';
@@ -43,13 +50,11 @@ export function createStoreClient(onPurchase: (purchase: StorePurchase) => void)
   } | null = null;
 
   function convertPurchase(purchase: Iap.Purchase, isFinishedOnIos = false): StorePurchase {
-    const { isAcknowledgedAndroid, isSuspendedAndroid } = purchase as Iap.PurchaseAndroid;
-    const { revocationDateIOS } = purchase as Iap.PurchaseIOS;
-    const isInactive = isSuspendedAndroid || revocationDateIOS || getExpiryTime(purchase) <= Date.now();
+    const { isAcknowledgedAndroid } = purchase as Iap.PurchaseAndroid;
     return {
       id: purchase.id,
       receipt: { platform, purchaseToken: purchase.purchaseToken ?? purchase.id },
-      state: purchase.purchaseState === 'pending' ? 'pending' : isInactive ? 'inactive' : 'active',
+      state: getPurchaseState(purchase),
       async finishTransaction() {
         if (isFinishedOnIos || isAcknowledgedAndroid || finishedIds.has(purchase.id)) return;
         await Iap.finishTransaction({ purchase, isConsumable: false });
