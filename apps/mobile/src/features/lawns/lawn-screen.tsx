@@ -65,8 +65,9 @@ export function LawnScreen(): ReactNode {
       isDestructive: true,
     });
     if (!isConfirmed) return;
-    await deleteLawn(database, id);
+    // Leaving first keeps "Not found" from showing during the transition.
     navigateBack();
+    await deleteLawn(database, id);
     showToast('success', 'Lawn deleted');
   }
 

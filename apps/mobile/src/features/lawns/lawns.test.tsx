@@ -31,6 +31,7 @@ test('the form names each invalid field, then saves the lawn as the active one',
   await enterText('Name', ' Back garden ');
   await enterText('Area (optional)', '50 x 100');
   expect(await screen.findByText('Read as 5,000 sq ft')).toBeVisible();
+  expect(screen.queryByText('You already have a lawn with this name.')).toBeNull();
   await pressControl('Part shade', 'radio');
   await pressControl(/^Seeding date/);
   const picker = screen.UNSAFE_getByProps({ display: 'inline' });
@@ -132,6 +133,19 @@ test('deleting a lawn removes its journal and keeps its scans', async () => {
   expect(await screen.findByText('Get advice made for your lawn')).toBeVisible();
   expect(await getScan(database, scan.id)).toMatchObject({ lawnId: null });
   expect(await getJournalEntries(database, { lawnId })).toEqual([]);
+});
+
+test('a lawn screen closes before its deletion, so that it never shows "Not found"', async () => {
+  const services = await createTestServices();
+  await createLawn(services.database, { name: 'Orchard' });
+  await renderApp(services, '/lawns');
+  await pressControl(/^Orchard/);
+  jest.spyOn(services.database, 'write').mockReturnValue(new Promise(() => {}));
+
+  await pressControl('Delete lawn');
+  await pressAlertButton('Delete');
+
+  expect(screen).toHavePathname('/lawns');
 });
 
 test('the calculators parse typed quantities and give no answer for a refused one', async () => {

@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { sunExposureSchema } from '@lawn/contract';
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useFormState } from 'react-hook-form';
 import { GrassPicker } from '@/components/grass-picker';
 import { NotFoundScreen } from '@/components/not-found-screen';
 import { createLawn, observeLawns, updateLawn, type LawnFields } from '@/database/lawns';
@@ -37,11 +37,11 @@ function LawnFormScreen({ lawn }: { lawn: Lawn | null }): ReactNode {
   const { database } = useServices();
   const { units } = useSettings();
   const existingLawns = useLiveQuery(observeLawns) ?? [];
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(createLawnFormSchema(lawn, units, existingLawns)),
     defaultValues: buildFormValues(lawn, units),
   });
-  const { errors, isDirty } = formState;
+  const { isDirty } = useFormState({ control });
   const disableDiscardPrompt = useExitPrompt(isDirty, confirmDiscard);
 
   async function saveLawn(fields: LawnFields): Promise<void> {
@@ -65,7 +65,7 @@ function LawnFormScreen({ lawn }: { lawn: Lawn | null }): ReactNode {
         <Controller
           control={control}
           name="name"
-          render={({ field: { ref, value, onChange } }) => (
+          render={({ field: { ref, value, onChange }, fieldState }) => (
             <TextField
               ref={ref}
               label="Name"
@@ -74,7 +74,7 @@ function LawnFormScreen({ lawn }: { lawn: Lawn | null }): ReactNode {
               enterKeyHint="done"
               value={value}
               onChangeText={onChange}
-              error={errors.name?.message}
+              error={fieldState.error?.message}
             />
           )}
         />
@@ -86,13 +86,13 @@ function LawnFormScreen({ lawn }: { lawn: Lawn | null }): ReactNode {
         <Controller
           control={control}
           name="area"
-          render={({ field: { ref, value, onChange } }) => (
+          render={({ field: { ref, value, onChange }, fieldState }) => (
             <AreaField
               ref={ref}
               label="Area (optional)"
               value={value}
               onChangeText={onChange}
-              error={errors.area?.message}
+              error={fieldState.error?.message}
             />
           )}
         />
@@ -106,14 +106,14 @@ function LawnFormScreen({ lawn }: { lawn: Lawn | null }): ReactNode {
         <Controller
           control={control}
           name="seedingDate"
-          render={({ field: { value, onChange } }) => (
+          render={({ field: { value, onChange }, fieldState }) => (
             <Column gap="none">
               <DateField
                 label="Seeding date (optional)"
                 hint="Recent or planned. Many weedkillers harm new grass."
                 value={value}
                 onChange={onChange}
-                error={errors.seedingDate?.message}
+                error={fieldState.error?.message}
               />
               {value !== null && (
                 <Row justify="flex-end">

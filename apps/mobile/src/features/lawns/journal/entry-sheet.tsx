@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import type { ReactNode } from 'react';
-import { Controller, useForm } from 'react-hook-form';
+import { Controller, useForm, useFormState, useWatch } from 'react-hook-form';
 import { ScrollView } from 'react-native';
 import { JOURNAL_KINDS } from '@/components/journal-entry-row';
 import { createJournalEntry, deleteJournalEntry, updateJournalEntry } from '@/database/journal-entries';
@@ -39,11 +39,12 @@ export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () 
   const { database, clock } = useServices();
   const today = useToday();
   const { id, lawnId, kind, note = '', occurredAt } = draft;
-  const { control, handleSubmit, setError, formState } = useForm({
+  const { control, handleSubmit, setError } = useForm({
     resolver: zodResolver(createEntryFormSchema(clock, occurredAt)),
     defaultValues: { kind, note, date: occurredAt === undefined ? today : formatLocalDate(occurredAt) },
   });
-  const { errors, isDirty } = formState;
+  const { errors, isDirty } = useFormState({ control });
+  const selectedKind = useWatch({ control, name: 'kind' });
   useBrowserExitGuard(isDirty, requestClose);
 
   async function saveEntry(fields: EntryFields): Promise<void> {
@@ -100,28 +101,28 @@ export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () 
           <Controller
             control={control}
             name="note"
-            render={({ field: { ref, value, onChange } }) => (
+            render={({ field: { ref, value, onChange }, fieldState }) => (
               <TextField
                 ref={ref}
                 label="Note (optional)"
-                placeholder={NOTE_PLACEHOLDERS[kind]}
+                placeholder={NOTE_PLACEHOLDERS[selectedKind]}
                 multiline
                 value={value}
                 onChangeText={onChange}
-                error={errors.note?.message}
+                error={fieldState.error?.message}
               />
             )}
           />
           <Controller
             control={control}
             name="date"
-            render={({ field: { value, onChange } }) => (
+            render={({ field: { value, onChange }, fieldState }) => (
               <DateField
                 label="Date"
                 maxDate={today}
                 value={value}
                 onChange={onChange}
-                error={errors.date?.message}
+                error={fieldState.error?.message}
               />
             )}
           />

@@ -27,6 +27,7 @@ test('an edit keeps the time of an entry, and a deletion removes it', async () =
   await renderApp(services, `/lawns/${lawnId}/timeline`);
   await pressControl(/Iron/);
   await pressControl('Treatment', 'radio');
+  expect(screen.getByPlaceholderText('What you used, and where')).toBeVisible();
   await pressControl('Save');
   await screen.findByText('Treatment updated');
   expect(await getJournalEntries(database, { lawnId })).toMatchObject([
@@ -53,6 +54,27 @@ test('a failed save shows its cause, and closing asks before the note is lost', 
 
   expect(screen.getByDisplayValue('By the gate')).toBeVisible();
   expect(await getJournalEntries(database, { lawnId })).toEqual([]);
+});
+
+test('each validation or write error replaces the previous one', async () => {
+  await renderApp(services, `/lawns/${lawnId}/timeline`);
+  await pressControl('Log mowing');
+  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'x'.repeat(2_001));
+  await pressControl('Save');
+  expect(await screen.findByText('Use 2,000 characters or fewer.')).toBeVisible();
+  fireEvent.changeText(screen.getByLabelText('Note (optional)'), 'Short');
+  await waitFor(() => expect(screen.queryByText(/characters or fewer/)).toBeNull());
+
+  jest
+    .spyOn(database.adapter, 'batch')
+    .mockRejectedValueOnce(new Error('ENOSPC'))
+    .mockRejectedValueOnce(new Error('SQLITE_BUSY'));
+  await pressControl('Save');
+  expect(await screen.findByText('Not enough storage')).toBeVisible();
+  await pressControl('Save');
+
+  expect(await screen.findByText("That didn't work — try again")).toBeVisible();
+  expect(screen.queryByText('Not enough storage')).toBeNull();
 });
 
 test("the timeline pages through one lawn's entries and scans, newest first", async () => {
