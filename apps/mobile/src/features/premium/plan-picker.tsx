@@ -1,8 +1,6 @@
-import Circle from 'lucide-react-native/icons/circle';
-import CircleDot from 'lucide-react-native/icons/circle-dot';
 import type { ReactNode } from 'react';
 import type { PremiumProduct } from '@/services/entitlement/entitlement-service';
-import { Column, createThemedStyles, Icon, RADIUS, Row, SPACING, Text, Touchable } from '@/ui';
+import { Column, createThemedStyles, OptionMark, RADIUS, Row, SPACING, Text, Touchable } from '@/ui';
 import { PERIOD_TEXTS } from './plan-texts';
 
 /** Returns what the annual plan saves on twelve monthly payments, rounded down so that it never overstates. */
@@ -33,11 +31,7 @@ export function PlanPicker({ products, value, onChange }: PlanPickerProps): Reac
             onPress={() => onChange(period)}
             style={[styles.plan, isSelected && styles.selectedPlan]}
           >
-            <Icon
-              glyph={isSelected ? CircleDot : Circle}
-              color={isSelected ? 'primary' : 'outline'}
-              size={24}
-            />
+            <OptionMark role="radio" isSelected={isSelected} />
             <Row fill wrap justify="space-between" style={styles.planContent}>
               <Row wrap style={styles.planPart}>
                 <Text variant="heading">{PERIOD_TEXTS[period].name}</Text>

@@ -19,7 +19,7 @@ const FIGURE_LABELS: Record<Category, string> = {
 };
 
 /** The scan count, and the number of different plants in each category. */
-function createScoreboard(typesetter: Typesetter, { sections, findings }: Report, width: number): Box {
+function createCountRow(typesetter: Typesetter, { sections, findings }: Report, width: number): Box {
   const figures = [
     { count: sections.length, label: sections.length === 1 ? 'Scan' : 'Scans', color: 'text' as const },
     ...(Object.keys(FIGURE_LABELS) as Category[]).map((category) => {
@@ -79,9 +79,9 @@ export function createCoverPage(
 ): Shape[] {
   const width = pageSize.width - 2 * PAGE_MARGIN;
   const banner = createCoverBanner(typesetter, report, pageSize.width);
-  const scoreboard = createScoreboard(typesetter, report, width);
+  const countRow = createCountRow(typesetter, report, width);
   const disclaimer = createRow(typesetter.createParagraph(MESSAGES.disclaimer, width, 'caption'), width);
-  const summaryTop = banner.height + scoreboard.height + 2 * BLOCK_GAP;
+  const summaryTop = banner.height + countRow.height + 2 * BLOCK_GAP;
   const disclaimerTop = pageSize.height - PAGE_MARGIN - disclaimer.height;
   const summaryHeight = disclaimerTop - BLOCK_GAP - summaryTop;
 
@@ -99,7 +99,7 @@ export function createCoverPage(
   );
   return [
     ...banner.shapes,
-    ...translateShapes(scoreboard, PAGE_MARGIN, banner.height + BLOCK_GAP),
+    ...translateShapes(countRow, PAGE_MARGIN, banner.height + BLOCK_GAP),
     ...translateShapes(summary, PAGE_MARGIN, summaryTop),
     ...translateShapes(disclaimer, PAGE_MARGIN, disclaimerTop),
   ];
