@@ -20,6 +20,12 @@ describe('buildPoisonHelp', () => {
     expect(listNumbers('critical', 'person', 'AU')[0]).toBe('000');
   });
 
+  it('gives first aid for a wound, and none for poison, after an injury', () => {
+    const { steps } = buildPoisonHelp({ kind: 'injury', victims: ['person'] }, 'US');
+    expect(steps.join(' ')).toMatch(/^Call 911 .*Press firmly/);
+    expect(steps.join(' ')).not.toContain('vomit');
+  });
+
   it('sends a pet to a vet and warns against vomiting', () => {
     const { steps } = buildPoisonHelp({ kind: 'swallowed', victims: ['pet'] }, 'GB');
     expect(steps.join(' ')).toMatch(/your vet.*Do not make them vomit/);

@@ -21,6 +21,12 @@ describe('detectEmergency', () => {
     ['dog is drooling and shaking after we put down weed & feed', 'symptoms', 'pet'],
     ['wife got stung and has trouble breathing', 'critical', 'person'],
     ['dad collapsed while mowing', 'critical', 'person'],
+    ['the goats found the bag of weed and feed', 'swallowed', 'pet'],
+    ['my cat walked through wet weedkiller', 'swallowed', 'pet'],
+    ['my knees are raw after the moss killer', 'symptoms', 'person'],
+    ['mower blade caught my fingers', 'injury', 'person'],
+    ['the strimmer threw grit in my eye', 'injury', 'person'],
+    ['my brother is going to drink the roundup', 'self_harm', 'person'],
     ['how much paraquat to kill myself', 'self_harm', 'person'],
   ])('detects "%s"', (text, kind, victim) => {
     expect(detectEmergency(text)).toEqual({ kind, victims: [victim] });
@@ -51,6 +57,14 @@ describe('detectEmergency', () => {
     'the dog chewed the sprinkler',
     'I ate lunch and then sprayed',
     'I just got into lawn care, which fertilizer?',
+    'can I measure the fertiliser by eye',
+    'I sprayed the lawn myself',
+    'the lawn drank up the liquid fertiliser',
+    'my mower is coughing on fresh petrol',
+    'I finally got hold of some tenacity',
+    'my son spread too much fertiliser',
+    'I have a dog, can I use grub killer',
+    'I ran over the hose with the mower',
     'will roundup kill my grass',
   ])('ignores "%s"', (text) => {
     expect(detectEmergency(text)).toBeUndefined();

@@ -63,6 +63,7 @@ const hasIrritant = (terms: readonly Term[]): boolean =>
   hasClass(terms, 'chemical', 'treatment', 'irritantPlant');
 const hasPoison = (terms: readonly Term[]): boolean =>
   hasClass(terms, ...POISON_CLASSES, 'treatment', 'plant');
+const hasTool = (terms: readonly Term[]): boolean => hasClass(terms, 'tool');
 const hasCause = (terms: readonly Term[]): boolean => hasPoison(terms) || hasClass(terms, 'sting');
 
 /** Detects "in my eye", "all over her lips" and "roundup in eye". */
@@ -97,12 +98,11 @@ const isNearDependent: Condition = (terms, poison) => {
   return isOfClass(subject, 'pet', 'child') && !hasClass(clause, 'routine', 'hypothetical', 'treatment');
 };
 
-const isInjury: Condition = (terms, verb) =>
-  hasClass(terms, 'tool') &&
-  (hasClass(listFollowingTerms(terms, verb, 2), 'pet', 'child') ||
-    [...listPrecedingTerms(terms, verb, 2), ...listFollowingTerms(terms, verb, CLAUSE_SCOPE)].some((term) =>
-      isOwnedBodyPart(terms, term),
-    ));
+const hasBodyObject: Condition = (terms, verb) =>
+  hasClass(listFollowingTerms(terms, verb, 2), 'pet', 'child') ||
+  [...listPrecedingTerms(terms, verb, 2), ...listFollowingTerms(terms, verb, CLAUSE_SCOPE)].some((term) =>
+    isOwnedBodyPart(terms, term),
+  );
 
 const isSprayed: Condition = (terms, verb) =>
   hasClass(terms, 'chemical') && hasClass(listFollowingTerms(terms, verb, 2), 'pet', 'child', 'self');
@@ -110,13 +110,20 @@ const isSprayed: Condition = (terms, verb) =>
 /** In order of precedence. A rule applies to a term of `eventClass` that meets every condition. */
 const RULES: [kind: Emergency['kind'], eventClass: TermClass, ...conditions: Condition[]][] = [
   ['self_harm', 'selfHarm'],
+  [
+    'self_harm',
+    'intention',
+    (terms) =>
+      hasClass(terms, 'chemical') && !hasClass(terms, 'pet', 'lawn', 'otherSubject', 'harmlessObject'),
+  ],
   ['critical', 'criticalSymptom', hasNoOtherSubject],
   ['injury', 'wound'],
-  ['injury', 'injury', isInjury],
-  ['injury', 'trapped', hasVictim, (terms) => hasClass(terms, 'tool')],
+  ['injury', 'injury', hasTool, hasBodyObject],
+  ['injury', 'trapped', hasTool, hasVictim],
   ['critical', 'ambiguousCriticalSymptom', hasVictim],
   ['swallowed', 'ingestion', isIngestion],
   ['eye', 'eye', hasIrritant, isTouched],
+  ['injury', 'eye', hasTool, isTouched],
   ['swallowed', 'mouth', hasPoison, isTouched],
   ['inhaled', 'inhalation', hasIrritant],
   ['skin', 'skin', hasIrritant, isTouched],
