@@ -79,10 +79,10 @@ export function isRepetition(text: string, { previousAnswers, lawnContext }: Con
   );
 }
 
-/** Returns the first of `wordings` that the previous reply does not start with, or else the last. */
+/** Returns the first of `wordings` that opens no line of the previous reply, or else the last. */
 export function selectWording(wordings: readonly string[], { latest, lawnContext }: Conversation): string {
   return (
-    wordings.find((text) => !latest.precedingAnswer.startsWith(formatText(text, lawnContext))) ??
+    wordings.find((text) => !`\n${latest.precedingAnswer}`.includes(`\n${formatText(text, lawnContext)}`)) ??
     wordings.at(-1)!
   );
 }

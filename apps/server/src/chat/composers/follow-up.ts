@@ -45,7 +45,7 @@ export function selectExcerpt(sentences: readonly string[], { latest, questions 
   );
   const scores = sentences.map(
     (sentence) =>
-      newWords.filter((word) => hasSynonym(sentence, word)).length +
+      newWords.filter((word) => hasSynonym(sentence, [word])).length +
       (aspect && addressesAspect(sentence, aspect) ? ASPECT_SCORE : 0),
   );
   const indexes = scores

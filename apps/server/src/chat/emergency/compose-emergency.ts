@@ -14,14 +14,18 @@ import { hasCue } from '../understanding/words';
 import type { EmergencyClassifier, SuspectedEmergency } from './emergency-classifier';
 
 /** From this probability, first aid replaces the answer. */
-const MIN_FIRST_AID_PROBABILITY = 0.7;
+const MIN_FIRST_AID_PROBABILITY = 0.8;
 /** From this probability, phone numbers accompany the answer. A needless notice costs little, so it is low. */
 const MIN_NOTICE_PROBABILITY = 0.25;
 /** A message that matches a document this well is an ordinary question. */
 const MIN_NEW_TOPIC_SCORE = 0.6;
 
-const NOTICE =
-  'Call a doctor, poison centre or vet now, without waiting for symptoms, and do not make them vomit.';
+const NOTICE = {
+  title: 'If anyone is hurt or may be poisoned',
+  steps: [
+    'Call a doctor, poison centre or vet now, without waiting for symptoms, and do not make them vomit.',
+  ],
+};
 const INSISTENCE = 'I can’t judge from here how serious this is, so please make the call now.';
 /** The bold title that opens `formatPoisonHelp`, whether the app or the server wrote the reply. */
 const FIRST_AID_TITLE = /^\*\*[^*]+ now\*\*\n/;
@@ -85,11 +89,7 @@ export function addEmergencyNotice(
 ): Answer {
   if (emergency.probability < MIN_NOTICE_PROBABILITY || latest.isElliptical || isAcknowledgement(latest))
     return answer;
-  const { steps, contacts } = buildPoisonHelp(emergency, lawnContext.country);
-  const notice = formatPoisonHelp(
-    emergency.kind === 'self_harm'
-      ? { title: 'If you are thinking of harming yourself', steps: steps.slice(0, 1), contacts }
-      : { title: 'If anyone is hurt or may be poisoned', steps: [NOTICE], contacts },
-  );
+  const { contacts } = buildPoisonHelp(emergency, lawnContext.country);
+  const notice = formatPoisonHelp({ ...NOTICE, contacts });
   return { ...answer, paragraphs: [notice, ...answer.paragraphs], isRewritable: false };
 }

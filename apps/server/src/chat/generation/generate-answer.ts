@@ -17,11 +17,7 @@ export interface AnswerOptions {
 }
 
 /** Rewords `facts` as a reply. Rejects if the upstream fails or its text does not pass validation. */
-export type AnswerGenerator = (
-  request: ChatRequest,
-  facts: string,
-  options: AnswerOptions,
-) => Promise<string>;
+type AnswerGenerator = (request: ChatRequest, facts: string, options: AnswerOptions) => Promise<string>;
 
 /** `message` holds no text of the conversation. */
 class RejectedAnswerError extends Error {}

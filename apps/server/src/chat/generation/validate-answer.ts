@@ -4,7 +4,7 @@ import { recognizePlants } from '../understanding/recognize-plants';
 import { recognizeTimes } from '../understanding/recognize-time';
 import { hasCue, isContentWord, splitSentences, splitWords } from '../understanding/words';
 
-export type Violation = 'chemical' | 'safety_claim' | 'markup' | 'new_detail' | 'ungrounded' | 'polarity';
+type Violation = 'chemical' | 'safety_claim' | 'markup' | 'new_detail' | 'ungrounded' | 'polarity';
 
 /** The least share of a sentence's content words that the facts must contain. */
 const MIN_GROUNDED_SHARE = 0.6;

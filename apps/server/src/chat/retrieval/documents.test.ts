@@ -1,6 +1,7 @@
 import { getTaxon } from '@lawn/agronomy';
 import { PASSAGES } from '@lawn/agronomy/knowledge';
 import { describe, expect, it } from 'vitest';
+import aspects from '../data/aspects.json';
 import diagnosis from '../data/diagnosis.json';
 import plantDescriptions from '../data/plant-descriptions.json';
 import plantNames from '../data/plant-names.json';
@@ -16,11 +17,11 @@ describe('chat data files', () => {
     expect(passageIds.filter((passageId) => !PASSAGES.some(({ id }) => id === passageId))).toEqual([]);
   });
 
-  it('presume subjects only for existing passages and intents', () => {
+  it('give subjects and aspects only to existing passages and intents', () => {
     const ids = [...PASSAGES, ...INTENTS].map(({ id }) => id);
-    const documentIds = Object.values(presumedSubjects).flatMap((subject) => [
-      ...subject.documentIds,
-      ...(subject.conflictingIds ?? []),
+    const documentIds = [...Object.values(presumedSubjects), ...Object.values(aspects)].flatMap((entry) => [
+      ...(entry.documentIds ?? []),
+      ...(entry.conflictingIds ?? []),
     ]);
     expect(documentIds.filter((id) => !ids.includes(id))).toEqual([]);
   });

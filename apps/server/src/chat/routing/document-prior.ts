@@ -129,7 +129,7 @@ export function createPrior(conversation: Conversation): (document: Document) =>
         return (
           getIntentPrior(document.intent, conversation) +
           getIdPrior(document.intent.id) +
-          (hasPhrase(questionWords, document.keywords) ? STRONG : 0)
+          (document.keywords.length > 0 && hasPhrase(questionWords, document.keywords) ? STRONG : 0)
         );
       case 'description':
         return getDescriptionPrior(document.guide);

@@ -7,7 +7,7 @@ import { meetsCondition } from '../composers/passage';
 import { getAskedMonth } from '../composers/timing';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { isStatement, listThreadAnswers, listThreadWords } from '../understanding/resolve-thread';
+import { isStatement, listThreadWords } from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
 import { hasCue, splitWords } from '../understanding/words';
 import { STRONG, WEAK } from './evidence';
@@ -72,10 +72,12 @@ function listSeasons(conversation: Conversation): string[] {
   ];
 }
 
-function getSeasonFit({ id }: Passage, seasons: readonly string[]): number {
+/** A season counts for more when it is the whole of a follow-up: "even in winter?". */
+function getSeasonFit({ id }: Passage, seasons: readonly string[], { replies }: Conversation): number {
   const season = seasons.length > 0 && seasonSchema.options.find((name) => id.split('-').includes(name));
   if (!season) return 0;
-  return seasons.includes(season) ? WEAK / 2 : -STRONG;
+  if (!seasons.includes(season)) return -STRONG;
+  return replies.length > 0 ? STRONG : WEAK / 2;
 }
 
 function getLawnFit({ typicalOf }: Passage, conversation: Conversation): number {
@@ -121,7 +123,7 @@ export function createPassagePrior(conversation: Conversation): (passage: Passag
       (asksForTime && passage.id.endsWith('-timing') ? WEAK : 0) +
       (asksForGrass && isGrassChoice(passage) ? STRONG : 0) +
       getHerbicideFit(passage, actives) +
-      getSeasonFit(passage, seasons) +
+      getSeasonFit(passage, seasons, conversation) +
       (SPRAYING_PASSAGES.has(passage) ? sprayingPrior : 0) +
       (isDiagnosisOpen && isDiagnosisCause(passage.id) ? STRONG : 0) -
       (isAboutTarget && !WEED_TOPICS.includes(passage.topic) ? STRONG : 0) -

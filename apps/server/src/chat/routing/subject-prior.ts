@@ -30,12 +30,14 @@ export function computeSubjectPriors(conversation: Conversation): Map<string, nu
     ...listThreadWords(conversation),
     ...(target ? ['weed', target.guide.id] : []),
   ]);
+  // "How often?" cannot bring in a subject of its own.
+  const absencePenalty = question.isElliptical && conversation.history.length > 0 ? 3 * STRONG : STRONG;
   const priors = new Map<string, number>();
   const addPrior = (ids: readonly string[], prior: number): void =>
     ids.forEach((id) => priors.set(id, (priors.get(id) ?? 0) + prior));
   for (const { terms, documentIds, conflictingIds = [] } of SUBJECTS) {
     if (terms.some((term) => threadTerms.has(term))) addPrior(conflictingIds, -2 * STRONG);
-    else addPrior(documentIds, -STRONG);
+    else addPrior(documentIds, -absencePenalty);
     if (terms.some((term) => questionTerms.has(term))) addPrior(documentIds, WEAK / 3);
   }
   return priors;

@@ -31,7 +31,7 @@ function getRepetitionFit({ topic, answer }: Passage, { question, replies }: Con
   const { topicWords, aspect, isElliptical } = question;
   const isCovered = isElliptical
     ? !aspect || addressesAspect(answer, aspect)
-    : topicWords.some((word) => hasSynonym(answer, word));
+    : hasSynonym(answer, topicWords);
   if (PERSISTENT_TOPICS.includes(topic))
     return STRONG + WEAK + (isCovered && topicWords.length <= 2 ? STRONG : 0);
   if (isElliptical) return isCovered ? WEAK : 0;

@@ -8,6 +8,7 @@ import {
   hasBackReference,
   isLongMessage,
   isStatement,
+  listThreadAnswers,
   listThreadQuestions,
 } from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
@@ -75,7 +76,8 @@ function dependsOnTreatment(question: Question, conversation: Conversation): boo
   const hasTreatment =
     hasHerbicide ||
     conversation.history.some(namesTarget) ||
-    (question.topicWords.length <= 2 && hasCue(splitWords(question.precedingAnswer), 'spraying'));
+    (question.topicWords.length <= 2 &&
+      hasCue(splitWords(listThreadAnswers(conversation).join(' ')), 'spraying'));
   return (
     (hasHerbicide && (hasCue(question.words, 'seed') || hasCue(question.words, 'harm'))) ||
     (hasTreatment && hasCue(question.words, 'spraying'))
@@ -87,6 +89,7 @@ function requiresContext(question: Question, conversation: Conversation): boolea
   const suppliesDetail =
     isStatement(question) &&
     (question.precedingAnswer.includes('?') ||
+      (question.topicWords.length + question.herbicides.length === 0 && !namesTarget(question)) ||
       (conversation.herbicides.length > 0 &&
         !hasCue(question.words, 'activity') &&
         question.plants.some(({ role }) => role === 'lawn')));

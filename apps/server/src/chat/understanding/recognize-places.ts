@@ -3,7 +3,7 @@ import placeNames from '../data/place-names.json';
 import { createNameMatcher, getPrecedingWords, type Span } from './name-matcher';
 import { findPlantNames } from './recognize-plants';
 
-export interface PlaceMention extends Span {
+interface PlaceMention extends Span {
   country: string;
   subdivision?: string;
 }

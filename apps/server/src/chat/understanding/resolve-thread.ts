@@ -29,6 +29,10 @@ export function isAcknowledgement({ text, words }: Question): boolean {
   return (
     otherWords.length < words.length &&
     !text.includes('?') &&
+    !hasCue(
+      otherWords.filter((word) => word !== 'no'),
+      'negation',
+    ) &&
     !OPEN_QUESTION.test(otherWords.join(' ')) &&
     !startsWithCue(otherWords, 'question') &&
     !otherWords.some((word) => isContentWord(word) || /\d/.test(word))

@@ -5,7 +5,7 @@ import { listThreadQuestions } from './resolve-thread';
 import { hasCue } from './words';
 
 /** `focus`: the thread names the subject or points at it. `background`: it is only known. */
-export type Salience = 'absent' | 'background' | 'focus';
+type Salience = 'absent' | 'background' | 'focus';
 
 type SubjectKind = 'target' | 'grass' | 'plant' | 'plantPair' | 'herbicide';
 

@@ -44,9 +44,14 @@ export function countSharedStems(words: readonly string[], text: string): number
   return [...new Set(words.map(stemmer))].filter((stem) => stems.has(stem)).length;
 }
 
-/** True when `text` has `word` or a word of the same group in synonyms.json, in any inflection. */
-export function hasSynonym(text: string, word: string): boolean {
-  return countSharedStems(SYNONYMS_BY_STEM.get(stemmer(word)) ?? [word], text) > 0;
+/** True when `text` has one of `words` or of their groups in synonyms.json, in any inflection. */
+export function hasSynonym(text: string, words: readonly string[]): boolean {
+  return (
+    countSharedStems(
+      words.flatMap((word) => SYNONYMS_BY_STEM.get(stemmer(word)) ?? word),
+      text,
+    ) > 0
+  );
 }
 
 export function hasPhrase(words: readonly string[], phrases: readonly string[]): boolean {

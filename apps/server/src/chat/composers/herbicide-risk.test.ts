@@ -1,0 +1,20 @@
+import { describe, expect, it } from 'vitest';
+import { createChatClient } from '../../../test/create-chat-client';
+
+const askExpert = createChatClient();
+const context = { lawnContext: { grassScientificNames: ['Festuca arundinacea'], country: 'US' } };
+
+describe('a herbicide that a question only implies', () => {
+  it.each([
+    [
+      ['what kills crabgrass', 'I’ll do the St Augustine side yard with it too'],
+      /^Do not use [^.]*quinclorac/,
+    ],
+    [['can I use atrazine', 'how high should I mow', 'when do I spray the stuff'], /^Do not use atrazine/],
+    [['when should southern weed and feed go down'], /do not use atrazine/i],
+    [['can the weedkiller from the patio go on the dandelions'], /^Don’t use it on the lawn/],
+    [['spraying DSMA today, mow before or after'], /^I have no data under that name/],
+  ])('gets a warning in %j', async (turns, expected) => {
+    expect(await askExpert(turns, context)).toMatch(expected);
+  });
+});
