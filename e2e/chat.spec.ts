@@ -3,6 +3,7 @@ import { getButton, getVisibleText, launchApp, openTab, scanPhoto, selectAiClien
 import { getAnswers, getMessageInput, sendMessage } from './support/chat';
 import { expect, test } from './support/fixtures';
 import { createDrawnPhoto } from './support/photos';
+import { countStoredPhotos } from './support/storage';
 
 const QUESTION = 'How do I get rid of it?';
 
@@ -24,24 +25,6 @@ async function createLinkedChat(page) {
   await getButton(page, 'Back').click();
   await expect(getButton(page, 'Delete scan')).toBeVisible();
   await getButton(page, 'Back').click();
-}
-
-/** Counts the stored photo files. */
-function countStoredPhotos(page) {
-  return page.evaluate(async () => {
-    const getResult = (request) =>
-      new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
-    let photoCount = 0;
-    for (const { name } of await indexedDB.databases()) {
-      const database = await getResult(indexedDB.open(name));
-      for (const storeName of database.objectStoreNames) {
-        const keys = await getResult(database.transaction(storeName).objectStore(storeName).getAllKeys());
-        photoCount += keys.filter((key) => String(key).endsWith('.jpg')).length;
-      }
-      database.close();
-    }
-    return photoCount;
-  });
 }
 
 test('acceptance 1: First launch', async ({ page }) => {

@@ -63,6 +63,31 @@ async function mergeTable<Table extends UserTable>(
   return newerRecords.length;
 }
 
+/** The references that deleting their target sets to null. */
+const LINKS = [
+  { table: 'scans', field: 'lawnId', targetTable: 'lawns' },
+  { table: 'pending_scans', field: 'lawnId', targetTable: 'lawns' },
+  { table: 'conversations', field: 'lawnId', targetTable: 'lawns' },
+  { table: 'conversations', field: 'scanId', targetTable: 'scans' },
+] as const;
+
+/** Links local rows again to a deleted row that `records` brings back. The deletion made them the newer ones. */
+async function restoreLinks(transaction: Transaction, records: Snapshot['records']): Promise<void> {
+  const { database } = transaction;
+  for (const { table, field, targetTable } of LINKS) {
+    const getTargetId = (record: { lawnId: string | null; scanId?: string | null }): string =>
+      record[field] ?? '';
+    const restoredIds = new Set(records[targetTable].map(({ id }) => id));
+    for (const id of await queryTable(database, targetTable).fetchIds()) restoredIds.delete(id);
+    const targetIdById = new Map(records[table].map((record) => [record.id, getTargetId(record)]));
+    for (const localRecord of await getRecords(database, table)) {
+      const targetId = targetIdById.get(localRecord.id) ?? '';
+      if (!getTargetId(localRecord) && restoredIds.has(targetId))
+        await transaction.updateRecords(table, localRecord.id, { [field]: targetId });
+    }
+  }
+}
+
 /** Settings describe the device, so a snapshot fills only those that the user has not set on it. */
 function mergeSettings(
   local: Settings,
@@ -93,6 +118,7 @@ export function mergeSnapshot(database: Database, snapshot: Snapshot): Promise<M
       pending_scans: snapshot.records.pending_scans.filter(({ id }) => !scanIds.has(id)),
     };
 
+    await restoreLinks(transaction, records);
     const counts = {} as MergeCounts;
     for (const table of USER_TABLES) counts[table] = await mergeTable(transaction, table, records[table]);
     await stagePreference(

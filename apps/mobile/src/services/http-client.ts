@@ -97,7 +97,7 @@ async function attemptRequest<Result>(url: string, options: RequestOptions<Resul
   const { signal } = options;
   if (signal?.aborted) throw createAbortError(url, signal);
   return new Promise((resolve, reject) => {
-    // Hermes has neither AbortSignal.timeout nor AbortSignal.any.
+    // Safari before 17.4 has no AbortSignal.any.
     const controller = new AbortController();
     function abortRequest(): void {
       // Aborting the fetch alone would not end a pending `getToken`.

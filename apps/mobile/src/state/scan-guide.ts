@@ -51,15 +51,20 @@ export function buildScanGuide(scan: Scan, lawnContext: LawnContext): BuiltCareG
     const hazards = scan.hazards.length > 0 ? scan.hazards : photoHazards;
     return { features, hazards, cards, care, recommendedActiveIngredients: [], sources: [] };
   }
-  const guide = buildCareGuide({
+  // A received danger that the catalog cannot reproduce is about a plant that only the server knows.
+  const isCatalogSufficient =
+    photoHazards.some(isDanger) && scan.candidates.every((candidate) => getTaxon(candidate.taxonId));
+  const receivedDangers = scan.hazards.filter(
+    (hazard) =>
+      !isCatalogSufficient && isDanger(hazard) && !photoHazards.some(({ text }) => text === hazard.text),
+  );
+  return buildCareGuide({
     taxonId,
     category,
     confidence,
     candidates: listScanCandidates(scan),
     lawnContext,
+    // The hazards follow the photos, so that neither an answer nor a correction hides a danger.
+    hazards: [...receivedDangers, ...photoHazards],
   });
-  // The hazards follow the photos, so that neither an answer nor a correction hides a danger.
-  // Where the catalog finds none, a received danger is about a plant that only the server knows.
-  const receivedDangers = photoHazards.some(isDanger) ? [] : scan.hazards.filter(isDanger);
-  return { ...guide, hazards: [...receivedDangers, ...photoHazards] };
 }

@@ -27,7 +27,7 @@ export function PickerSheet<Value extends string | null>({
 }: PickerSheetProps<Value>): ReactNode {
   const [searchText, setSearchText] = useState('');
   const hasSearch = options.length > MAX_OPTION_COUNT_WITHOUT_SEARCH;
-  const query = normalizeSearchText(searchText);
+  const terms = normalizeSearchText(searchText).split(' ');
 
   async function selectValue(newValue: Value): Promise<void> {
     await onChange(newValue);
@@ -42,7 +42,7 @@ export function PickerSheet<Value extends string | null>({
         </SheetBody>
       )}
       <FlatList
-        data={options.filter(({ label }) => normalizeSearchText(label).includes(query))}
+        data={options.filter(({ label }) => terms.every((term) => normalizeSearchText(label).includes(term)))}
         keyExtractor={(option) => String(option.value)}
         keyboardShouldPersistTaps="handled"
         initialNumToRender={14}

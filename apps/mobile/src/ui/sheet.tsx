@@ -1,12 +1,15 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { KeyboardAvoidingView } from '@/platform/keyboard';
 import { IconButton } from './button';
 import { Column, layoutStyles, Row } from './layout';
-import { Heading } from './text';
+import { describeError } from './messages';
+import { Heading, Text } from './text';
 import { createThemedStyles, RADIUS, SPACING } from './theme';
+import { showErrorToast } from './toast';
+import { PressErrorContext } from './touchable';
 
 interface SheetProps {
   title: string;
@@ -22,6 +25,15 @@ interface SheetProps {
 export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const panelRef = useRef<View>(null);
+  const [errorMessage, setErrorMessage] = useState<string>();
+
+  /** An open sheet would cover a toast. */
+  function showError(error: unknown): void {
+    if (panelRef.current) setErrorMessage(describeError(error));
+    else showErrorToast(error);
+  }
+
   return (
     <Modal
       transparent
@@ -37,6 +49,7 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
+          ref={panelRef}
           style={[
             layoutStyles.contentWidth,
             styles.panel,
@@ -48,12 +61,19 @@ export function Sheet({ title, onClose, isFullHeight, footer, children }: SheetP
             <Heading style={layoutStyles.fill}>{title}</Heading>
             <IconButton label="Close" icon={X} onPress={onClose} />
           </Row>
-          {children}
-          {footer ? (
-            <Column gap="sm" style={styles.footer}>
-              {footer}
-            </Column>
+          {errorMessage ? (
+            <Text role="alert" color="danger" style={[styles.body, styles.error]}>
+              {errorMessage}
+            </Text>
           ) : null}
+          <PressErrorContext value={showError}>
+            {children}
+            {footer ? (
+              <Column gap="sm" style={styles.footer}>
+                {footer}
+              </Column>
+            ) : null}
+          </PressErrorContext>
         </View>
       </KeyboardAvoidingView>
     </Modal>
@@ -75,5 +95,6 @@ const useStyles = createThemedStyles((colors) => ({
   },
   titleRow: { padding: SPACING.sm, paddingLeft: SPACING.lg },
   body: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.sm },
+  error: { flexShrink: 0 },
   footer: { padding: SPACING.lg },
 }));

@@ -1,10 +1,13 @@
-import { useRef, useState, type ReactNode } from 'react';
+import { createContext, use, useRef, useState, type ReactNode } from 'react';
 import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { MIN_TARGET_SIZE } from './theme';
 import { showErrorToast } from './toast';
 
-/** While a returned promise is pending, further presses are ignored. A rejection shows an error toast. */
+/** While a returned promise is pending, further presses are ignored. A rejection is shown to the user. */
 export type PressHandler = () => unknown;
+
+/** Shows the rejection of a PressHandler. */
+export const PressErrorContext = createContext(showErrorToast);
 
 export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style' | 'children'> {
   onPress: PressHandler;
@@ -14,6 +17,7 @@ export interface TouchableProps extends Omit<PressableProps, 'onPress' | 'style'
 
 /** The base of every control: a large enough target that shows the press and runs one action at a time. */
 export function Touchable({ onPress, style, children, disabled, ...props }: TouchableProps): ReactNode {
+  const showError = use(PressErrorContext);
   const [isPending, setIsPending] = useState(false);
   // State alone would let through a second tap that arrives before the next render.
   const isPendingRef = useRef(false);
@@ -24,7 +28,7 @@ export function Touchable({ onPress, style, children, disabled, ...props }: Touc
     if (!(result instanceof Promise)) return;
     isPendingRef.current = true;
     setIsPending(true);
-    result.catch(showErrorToast).finally(() => {
+    result.catch(showError).finally(() => {
       isPendingRef.current = false;
       setIsPending(false);
     });

@@ -166,3 +166,17 @@ describe('stored care', () => {
     ]);
   });
 });
+
+it('asks for no handling of a harmless plant that could be a dangerous one', () => {
+  const candidates = [
+    { taxonId: 'glechoma-hederacea', probability: 0.7 },
+    { taxonId: 'toxicodendron-radicans', probability: 0.3 },
+  ];
+  expect(buildGuide('ground-ivy').care.identify).toContain('between your fingers');
+
+  const { identify, remove } = buildGuide('ground-ivy', undefined, { candidates }).care;
+
+  expect(identify).toContain('Do not touch');
+  expect(identify).not.toContain('between your fingers');
+  expect(remove).toMatch(/^Rule out the dangerous plant/);
+});

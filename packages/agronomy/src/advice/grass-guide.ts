@@ -75,7 +75,7 @@ function buildRemoval(
   lawnContext: LawnContext,
 ): Omit<GuideContent, 'care'> | undefined {
   const lawnGrasses = resolveLawnGrasses(lawnContext);
-  if (!guide || !isLawnKnown(lawnContext) || lawnGrasses.includes(guide)) return undefined;
+  if (!guide || !isLawnKnown(lawnContext) || lawnGrasses.some(({ id }) => id === guide.id)) return undefined;
   const plausibleLawnGrasses = lawnGrasses.filter((grass) => plausibleGrasses.includes(grass));
   const introduction =
     plausibleLawnGrasses.length > 0

@@ -26,7 +26,8 @@ const DURATION_UNITS: UnitTable = [
 
 const SQUARED_UNIT = /^(?:square|sq)(.+)$|^(.+?)(?:2|sq|squared)$/;
 const TRAILING_UNIT = /[a-z'’]+(?=\.?$)/;
-const FERTILIZER_GRADE = /^(?:npk:? ?)?([\d.,]+)(?:(?: ?[-:] ?| )[\d.,]+){2}$/;
+const FERTILIZER_GRADE = /^(?:npk:? ?)?([\d.,]+)(?:(?: ?[-:/] ?| )[\d.,]+){2}(?: ?\+.*)?$/;
+const GRADE_HINT = 'Enter the numbers on the bag, such as 24-0-6.';
 /** Urea, the most concentrated solid fertiliser. */
 const MAX_NITROGEN_PERCENT = 46;
 
@@ -93,10 +94,12 @@ export function parseNitrogenPercent(text: string): ParseResult {
   const gradeNitrogen = FERTILIZER_GRADE.exec(normalizeQuantityText(text))?.[1];
   if (Number(gradeNitrogen) === 0)
     return createFailure('This fertiliser has no nitrogen: its first number is 0.');
+  // Two numbers of a grade, as in "24/6", would be read as a fraction.
+  if (!gradeNitrogen && text.includes('/')) return createFailure(GRADE_HINT);
   const result = parseMeasurement(
     gradeNitrogen ?? text,
     (unit) => (/^(?:%|percent)?n?$/.test(unit) ? 1 : undefined),
-    'Enter the numbers on the bag, such as 24-0-6.',
+    GRADE_HINT,
   );
   // A fraction taken for a percentage would multiply the dose by 100.
   if (result.success && result.value < 1)

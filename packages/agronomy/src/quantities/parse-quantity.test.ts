@@ -128,17 +128,26 @@ it.each([
 });
 
 describe('parseNitrogenPercent', () => {
-  it.each(['24', '24%', '24 % N', '24-0-6', '24 – 0 – 6', '24:0:6', '24 0 6', 'NPK 24-2.5-6'])(
-    'reads %s',
-    (text) => {
-      expect(parseNitrogenPercent(text)).toEqual(createSuccess(24));
-    },
-  );
+  it.each([
+    '24',
+    '24%',
+    '24 % N',
+    '24-0-6',
+    '24 – 0 – 6',
+    '24:0:6',
+    '24 0 6',
+    'NPK 24-2.5-6',
+    '24/0/6',
+    '24-0-5+2Fe',
+  ])('reads %s', (text) => {
+    expect(parseNitrogenPercent(text)).toEqual(createSuccess(24));
+  });
 
   it.each([
     ['0-0-50', 'no nitrogen'],
     ['240', '46%'],
     ['24-6', 'one number'],
+    ['24/6', 'such as 24-0-6'],
     ['0.24', 'such as 24'],
   ])('refuses %s', (text, cause) => {
     expect(parseNitrogenPercent(text)).toEqual(createFailure(cause));

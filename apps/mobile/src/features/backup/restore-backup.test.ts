@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { saveEntitlement } from '@/database/entitlement';
 import { createJournalEntry } from '@/database/journal-entries';
-import { createLawn } from '@/database/lawns';
+import { createLawn, deleteLawn } from '@/database/lawns';
 import { completePendingScan, savePendingScan } from '@/database/pending-scans';
 import { deleteOrphanedPhotos } from '@/database/photos';
-import { buildScan, getScan, updateScan } from '@/database/scans';
+import { getRecord } from '@/database/read';
+import { buildScan, deleteScans, getScan, updateScan } from '@/database/scans';
 import { getQuota } from '@/database/usage';
 import { createPhotoStore } from '@/platform/photo-store';
 import { buildFakeResult, FAKE_PROBABILITIES } from '../../../dev/fake-ai-client';
@@ -74,6 +75,24 @@ test('the row with the later updatedAt wins', async () => {
 
   expect(await getScan(services.database, olderScan.id)).toMatchObject({ note: 'backup', updatedAt: 200 });
   expect(await getScan(services.database, newerScan.id)).toMatchObject({ note: 'device', updatedAt: 300 });
+});
+
+test('a restored lawn and scan are linked again to the rows that outlived them', async () => {
+  const services = await createTestServices();
+  const { database } = services;
+  const { id: lawnId } = await createLawn(database, {});
+  const keptScan = await seedScan(services, { lawnId });
+  const { id: scanId } = await seedScan(services, { lawnId });
+  const conversation = await seedConversation(services, ['Why?'], { lawnId, scanId });
+  const bytes = await createBackupBytes(services);
+  await deleteScans(services, [scanId]);
+  await deleteLawn(database, lawnId);
+  await updateScan(database, keptScan.id, { note: 'device' });
+
+  await restoreBackupBytes(services, bytes);
+
+  expect(await getScan(database, keptScan.id)).toMatchObject({ lawnId, note: 'device' });
+  expect(await getRecord(database, 'conversations', conversation.id)).toMatchObject({ lawnId, scanId });
 });
 
 test('a pending scan that has been analysed since the backup does not return', async () => {

@@ -17,16 +17,16 @@ export function DateInput({
 }: DateInputProps): ReactNode {
   const [isExpanded, setIsExpanded] = useState(false);
   const pickerProps = {
-    value: dayjs(value ?? undefined).toDate(),
     maximumDate: maxDate ? dayjs(maxDate).endOf('day').toDate() : undefined,
     onValueChange: (_event: unknown, date: Date): void => onChange(formatLocalDate(date.getTime())),
   };
 
   function togglePicker(): void {
     Keyboard.dismiss();
-    if (Platform.OS === 'android') return DateTimePickerAndroid.open(pickerProps);
+    const date = dayjs(value ?? undefined).toDate();
+    if (Platform.OS === 'android') return DateTimePickerAndroid.open({ ...pickerProps, value: date });
     // The iOS calendar preselects a day, and emits no event for a press on that day.
-    if (!value) onChange(formatLocalDate(pickerProps.value.getTime()));
+    if (!value) onChange(formatLocalDate(date.getTime()));
     setIsExpanded(!value || !isExpanded);
   }
 
@@ -36,7 +36,12 @@ export function DateInput({
         <Text style={style}>{text}</Text>
       </TouchableOpacity>
       {isExpanded && value !== null && (
-        <DateTimePicker {...pickerProps} display="inline" accentColor={accentColor} />
+        <DateTimePicker
+          {...pickerProps}
+          value={dayjs(value).toDate()}
+          display="inline"
+          accentColor={accentColor}
+        />
       )}
     </>
   );

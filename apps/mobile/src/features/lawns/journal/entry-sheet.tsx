@@ -9,18 +9,7 @@ import { formatLocalDate } from '@/platform/clock';
 import { useBrowserExitGuard } from '@/platform/use-browser-exit-guard';
 import { useServices } from '@/services/services';
 import { useToday } from '@/state/use-today';
-import {
-  Button,
-  ChoiceGroup,
-  confirmAction,
-  DateField,
-  describeError,
-  Sheet,
-  SheetBody,
-  showToast,
-  Text,
-  TextField,
-} from '@/ui';
+import { Button, ChoiceGroup, confirmAction, DateField, Sheet, SheetBody, showToast, TextField } from '@/ui';
 import { confirmDiscard } from '../confirm-discard';
 import { createEntryFormSchema, ENTRY_KINDS, type EntryFields } from './entry-form-schema';
 
@@ -39,11 +28,11 @@ export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () 
   const { database, clock } = useServices();
   const today = useToday();
   const { id, lawnId, kind, note = '', occurredAt } = draft;
-  const { control, handleSubmit, setError } = useForm({
+  const { control, handleSubmit } = useForm({
     resolver: zodResolver(createEntryFormSchema(clock, occurredAt)),
     defaultValues: { kind, note, date: occurredAt === undefined ? today : formatLocalDate(occurredAt) },
   });
-  const { errors, isDirty } = useFormState({ control });
+  const { isDirty } = useFormState({ control });
   const selectedKind = useWatch({ control, name: 'kind' });
   useBrowserExitGuard(isDirty, requestClose);
 
@@ -70,21 +59,7 @@ export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () 
     if (!isDirty || (await confirmDiscard())) onClose();
   }
 
-  /** The sheet would cover an error toast. */
-  function showWriteError(error: unknown): void {
-    setError('root', { message: describeError(error) });
-  }
-
-  const footer = (
-    <>
-      {errors.root && (
-        <Text role="alert" color="danger">
-          {errors.root.message}
-        </Text>
-      )}
-      <Button label="Save" onPress={() => handleSubmit(saveEntry)().catch(showWriteError)} />
-    </>
-  );
+  const footer = <Button label="Save" onPress={handleSubmit(saveEntry)} />;
   return (
     <Sheet title={id ? 'Edit entry' : `Log ${kind}`} onClose={requestClose} footer={footer}>
       <ScrollView keyboardShouldPersistTaps="handled">
@@ -126,13 +101,7 @@ export function EntrySheet({ draft, onClose }: { draft: EntryDraft; onClose: () 
               />
             )}
           />
-          {id ? (
-            <Button
-              label="Delete entry"
-              variant="danger"
-              onPress={() => confirmDeletion(id).catch(showWriteError)}
-            />
-          ) : null}
+          {id ? <Button label="Delete entry" variant="danger" onPress={() => confirmDeletion(id)} /> : null}
         </SheetBody>
       </ScrollView>
     </Sheet>
