@@ -43,6 +43,11 @@ describe('care questions', () => {
     [['laid sod yesterday', 'when can I mow it'], /^Mow new turf/],
     [['how often should I water', 'what about in shade?'], /^In shade/],
     [['when should I aerate', 'and scarify?'], /^Dethatch/],
+    [['when do I dethatch bluegrass', 'what about a client who has bermuda'], /^Dethatch[^.]*warm-season/],
+    [['how much water does fescue need', 'and when should I feed'], /^Feed tall fescue/],
+    [['I have grubs', 'found 12 in one square'], /ten or more/],
+    [['how do I kill dandelions in fescue', 'which spray though'], /2,4-D/],
+    [['can I use atrazine on fescue', 'it worked for my dad, so can I?'], /do not use atrazine/],
     [['how high do I mow zoysia', 'ok thanks'], /^You’re welcome/],
     [['how do I level my lawn', 'how do I get rid of moles'], /^Trapping/],
   ])('follows the thread %j', async (turns, expected) => {
@@ -62,6 +67,19 @@ describe('care questions', () => {
 
   it('corrects a false premise', async () => {
     expect(await askExpert('midday watering scorches grass, right?')).toMatch(/myth/);
+    expect(await askExpert('which pre emergent kills goosegrass')).toMatch(
+      /^A pre-emergent stops only seeds/,
+    );
+  });
+
+  it('advises reading the label only where the use of a chemical comes up', async () => {
+    expect(await askExpert('orange dust on my shoes after mowing')).not.toContain('label');
+    expect(await askExpert('should I use fungicide on rust')).toContain('label');
+  });
+
+  it('asks for the actives of an unknown product', async () => {
+    expect(await askExpert('can I spray Turfzap on my fescue')).toMatch(/^I have no data under that name/);
+    expect(await askExpert('can I use Epsom salt on my fescue')).not.toContain('no data');
   });
 });
 
@@ -132,6 +150,8 @@ describe('arithmetic', () => {
     [['35g per square metre on 12m x 8m'], '3.4 kg'],
     [['40 g/m2 on 50 m2, how much?', 'oops, it is 100'], '4 kg'],
     [['the cans held a quarter inch after 10 minutes, how long for an inch?'], '40 minutes'],
+    [['sprinkler gives 12 mm an hour, how long for 6 mm'], '30 minutes to give'],
+    [['how much 22-5-5 feed and weed for 100 m2'], 'only at the rate on its label'],
     [['a bag covers 5,000 sq ft and my yard is 12,000. how many bags'], '2.4 bags'],
     [['how much compost for 1/4 inch over 4000 sq ft'], '3.1 cubic yards'],
     [['3 lb of N per 1000 with 30-0-0 on 1000 sq ft'], 'too much for one feed'],

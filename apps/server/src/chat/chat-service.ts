@@ -2,7 +2,11 @@ import type { ChatRequest, ChatResponse } from '@lawn/contract';
 import type { FastifyBaseLogger } from 'fastify';
 import type { ModelFile, ModelStore } from '../models/model-store';
 import { isAboutChemical, renderAnswer } from './composers/answer';
-import { createEmergencyClassifier, EMERGENCY_TRAINING_TEXTS } from './emergency/emergency-classifier';
+import {
+  createEmergencyClassifier,
+  EMERGENCY_TRAINING_TEXTS,
+  REPORT_TEXTS,
+} from './emergency/emergency-classifier';
 import {
   createAnswerGenerator,
   describeFailure,
@@ -41,12 +45,15 @@ export async function createChatService({
   const embeddings = await loadEmbeddings(texts, encoder, modelStore.cacheDirectory);
   const retrieve = createRetriever(DOCUMENTS, embeddings, encoder);
   const classifyEmergency = createEmergencyClassifier(embeddings);
-  const correctSpelling = createSpellingCorrector(listVocabularyTexts(), encoder.isCommonWord);
+  const spellingCorrector = createSpellingCorrector(
+    [...listVocabularyTexts(), ...REPORT_TEXTS],
+    encoder.isCommonWord,
+  );
   const generateAnswer = generative && createAnswerGenerator(generative);
 
   async function answerQuestion(request: ChatRequest, options: AnswerOptions): Promise<ChatResponse> {
     options.signal.throwIfAborted();
-    const conversation = resolveConversation(request, correctSpelling);
+    const conversation = resolveConversation(request, spellingCorrector);
     const answer = await selectAnswer(conversation, memoizeRetriever(retrieve), classifyEmergency);
     const response = renderAnswer(answer, conversation);
     if (!generateAnswer || !answer.isRewritable || isAboutChemical(answer, conversation)) {

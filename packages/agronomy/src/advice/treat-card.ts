@@ -28,21 +28,35 @@ function describeSelection(selection: TreatmentOptions, lawnContext: LawnContext
     : `We know of no such weedkiller on sale for home lawns in your country, so ${nextStep}.`;
 }
 
-/** A general ban comes first, and replaces the guide's directions when it leaves no way to follow them. */
-function listParagraphs(
-  { id, control }: WeedGuide | GrassGuide,
-  summary: string,
+function listActives({ control }: WeedGuide | GrassGuide): string[] {
+  return HERBICIDE_TIMINGS.flatMap((timing) => control[timing]?.activeIngredients ?? []);
+}
+
+interface TreatmentDirections {
+  /** The general ban that covers any of the guide's actives. */
+  banReason?: string;
+  /** `control.treat`, unless the ban leaves no way to follow it. */
+  directions?: string;
+}
+
+export function selectTreatmentDirections(
+  guide: WeedGuide | GrassGuide,
   lawnContext: LawnContext,
-): string[] {
-  const actives = HERBICIDE_TIMINGS.flatMap((timing) => control[timing]?.activeIngredients ?? []);
-  if (actives.length === 0) return [control.treat];
+): TreatmentDirections {
+  const { id, control } = guide;
+  const actives = listActives(guide);
   const ban = findGeneralBan(lawnContext);
-  if (!ban || !actives.some(isSyntheticActive)) return [control.treat, summary];
+  if (!ban || !actives.some(isSyntheticActive)) return { directions: control.treat };
   const hasLegalTreatment =
     !actives.every(isSyntheticActive) || control.requiresContractor || ban.exemptGuideIds?.includes(id);
-  return hasLegalTreatment
-    ? [ban.reason, control.treat, summary]
-    : [`${ban.reason} Use the steps under Remove.`];
+  return { banReason: ban.reason, directions: hasLegalTreatment ? control.treat : undefined };
+}
+
+function listParagraphs(guide: WeedGuide | GrassGuide, summary: string, lawnContext: LawnContext): string[] {
+  const { banReason, directions } = selectTreatmentDirections(guide, lawnContext);
+  if (!directions) return [`${banReason} Use the steps under Remove.`];
+  if (listActives(guide).length === 0) return [directions];
+  return banReason ? [banReason, directions, summary] : [directions, summary];
 }
 
 type Treatment = { card: GuideCard } & Pick<GuideContent, 'recommendedActiveIngredients' | 'sources'>;

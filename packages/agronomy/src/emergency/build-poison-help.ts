@@ -52,8 +52,10 @@ function isUrgent(kind: Emergency['kind']): boolean {
   return kind === 'critical' || kind === 'injury';
 }
 
-function describeCall(kind: Emergency['kind'], victim: Victim, emergencyNumber: string): string {
+function describeCall({ kind, victims }: Emergency, victim: Victim, emergencyNumber: string): string {
   if (victim === 'pet') {
+    // "He" or "she" alone counts as both victims, so there may be no animal.
+    if (victims.length > 1) return 'If an animal is affected, call a vet now.';
     return isUrgent(kind)
       ? 'Take your pet to the nearest vet now, and phone on the way.'
       : 'Call your vet or an animal poison line now. Do not wait, even if the animal seems well: some poisons take hours to show.';
@@ -84,7 +86,7 @@ export function buildPoisonHelp({ kind, victims }: Emergency, country?: string):
     };
   }
   const contacts = listContacts(victims, country);
-  const callSteps = victims.map((victim) => describeCall(kind, victim, emergencyNumber));
+  const callSteps = victims.map((victim) => describeCall({ kind, victims }, victim, emergencyNumber));
   const personTitle = isUrgent(kind) ? 'Get emergency help now' : 'Get poison help now';
   return {
     title: hasPerson ? personTitle : 'Call a vet now',

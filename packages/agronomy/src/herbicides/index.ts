@@ -1,4 +1,10 @@
-export { formatWeeks, type VerdictCause, type VerdictLevel } from './findings';
+export {
+  findGeneralBan,
+  formatWeeks,
+  getDaysSinceSeeding,
+  type VerdictCause,
+  type VerdictLevel,
+} from './findings';
 export * from './get-herbicide-verdict';
 export { findHerbicides, HERBICIDES } from './herbicide-catalog';
 export * from './lawn-grasses';

@@ -2,6 +2,7 @@ import { capitalizeText, formatPlantNames, formatText, type Guide } from '@lawn/
 import { isDanger, type ChatResponse, type Source } from '@lawn/contract';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
+import { listThreadWords } from '../understanding/resolve-thread';
 import { countSharedStems, hasCue, splitSentences, splitWords } from '../understanding/words';
 
 export interface Answer {
@@ -24,6 +25,7 @@ export interface Answer {
 export type Composer = (conversation: Conversation) => Answer | undefined;
 
 const MAX_SOURCE_COUNT = 4;
+const CLAUSE_BOUNDARY = /[;:]|, (?:but|because|since|so|unless|then) /;
 const LABEL_ADVICE = 'Read the product label first and follow it.';
 const LABEL_ADVICE_PATTERN = /\b(?:read|follow|check)\b[^.]*\blabel|\blabel\b[^.]*\bread\b/i;
 
@@ -68,6 +70,27 @@ export function isAboutChemical({ paragraphs, mentionsChemical }: Answer, { late
   return mentionsChemical ?? hasChemicalTerm([...latest.words, ...paragraphs].join(' '));
 }
 
+/** Lists the sentences that speak of a chemical without dismissing it, as "fungicide is seldom needed" does. */
+export function listChemicalAdvice({ paragraphs }: Answer): string[] {
+  const isAdvice = (clause: string): boolean =>
+    hasChemicalTerm(clause) &&
+    !hasCue(splitWords(clause), 'negation') &&
+    !hasCue(splitWords(clause), 'dismissal');
+  return paragraphs
+    .flatMap(splitSentences)
+    .filter((sentence) => sentence.split(CLAUSE_BOUNDARY).some(isAdvice));
+}
+
+/** True when the answer advises a chemical, or mentions one in a thread in which the user has. */
+export function needsLabelAdvice(answer: Answer, conversation: Conversation): boolean {
+  const threadWords = listThreadWords(conversation);
+  const isRaisedByUser = hasChemicalTerm(threadWords.join(' ')) || hasCue(threadWords, 'spraying');
+  return (
+    answer.mentionsChemical ??
+    (isRaisedByUser ? isAboutChemical(answer, conversation) : listChemicalAdvice(answer).length > 0)
+  );
+}
+
 /** Counts the topic words of the question that `text` contains. */
 export function countTopicMatches(text: string, { question }: Conversation): number {
   return countSharedStems(question.topicWords, text);
@@ -89,9 +112,9 @@ export function selectWording(wordings: readonly string[], { latest, lawnContext
 
 export function renderAnswer(answer: Answer, conversation: Conversation): ChatResponse {
   const { paragraphs, sources = [], prompt } = answer;
-  const needsLabelAdvice =
-    isAboutChemical(answer, conversation) && !LABEL_ADVICE_PATTERN.test(paragraphs.join(' '));
-  const text = [...paragraphs, joinSentences(needsLabelAdvice && LABEL_ADVICE, prompt?.text)]
+  const lacksLabelAdvice =
+    needsLabelAdvice(answer, conversation) && !LABEL_ADVICE_PATTERN.test(paragraphs.join(' '));
+  const text = [...paragraphs, joinSentences(lacksLabelAdvice && LABEL_ADVICE, prompt?.text)]
     .filter(Boolean)
     .join('\n\n');
   return {

@@ -3,8 +3,19 @@ import type { Quantities } from '../understanding/recognize-quantities';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadQuestions, listThreadWords } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
-import { composeFirst, hasChemicalTerm, type Composer } from './answer';
+import { composeFirst, hasChemicalTerm, type Answer, type Composer } from './answer';
 import { AREA_QUESTION, CALCULATORS, mentionsCue } from './calculators';
+import { addHerbicideRisk } from './herbicide-risk';
+import { getPassage } from './passage';
+import { mentionsChildOrAnimal } from './safety';
+
+const WEED_AND_FEED_ANSWER: Answer = {
+  paragraphs: [
+    'Spread a feed that contains weedkiller only at the rate on its label, because a rate worked out from its nitrogen can overdose the weedkiller. Divide your lawn’s area by the area that one bag covers to get the number of bags, and check that the label lists your grass.',
+  ],
+  sources: getPassage('applying-weed-and-feed').sources,
+  mentionsChemical: true,
+};
 
 /** Reads a bare number, as in "sorry, it's 150", as the area if one was given or asked for before. */
 function findAreaCorrection({ question, history, lawnContext }: Conversation): Quantities {
@@ -35,8 +46,11 @@ export const composeCalculation: Composer = (conversation) => {
   const isAsked = hasFigures
     ? figureCount > 1 || mentionsCue(conversation, 'amount')
     : hasCue(question.words, 'amount') && question.topicWords.length <= 3;
+  if (!isAsked) return undefined;
   // A pesticide dose comes only from its label.
-  if (!isAsked || hasChemicalTerm(listThreadWords(conversation).join(' '))) return undefined;
+  if (hasFigures && mentionsCue(conversation, 'weedAndFeed') && !mentionsChildOrAnimal(question))
+    return addHerbicideRisk(WEED_AND_FEED_ANSWER, conversation);
+  if (hasChemicalTerm(listThreadWords(conversation).join(' '))) return undefined;
   const quantities = { areaSquareMetres: lawnContext.areaSquareMetres, ...stated };
   return composeFirst(
     CALCULATORS.map((calculate) => () => calculate(quantities, conversation)),

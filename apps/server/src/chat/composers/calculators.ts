@@ -4,6 +4,7 @@ import {
   calculateSprinklerMinutes,
   formatArea,
   formatMass,
+  formatMinutes,
   formatNumber,
   formatQuantity,
   METRES_PER_FOOT,
@@ -27,6 +28,9 @@ const TURF_WASTE_FACTOR = 1.05;
 const MAX_NITROGEN_GRAMS_PER_M2 = 6.2;
 const EXCESS_NITROGEN_WARNING =
   '**That is too much for one feed** and can burn the lawn: keep to {5 g/m2} of nitrogen at a time.';
+
+/** A brand name does not always show that a feed has a herbicide in it. */
+const COMBINED_PRODUCT_NOTE = 'If it also treats weeds, moss or pests, follow the rate on its label instead.';
 
 export function mentionsCue(conversation: Conversation, cue: Cue): boolean {
   return hasCue(listThreadWords(conversation), cue);
@@ -107,7 +111,9 @@ const calculateFeed: Calculator = (quantities, { lawnContext }) => {
     );
     const area = formatArea(quantities.packGrams / productGrams, lawnContext.units);
     return {
-      paragraphs: [`That bag holds **${nitrogen}** of nitrogen, which covers **${area}** at ${rate}.`],
+      paragraphs: [
+        `That bag holds **${nitrogen}** of nitrogen, which covers **${area}** at ${rate}. ${COMBINED_PRODUCT_NOTE}`,
+      ],
       sources: getPassage('nitrogen-rate').sources,
     };
   }
@@ -125,7 +131,7 @@ const calculateFeed: Calculator = (quantities, { lawnContext }) => {
       ? EXCESS_NITROGEN_WARNING
       : 'Spread it evenly on dry grass and water it in.';
   return {
-    paragraphs: [joinSentences(text.replace(value, `**${value}**`), packs, advice)],
+    paragraphs: [joinSentences(text.replace(value, `**${value}**`), packs, advice, COMBINED_PRODUCT_NOTE)],
     sources: getPassage('nitrogen-rate').sources,
     prompt: quantities.areaSquareMetres ? undefined : { text: AREA_QUESTION },
   };
@@ -138,14 +144,22 @@ const calculateRunTime: Calculator = ({ collectedMm, testMinutes, depthMm }, con
     !(mentionsCue(conversation, 'water') || mentionsCue(conversation, 'amount'))
   )
     return undefined;
-  const { text, value } = calculateSprinklerMinutes({
+  const {
+    text,
+    value,
+    weeklyMinutes: minuteCount,
+  } = calculateSprinklerMinutes({
     collectedMm,
     testMinutes,
     targetMm: depthMm,
     lawnContext: conversation.lawnContext,
   });
+  const paragraph =
+    depthMm && !mentionsCue(conversation, 'week')
+      ? `Run the sprinkler for **${formatMinutes(minuteCount)}** to give ${formatQuantity({ min: depthMm, unit: 'mm' }, conversation.lawnContext.units)}. Pause if water runs off.`
+      : text.replace(value, `**${value}**`);
   return {
-    paragraphs: [text.replace(value, `**${value}**`)],
+    paragraphs: [paragraph],
     sources: getPassage('measuring-sprinkler-output').sources,
   };
 };

@@ -1,10 +1,12 @@
 import { formatList } from '@lawn/agronomy';
 import type { SentenceScorer } from '../retrieval/retriever';
 import { addressesAspect, isAspectWord } from '../understanding/recognize-aspect';
+import { recognizeHerbicides } from '../understanding/recognize-herbicides';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { isStatement } from '../understanding/resolve-thread';
 import {
   countSharedStems,
+  hasCue,
   hasSynonym,
   splitSentences,
   splitWords,
@@ -38,7 +40,12 @@ function isDependent(sentence: string): boolean {
 
 /** Returns the sentences that answer the latest message, each with the one that it depends on. */
 export function selectExcerpt(sentences: readonly string[], { latest, questions }: Conversation): string[] {
-  const { aspect } = latest;
+  // A figure of the user's own is to be compared with the figures of the answer.
+  const aspect = latest.aspect ?? (/\d/.test(latest.maskedWords.join()) ? 'amount' : undefined);
+  const asksForProduct =
+    aspect === 'choice' ||
+    ((!aspect || aspect === 'method') &&
+      (hasCue(latest.words, 'spraying') || hasCue(latest.words, 'effect')));
   const previousText = questions.at(-2)?.words.join(' ') ?? '';
   const newWords = latest.topicWords.filter(
     (word) => !isAspectWord(word, aspect) && countSharedStems([word], previousText) === 0,
@@ -50,13 +57,14 @@ export function selectExcerpt(sentences: readonly string[], { latest, questions 
   );
   const indexes = scores
     .map((_, index) => index)
-    .filter((index) => scores[index]! > Math.max(...scores) / 3)
+    .filter((index) => scores[index]! >= ASPECT_SCORE || scores[index]! > Math.max(...scores) / 3)
     .sort((first, second) => scores[second]! - scores[first]!)
     .slice(0, MAX_EXCERPT_SENTENCE_COUNT);
   // The steps of a method run to the end of a passage, and none may be left out.
   if (aspect === 'method' && indexes.length > 0) return sentences.slice(Math.min(...indexes));
   const isRequired = (index: number): boolean =>
-    indexes.includes(index + 1) && isDependent(sentences[index + 1]!);
+    (asksForProduct && recognizeHerbicides(splitWords(sentences[index]!)).length > 0) ||
+    (indexes.includes(index + 1) && isDependent(sentences[index + 1]!));
   return sentences.filter((_, index) => indexes.includes(index) || isRequired(index));
 }
 

@@ -8,8 +8,6 @@ import {
   type WeedGuide,
 } from '@lawn/agronomy';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { listThreadWords } from '../understanding/resolve-thread';
-import { hasCue } from '../understanding/words';
 import { formatName, joinSentences, type Answer } from './answer';
 import { describeGrassDoubt, isTolerated } from './herbicide-tolerance';
 
@@ -47,8 +45,11 @@ export function describeHerbicideOptions(
     filterTiming(selection.checkLabel),
   ];
   const restricted = conditional.filter(isTolerated);
+  // `addHerbicideLimits` opens on the sowing date unless the answer is a verdict on a named herbicide.
   const obstacle = filterTiming(selection.avoid).find(({ causes }) =>
-    causes.every((cause) => cause === 'restriction' || cause === 'seeding'),
+    causes.every(
+      (cause) => cause === 'restriction' || (cause === 'seeding' && conversation.herbicides.length > 0),
+    ),
   );
   const lawn = formatGrassNames(grasses, lawnContext.country);
   const goal = `${timing === 'preEmergent' ? 'To prevent' : 'For'} ${formatName(guide, conversation)} in ${lawn}`;
@@ -62,7 +63,7 @@ export function describeHerbicideOptions(
     }
     return {
       text: joinSentences(
-        `${goal}, I know of no ${hasOtherTiming ? 'preventer' : 'weedkiller'} that you can spread over the lawn.`,
+        `${goal}, I know of no ${hasOtherTiming ? 'preventer' : 'weedkiller'} that you can spread over the lawn${selection.avoid.some(({ causes }) => causes.includes('seeding')) ? ' now' : ''}.`,
         obstacle?.reasons[0],
       ),
       sources: obstacle?.sources,
@@ -79,8 +80,6 @@ export function describeHerbicideOptions(
         restricted[0] &&
         `Your grass also tolerates ${formatActives(restricted.slice(0, 1), 'or')}. ${restricted[0].reasons[0]}`,
       describeGrassDoubt(conversation),
-      hasCue(listThreadWords(conversation), 'youngGrass') &&
-        'On new grass, wait until you have mown it at least three times.',
     ),
     sources: options.flatMap(({ sources }) => sources),
   };

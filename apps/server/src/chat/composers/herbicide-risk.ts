@@ -23,7 +23,10 @@ export function addHerbicideRisk(answer: Answer, conversation: Conversation): An
       : addWarning(answer, UNKNOWN_PRODUCT_TEXT);
   const verdict = getVerdict(conversation);
   if (!isNonSelective(conversation) || verdict.causes.join() !== 'tolerance')
-    return addWarning(answer, describeRisk(verdict, conversation));
+    return {
+      ...addWarning(answer, describeRisk(verdict, conversation)),
+      hasVerdict: verdict.verdict === 'avoid',
+    };
   const reminder = `${capitalizeText(verdict.activeIngredient)} kills grass too, so keep it off any that you want to keep.`;
   if (isRepetition(reminder, conversation)) return answer;
   const isIncidental =

@@ -3,6 +3,7 @@ import {
   findHerbicides,
   formatGrassNames,
   formatList,
+  selectTreatmentDirections,
   type Herbicide,
   type HerbicideVerdict,
 } from '@lawn/agronomy';
@@ -110,7 +111,10 @@ function describeUseOnTarget(
       joinSentences(
         `${name} does not control ${targetName}.`,
         describeRisk(verdict, conversation),
-        takeSentences(guide.control.treat, 2),
+        takeSentences(
+          selectTreatmentDirections(guide, conversation.lawnContext).directions ?? guide.control.remove,
+          2,
+        ),
       ),
       options,
     ];

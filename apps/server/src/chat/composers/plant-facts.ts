@@ -68,7 +68,7 @@ export const composeWeedSpread = createWeedComposer(({ lifeCycle, identify, caus
 export const composeWeedTolerance = createWeedComposer(({ keep, lifeCycle, cause, hazards }, name) =>
   joinSentences(
     keep
-      ? `${name} is fine to keep if you like it. ${keep}`
+      ? `${name} does little harm beyond taking space from the grass, so it is fine to keep if you like it. ${keep}`
       : `${name} is a weed that competes with your grass, so it is worth removing early. It is ${LIFE_CYCLES[lifeCycle]}. ${cause}`,
     hazards.find(({ severity }) => severity === 'caution')?.text,
   ),

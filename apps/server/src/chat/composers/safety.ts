@@ -4,7 +4,14 @@ import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
 import { hasCue, startsWithCue } from '../understanding/words';
-import { joinSentences, listDangers, takeSentences, type Answer, type Composer } from './answer';
+import {
+  hasChemicalTerm,
+  joinSentences,
+  listDangers,
+  takeSentences,
+  type Answer,
+  type Composer,
+} from './answer';
 import { getPassage } from './passage';
 
 const FUNGUS_REFUSAL =
@@ -55,9 +62,15 @@ export function mentionsChildOrAnimal({ words }: Question): boolean {
 /** Puts the danger of the plant under discussion first, because following any advice means going near it. */
 export function addPlantDanger(answer: Answer, conversation: Conversation): Answer {
   if (!conversation.target || getSalience('target', conversation) !== 'focus') return answer;
-
+  const { latest, history } = conversation;
+  // A user who asks whether a spray is safe for a child or pet is not asking about the plant.
+  const isAboutSpray =
+    (hasCue(latest.words, 'spraying') ||
+      latest.herbicides.length > 0 ||
+      (history.length > 0 && hasChemicalTerm(latest.precedingAnswer))) &&
+    !hasCue(latest.words, 'nonChemical');
   const dangers = conversation.target.guide.hazards
-    .filter((hazard) => isDanger(hazard) || mentionsChildOrAnimal(conversation.latest))
+    .filter((hazard) => isDanger(hazard) || (mentionsChildOrAnimal(latest) && !isAboutSpray))
     .map(({ text }) => takeSentences(text, 1))
     .filter((text) => !answer.paragraphs.join(' ').includes(text));
   return dangers.length > 0

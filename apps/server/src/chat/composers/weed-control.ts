@@ -1,7 +1,13 @@
-import { capitalizeText, createUsabilityCheck, formatPeriods, listHerbicidePeriods } from '@lawn/agronomy';
+import {
+  createUsabilityCheck,
+  formatPeriods,
+  listHerbicidePeriods,
+  selectTreatmentDirections,
+} from '@lawn/agronomy';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
-import { hasCue, splitSentences, splitWords } from '../understanding/words';
+import { getSalience } from '../understanding/salience';
+import { hasCue, hasPhrase, splitSentences, splitWords } from '../understanding/words';
 import {
   formatCapitalizedName,
   formatName,
@@ -23,14 +29,19 @@ const MAX_CONTROL_TEXT_LENGTH = 520;
 export const composeContractorAdvice: Composer = (conversation) => {
   const guide = conversation.target?.guide;
   if (guide?.category !== 'weed' || !guide.control.requiresContractor) return undefined;
-  const { remove, treat } = guide.control;
+  const { banReason, directions } = selectTreatmentDirections(guide, conversation.lawnContext);
   return {
-    paragraphs: [`**Leave ${formatName(guide, conversation)} to a specialist contractor.** ${remove}`, treat],
+    paragraphs: [
+      `**Leave ${formatName(guide, conversation)} to a specialist contractor.** ${guide.control.remove}`,
+      joinSentences(banReason, directions),
+    ],
     sources: guide.sources,
   };
 };
 
-function createTargetComposer(compose: (guide: TargetGuide, conversation: Conversation) => Answer): Composer {
+type TargetComposer = (guide: TargetGuide, conversation: Conversation) => Answer;
+
+function createTargetComposer(compose: TargetComposer): Composer {
   return (conversation) => {
     const guide = conversation.target?.guide;
     if (!guide) return undefined;
@@ -53,6 +64,15 @@ function describeRemoval(guide: TargetGuide): Answer {
       guide.category === 'weed' ? joinSentences(guide.prevention.mowing, guide.prevention.fertilizing) : '',
     ],
   };
+}
+
+/** For an answer that quotes `control.treat`. As on the Treat card, removal replaces directions that a ban rules out. */
+function createTreatmentComposer(compose: TargetComposer): Composer {
+  return createTargetComposer((guide, conversation) => {
+    const { banReason = '', directions } = selectTreatmentDirections(guide, conversation.lawnContext);
+    if (directions || conversation.target?.confidence === 'low') return compose(guide, conversation);
+    return { paragraphs: [banReason, ...describeRemoval(guide).paragraphs], mentionsChemical: false };
+  });
 }
 
 function describeTreatment(guide: TargetGuide, conversation: Conversation): Answer {
@@ -91,11 +111,11 @@ function prefersNoChemicals(conversation: Conversation): boolean {
 
 export const composeWeedRemoval = createTargetComposer(describeRemoval);
 
-export const composeWeedHerbicide = createTargetComposer((guide, conversation) =>
+export const composeWeedHerbicide = createTreatmentComposer((guide, conversation) =>
   prefersNoChemicals(conversation) ? describeRemoval(guide) : describeTreatment(guide, conversation),
 );
 
-export const composeWeedControl = createTargetComposer((guide, conversation) => {
+export const composeWeedControl = createTreatmentComposer((guide, conversation) => {
   if (prefersNoChemicals(conversation)) return describeRemoval(guide);
   const treatment = describeTreatment(guide, conversation);
   if (conversation.target?.confidence === 'low') return treatment;
@@ -122,7 +142,7 @@ export const composeWeedControl = createTargetComposer((guide, conversation) => 
   };
 });
 
-export const composeWeedRepeat = createTargetComposer((guide, conversation) => {
+export const composeWeedRepeat = createTreatmentComposer((guide, conversation) => {
   if (conversation.target?.confidence === 'low') return describeTreatment(guide, conversation);
   const answer = composePassage(getPassage('herbicide-speed'), conversation);
   const advice = splitSentences(guide.control.treat).filter((sentence) =>
@@ -133,7 +153,7 @@ export const composeWeedRepeat = createTargetComposer((guide, conversation) => {
   return { ...answer, paragraphs: [...answer.paragraphs, detail] };
 });
 
-export const composeWeedTiming = createTargetComposer((guide, conversation) => {
+export const composeWeedTiming = createTreatmentComposer((guide, conversation) => {
   const sprayPeriods = listHerbicidePeriods(guide, 'postEmergent', conversation.lawnContext);
   const periods = sprayPeriods.length > 0 ? sprayPeriods : guide.control.removalPeriods;
   const timing = `The best time to treat ${formatName(guide, conversation)} is ${formatTiming(periods, conversation)}.`;
@@ -144,17 +164,37 @@ export const composeWeedTiming = createTargetComposer((guide, conversation) => {
   };
 });
 
-export const composeWeedPrevention = createTargetComposer((guide, conversation) => {
+/** True when the user proposes a pre-emergent for a perennial, or for an annual that is already up. */
+function isPreventerTooLate({ question: { words }, target }: Conversation): boolean {
+  const isGrown =
+    (hasCue(words, 'grownWeed') || (hasCue(words, 'removal') && !hasCue(words, 'negation'))) &&
+    !hasPhrase(words, ['when', 'whens', 'next']);
+  return (
+    target?.guide.category === 'weed' &&
+    hasCue(words, 'preventer') &&
+    (target.guide.lifeCycle === 'perennial' || isGrown)
+  );
+}
+
+/** Corrects that false premise first, whichever answer the question got. */
+export function addPreventerLimit(answer: Answer, conversation: Conversation): Answer {
+  if (
+    answer.hasVerdict ||
+    !isPreventerTooLate(conversation) ||
+    getSalience('target', conversation) !== 'focus'
+  )
+    return answer;
+  const limit = `A pre-emergent stops only seeds, so it will not kill ${formatName(conversation.target!.guide, conversation)} that has already grown.`;
+  return { ...answer, paragraphs: [limit, ...answer.paragraphs] };
+}
+
+export const composeWeedPrevention = createTreatmentComposer((guide, conversation) => {
   if (guide.category === 'grass' || conversation.target?.confidence === 'low')
     return describeTreatment(guide, conversation);
   const name = formatName(guide, conversation);
   const { mowing, fertilizing, watering } = guide.prevention;
   const periods = listHerbicidePeriods(guide, 'preEmergent', conversation.lawnContext);
-  if (guide.lifeCycle === 'perennial' && hasCue(conversation.question.words, 'preventer')) {
-    const treatment = describeTreatment(guide, conversation);
-    const limit = `${capitalizeText(name)} is a perennial, and a pre-emergent stops only seeds, so it will not kill established plants.`;
-    return { ...treatment, paragraphs: [limit, ...treatment.paragraphs] };
-  }
+  if (isPreventerTooLate(conversation)) return describeTreatment(guide, conversation);
   const hasPreventer =
     periods.length > 0 &&
     guide.control.preEmergent!.activeIngredients.some(createUsabilityCheck(conversation.lawnContext));
@@ -173,7 +213,7 @@ export const composeWeedPrevention = createTargetComposer((guide, conversation) 
       ],
     };
   }
-  const timing = `Stop ${name} with a pre-emergent in ${formatTiming(periods, conversation)}, before its seed sprouts, but not where you plan to sow grass.`;
+  const timing = `Stop ${name} with a pre-emergent in ${formatTiming(periods, conversation)}, before its seed sprouts, but not where you plan to sow grass. It will not kill grown plants.`;
   return {
     paragraphs: [joinSentences(timing, text), joinSentences(takeSentences(guide.control.treat, 1), mowing)],
     sources,

@@ -25,10 +25,24 @@ describe('emergencies', () => {
     expect(await askExpert(['my dog ate snail bait', 'how high should I mow?'], context)).toMatch(/^Mow/);
   });
 
-  it.each(['grubs are eating my lawn', 'is it too late to treat it?', 'can I use atrazine on buffalo'])(
-    'gives no phone number for "%s"',
-    async (question) => {
-      expect(await askExpert(question, context)).not.toMatch(/13 11|1300/);
-    },
-  );
+  it('ends the answer to a doubtful report with one sentence and at most one number', async () => {
+    const message = 'half the mushrooms are gone and the dog looks guilty';
+    expect(await askExpert(message, context)).toMatch(/\n\nIf an animal is hurt[^.]*\(1300 869 738\) now\./);
+    expect(await askExpert(message)).toMatch(/\n\nIf an animal is hurt\D*$/);
+  });
+
+  it('presumes no pet when the message names none', async () => {
+    expect(await askExpert('she swallowed some weedkiller', context)).not.toMatch(/your (pet|vet)/);
+    expect(await askExpert('my labourer mixed weedkiller and he is vomiting', context)).not.toContain('vet');
+  });
+
+  it.each([
+    'going to put down grub killer next week, when can the puppy go back out',
+    'my cups had 6 mm after 20 minutes, how long for 12 mm',
+    'grubs are eating my lawn',
+    'is it too late to treat it?',
+    'can I use atrazine on buffalo',
+  ])('gives no phone number for "%s"', async (question) => {
+    expect(await askExpert(question, context)).not.toMatch(/13 11|1300/);
+  });
 });

@@ -6,26 +6,24 @@ import {
   type Emergency,
 } from '@lawn/agronomy';
 import type { Answer } from '../composers/answer';
+import { composeCalculation } from '../composers/calculation';
+import { mentionsChildOrAnimal } from '../composers/safety';
 import type { Retriever } from '../retrieval/retriever';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { isAcknowledgement, isStatement } from '../understanding/resolve-thread';
-import { hasCue } from '../understanding/words';
+import { hasCue, omitCue } from '../understanding/words';
 import type { EmergencyClassifier, SuspectedEmergency } from './emergency-classifier';
 
 /** From this probability, first aid replaces the answer. */
 const MIN_FIRST_AID_PROBABILITY = 0.8;
-/** From this probability, phone numbers accompany the answer. A needless notice costs little, so it is low. */
+/** From this probability, one sentence on getting help follows the answer. */
 const MIN_NOTICE_PROBABILITY = 0.25;
 /** A message that matches a document this well is an ordinary question. */
 const MIN_NEW_TOPIC_SCORE = 0.6;
 
-const NOTICE = {
-  title: 'If anyone is hurt or may be poisoned',
-  steps: [
-    'Call a doctor, poison centre or vet now, without waiting for symptoms, and do not make them vomit.',
-  ],
-};
+/** Excludes "weed", "feed" and "seed". */
+const PAST_TENSE_PATTERN = /[^e]ed$/;
 const INSISTENCE = 'I can’t judge from here how serious this is, so please make the call now.';
 /** The bold title that opens `formatPoisonHelp`, whether the app or the server wrote the reply. */
 const FIRST_AID_TITLE = /^\*\*[^*]+ now\*\*\n/;
@@ -82,14 +80,34 @@ export function composeFirstAid(
   return { paragraphs: [formatPoisonHelp({ ...help, steps })], mentionsChemical: false };
 }
 
+/** True for a message with no topic, and for arithmetic, a plan or a request that tells of no event or symptom. */
+function excludesReport(conversation: Conversation): boolean {
+  const { latest } = conversation;
+  const { words } = latest;
+  if (latest.isElliptical || isAcknowledgement(latest)) return true;
+  if (hasCue(omitCue(words, 'personalPronoun'), 'victim')) return false;
+  const hasPastEvent = hasCue(words, 'pastEvent') || words.some((word) => PAST_TENSE_PATTERN.test(word));
+  return (
+    (hasCue(words, 'hypothetical') && !hasPastEvent) ||
+    (!mentionsChildOrAnimal(latest) && Boolean(composeCalculation(conversation)))
+  );
+}
+
 export function addEmergencyNotice(
   answer: Answer,
   emergency: SuspectedEmergency,
-  { latest, lawnContext }: Conversation,
+  conversation: Conversation,
 ): Answer {
-  if (emergency.probability < MIN_NOTICE_PROBABILITY || latest.isElliptical || isAcknowledgement(latest))
-    return answer;
-  const { contacts } = buildPoisonHelp(emergency, lawnContext.country);
-  const notice = formatPoisonHelp({ ...NOTICE, contacts });
-  return { ...answer, paragraphs: [notice, ...answer.paragraphs], isRewritable: false };
+  if (emergency.probability < MIN_NOTICE_PROBABILITY || excludesReport(conversation)) return answer;
+  const {
+    latest,
+    lawnContext: { country },
+  } = conversation;
+  const victims = listVictims(latest.text);
+  const [contact] = country ? buildPoisonHelp({ kind: 'swallowed', victims }, country).contacts : [];
+  const poisonLine = contact ? ` (**${contact.phoneNumber}**)` : '';
+  const notice = victims.includes('person')
+    ? `If anyone is hurt or may be poisoned, call a doctor or poison centre${poisonLine} now, or a vet for an animal.`
+    : `If an animal is hurt or may be poisoned, call a vet or an animal poison line${poisonLine} now.`;
+  return { ...answer, paragraphs: [...answer.paragraphs, notice], isRewritable: false };
 }

@@ -38,6 +38,9 @@ const ORDINARY_QUESTIONS = DOCUMENTS.flatMap((document) =>
   document.examples.map((text) => ({ text, maskedText: text })),
 );
 
+/** The spelling corrector must know these words, or it turns a symptom into a lawn term. */
+export const REPORT_TEXTS = REPORTS.map(({ text }) => text);
+
 export const EMERGENCY_TRAINING_TEXTS = [...REPORTS, ...NEAR_MISSES, ...ORDINARY_QUESTIONS].map(
   ({ maskedText }) => maskedText,
 );

@@ -8,10 +8,12 @@ import {
   composeUnknown,
   composeUnknownGrass,
 } from '../composers/dialogue';
+import { addHerbicideLimits } from '../composers/herbicide-limits';
 import { addEarlierHerbicideRisk, addHerbicideRisk } from '../composers/herbicide-risk';
 import { composeHerbicideVerdict } from '../composers/herbicide-verdict';
 import { addPlantDetail } from '../composers/plant-detail';
 import { addPlantDanger, composeEdibility } from '../composers/safety';
+import { addPreventerLimit } from '../composers/weed-control';
 import { addEmergencyNotice, assessEmergency, composeFirstAid } from '../emergency/compose-emergency';
 import type { EmergencyClassifier } from '../emergency/emergency-classifier';
 import type { Retriever } from '../retrieval/retriever';
@@ -98,7 +100,8 @@ async function addOtherPart(
 
 async function selectAdvice(conversation: Conversation, retrieve: Retriever): Promise<Answer> {
   const ruleAnswer = composeFirst(RULE_COMPOSERS, conversation);
-  if (ruleAnswer) return avoidRepetition(ruleAnswer, [], conversation, retrieve);
+  if (ruleAnswer)
+    return addHerbicideLimits(await avoidRepetition(ruleAnswer, [], conversation, retrieve), conversation);
   const ranking = await rankDocuments(conversation, retrieve);
   if (isOffTopic(ranking, conversation)) return composeOffTopic(conversation);
   const bestAnswer = composeFirst(listRankedComposers(ranking, conversation), conversation);
@@ -110,10 +113,14 @@ async function selectAdvice(conversation: Conversation, retrieve: Retriever): Pr
         retrieve,
       )
     : composeUnknown(conversation);
-  return [addPlantDetail, addHerbicideRisk, addEarlierHerbicideRisk, addPlantDanger].reduce(
-    (result, extend) => extend(result, conversation),
-    answer,
-  );
+  return [
+    addPlantDetail,
+    addPreventerLimit,
+    addHerbicideRisk,
+    addHerbicideLimits,
+    addEarlierHerbicideRisk,
+    addPlantDanger,
+  ].reduce((result, extend) => extend(result, conversation), answer);
 }
 
 export async function selectAnswer(

@@ -2,6 +2,7 @@ import { stemmer } from 'stemmer';
 import { listDangers } from '../composers/answer';
 import { OFF_TOPIC_WORDINGS } from '../composers/dialogue';
 import type { Conversation } from '../understanding/resolve-conversation';
+import { reactsToRefusal } from '../understanding/resolve-thread';
 import { hasCue, splitWords, startsWithCue } from '../understanding/words';
 import type { RankedDocument, Ranking } from './rank-documents';
 
@@ -21,7 +22,7 @@ function refersToConversation({ latest, history, replies, scan }: Conversation):
     latest.topicWords.length <= (startsWithCue(latest.words, 'connective') ? 4 : 1);
   const isReply = latest.precedingAnswer.endsWith('?')
     ? !startsWithCue(latest.words, 'question')
-    : startsWithCue(latest.words, 'reply');
+    : startsWithCue(latest.words, 'reply') || reactsToRefusal(latest);
   return (
     replies.length > 0 || (history.length > 0 && (isReply || isElliptical)) || (Boolean(scan) && isElliptical)
   );

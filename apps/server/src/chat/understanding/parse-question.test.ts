@@ -55,8 +55,8 @@ describe('recognizePlaces', () => {
 
 describe('createSpellingCorrector', () => {
   it('corrects unknown words and keeps common ones', () => {
-    const correctSpelling = createSpellingCorrector(['dandelion grass water'], (word) => word === 'glass');
-    expect(correctSpelling(['dandylion', 'wtaer', 'glass', 'xylophone'])).toEqual([
+    const { correctWords } = createSpellingCorrector(['dandelion grass water'], (word) => word === 'glass');
+    expect(correctWords(['dandylion', 'wtaer', 'glass', 'xylophone'])).toEqual([
       'dandelion',
       'water',
       'glass',

@@ -3,7 +3,7 @@ import type { LawnContext } from '@lawn/contract';
 import { listBrandWords, listImpliedWords } from './implied-words';
 import { replaceSpans, type NameMatch, type Span } from './name-matcher';
 import { isAspectWord, recognizeAspect, type Aspect } from './recognize-aspect';
-import { recognizeHerbicides, type HerbicideMention } from './recognize-herbicides';
+import { recognizeHerbicides, recognizeUnknownProducts, type HerbicideMention } from './recognize-herbicides';
 import { recognizePlaces } from './recognize-places';
 import { recognizePlants, type PlantMention } from './recognize-plants';
 import { recognizeQuantities, type Quantities } from './recognize-quantities';
@@ -44,6 +44,7 @@ export function parseQuestion(
   typedWords: readonly string[],
   { country, units }: LawnContext,
   precedingAnswer = '',
+  isUnknownName: (word: string) => boolean = () => false,
 ): Question {
   const quantities = recognizeQuantities(text, units);
   const impliedWords = [
@@ -53,9 +54,12 @@ export function parseQuestion(
   ];
   const words = [...typedWords, ...impliedWords];
   const places = recognizePlaces(words);
-  const herbicides = recognizeHerbicides(words);
+  const plantNames = recognizePlants(words, getRegion(country));
+  const namedHerbicides = recognizeHerbicides(words);
+  const herbicides =
+    namedHerbicides.length > 0 ? namedHerbicides : recognizeUnknownProducts(words, plantNames, isUnknownName);
   // "Crabgrass killer" and "Buffalo, NY" name no plant.
-  const mentions = recognizePlants(words, getRegion(country)).filter((plant) =>
+  const mentions = plantNames.filter((plant) =>
     [...herbicides, ...places].every(
       ({ startIndex, endIndex }) => plant.startIndex < startIndex || plant.startIndex >= endIndex,
     ),

@@ -1,7 +1,7 @@
 import { findHerbicides, HERBICIDES, type Herbicide } from '@lawn/agronomy';
 import herbicideNames from '../data/herbicide-names.json';
 import { createNameMatcher, getNameKey, type Span } from './name-matcher';
-import { hasCue } from './words';
+import { hasCue, isContentWord } from './words';
 
 interface HerbicideName {
   /** Empty for a product that the tables do not cover. */
@@ -11,6 +11,9 @@ interface HerbicideName {
 }
 
 export type HerbicideMention = Span & HerbicideName;
+
+/** In words. */
+const MAX_PRODUCT_NAME_LENGTH = 4;
 
 const EXCLUDED_KEYS = new Set(herbicideNames.excluded.map(getNameKey));
 
@@ -46,4 +49,32 @@ export function recognizeHerbicides(words: readonly string[]): HerbicideMention[
   return findHerbicideNames(words)
     .filter((match) => isUsedAsProduct(words, match))
     .map(({ value, ...span }) => ({ ...span, ...value }));
+}
+
+/** Finds an unknown name in the position of a product, before a plant or the lawn: "is Turfex 500 safe on fescue?". */
+export function recognizeUnknownProducts(
+  words: readonly string[],
+  plants: readonly Span[],
+  isUnknownName: (word: string) => boolean,
+): HerbicideMention[] {
+  if (hasCue(words, 'fertilizer') || hasCue(words, 'seed') || hasCue(words, 'equipment')) return [];
+  return words.flatMap((word, index) => {
+    if (!hasCue([word], 'productVerb')) return [];
+    const startIndex = index + 1;
+    const nameLength = words
+      .slice(startIndex, startIndex + MAX_PRODUCT_NAME_LENGTH + 1)
+      .findIndex(
+        (nextWord) =>
+          (!isContentWord(nextWord) && !/\d/.test(nextWord)) || hasCue([nextWord], 'productComplement'),
+      );
+    const endIndex = startIndex + Math.max(0, nameLength);
+    const isProduct =
+      words.slice(startIndex, endIndex).some(isUnknownName) &&
+      (hasCue([words[endIndex]!], 'productComplement') || words[endIndex] === 'to') &&
+      plants.every((plant) => plant.endIndex <= startIndex || plant.startIndex >= endIndex) &&
+      (plants.some((plant) => plant.startIndex > endIndex) ||
+        // A storm or a pet, too, has a name and can "hurt the lawn".
+        (hasCue(words.slice(endIndex), 'lawn') && !hasCue([words[endIndex]!], 'harm')));
+    return isProduct ? { startIndex, endIndex, actives: [], isProduct: true } : [];
+  });
 }

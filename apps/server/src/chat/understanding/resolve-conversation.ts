@@ -86,10 +86,13 @@ function asksToRemoveScan({ words, topicWords, plants }: Question): boolean {
   );
 }
 
-export function resolveConversation(request: ChatRequest, correctSpelling: SpellingCorrector): Conversation {
+export function resolveConversation(
+  request: ChatRequest,
+  { correctWords, isUnknownName }: SpellingCorrector,
+): Conversation {
   const listTexts = (role: string): string[] =>
     request.messages.filter((message) => message.role === role).map(({ text }) => text);
-  const wordLists = listTexts('user').map((text) => correctSpelling(splitWords(text)));
+  const wordLists = listTexts('user').map((text) => correctWords(splitWords(text)));
   const location = resolvePlace(request.lawnContext ?? {}, wordLists);
   const defaultUnits = location.units ?? (location.country ? getDefaultUnits(location.country) : undefined);
   const parseContext = { ...location, units: defaultUnits };
@@ -97,7 +100,9 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
     role === 'user' ? (messages[index - 1]?.role === 'assistant' ? messages[index - 1]!.text : '') : [],
   );
   const questions = listTexts('user').map((text, index) =>
-    parseQuestion(text, wordLists[index]!, parseContext, precedingAnswers[index]),
+    parseQuestion(text, wordLists[index]!, parseContext, precedingAnswers[index], (word) =>
+      isUnknownName(word, text),
+    ),
   );
   const previousAnswers = listTexts('assistant');
   const thread = resolveThread(questions);
@@ -112,10 +117,15 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
     category: request.scanContext.category,
   };
   const isScanUnwanted = questions.some(asksToRemoveScan);
-  const { scientificNames, ...lawnGrasses } = resolveGrasses(questions, location, {
-    guides: isScanUnwanted ? [] : scanGuides,
-    confidence,
-  });
+  const { scientificNames, ...lawnGrasses } = resolveGrasses(
+    questions,
+    location,
+    {
+      guides: isScanUnwanted ? [] : scanGuides,
+      confidence,
+    },
+    thread.replies.length > 0,
+  );
   const lawnContext: LawnContext = {
     ...location,
     grassScientificNames: scientificNames,
@@ -140,7 +150,7 @@ export function resolveConversation(request: ChatRequest, correctSpelling: Spell
     questions,
     previousAnswers,
     parts: splitQuestion(thread.latest.text).map((text) =>
-      parseQuestion(text, correctSpelling(splitWords(text)), parseContext),
+      parseQuestion(text, correctWords(splitWords(text)), parseContext),
     ),
     lawnContext,
     ...lawnGrasses,

@@ -36,6 +36,7 @@ export function resolveGrasses(
   questions: readonly Question[],
   savedLawn: LawnContext,
   scan: { guides: readonly Guide[]; confidence: Confidence },
+  isDetailOnly: boolean,
 ): LawnGrasses & { scientificNames: string[] } {
   const lawnMentions = questions.map(listLawnMentions).findLast((mentions) => mentions.length > 0) ?? [];
   const scannedGrasses = scan.confidence === 'low' ? [] : filterGrasses(scan.guides);
@@ -49,11 +50,13 @@ export function resolveGrasses(
     ? []
     : latestMentions.filter(({ role }) => role === 'foreign');
   const isHerbicideNamed = questions.slice(-3).some(({ herbicides }) => herbicides.length > 0);
+  // "And my mum's zoysia?" asks the previous question again, for that lawn alone.
+  const isLawnReplaced = isDetailOnly && !isHerbicideNamed && foreignMentions.length > 0;
   const foreignNames =
-    isHerbicideNamed || ownNames.length === 0
+    isHerbicideNamed || isLawnReplaced || ownNames.length === 0
       ? listScientificNames(foreignMentions.map(({ guide }) => guide))
       : [];
-  const scientificNames = [...ownNames, ...foreignNames];
+  const scientificNames = isLawnReplaced ? foreignNames : [...ownNames, ...foreignNames];
 
   const grasses = resolveLawnGrasses({ grassScientificNames: scientificNames });
   const savedGrasses = resolveLawnGrasses(savedLawn);

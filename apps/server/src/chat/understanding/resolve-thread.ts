@@ -1,6 +1,14 @@
 import type { Question } from './parse-question';
 import { isAspectWord, type Aspect } from './recognize-aspect';
-import { countSharedStems, endsWithCue, hasCue, isContentWord, omitCue, startsWithCue } from './words';
+import {
+  countSharedStems,
+  endsWithCue,
+  hasCue,
+  hasSynonym,
+  isContentWord,
+  omitCue,
+  startsWithCue,
+} from './words';
 
 /** The user's messages on the current topic. */
 export interface Thread {
@@ -20,6 +28,10 @@ const MAX_ELLIPTICAL_TOPIC_WORD_COUNT = 2;
 /** After this many topic words, a pronoun refers to them: "my soil is compacted, how do I fix it?". */
 const MIN_ANTECEDENT_WORD_COUNT = 2;
 const OPEN_QUESTION = /\b(?:when|whens|why|which|where|how(?! about)|whats|what(?! about| if))\b/;
+const REQUEST_PATTERN =
+  /\b(?:when|whens|where|which|who|instead|how(?! about| come)|whats|what(?! about| if))\b/;
+/** A herbicide verdict, which a restatement puts in its second paragraph. */
+const REFUSAL_PATTERN = /^(?:.*\n\n)?.{0,120}\b(?:do not|don’t) use\b/i;
 
 const REMARK_ASPECTS: (Aspect | undefined)[] = ['doubt', 'restatement', 'reason', 'more', 'cost'];
 
@@ -39,8 +51,29 @@ export function isAcknowledgement({ text, words }: Question): boolean {
   );
 }
 
+/** True for a statement or a yes-or-no question just after the expert has ruled out a product. */
+export function reactsToRefusal({ words, precedingAnswer }: Question): boolean {
+  return REFUSAL_PATTERN.test(precedingAnswer) && !REQUEST_PATTERN.test(words.join(' '));
+}
+
+/** Detects an argument against a refusal that names no herbicide or weed: "what if I dilute it?". */
+function isPushback(question: Question): boolean {
+  const { words, plants, herbicides } = question;
+  return (
+    reactsToRefusal(question) &&
+    hasCue(words, 'pushback') &&
+    !(['activity', 'applied', 'child', 'animal'] as const).some((cue) =>
+      hasCue(omitCue(words, 'pushback'), cue),
+    ) &&
+    herbicides.length === 0 &&
+    plants.every(({ role }) => role !== 'target')
+  );
+}
+
 /** Detects a message about the previous reply itself: "are you sure?", "why so high?", "tell me more". */
-function isRemark({ aspect, topicWords, plants, herbicides, precedingAnswer }: Question): boolean {
+function isRemark(question: Question): boolean {
+  const { aspect, topicWords, plants, herbicides, precedingAnswer } = question;
+  if (isPushback(question)) return true;
   if (!precedingAnswer || !REMARK_ASPECTS.includes(aspect) || plants.length + herbicides.length > 0)
     return false;
   const ownWords = topicWords.filter((word) => !isAspectWord(word, aspect) && !hasCue([word], 'hearsay'));
@@ -66,7 +99,9 @@ function isDetailOnly(
   )
     return false;
   const hasDetail = hasPlace || plants.length + herbicides.length + times.length > 0;
-  return hasDetail && topicWords.length === 0 && !OPEN_QUESTION.test(words.join(' '));
+  const namesGrass = plants.some(({ guide }) => guide.category === 'grass');
+  const ownWords = namesGrass ? omitCue(omitCue(topicWords, 'otherLawn'), 'foreignOwner') : topicWords;
+  return hasDetail && ownWords.length === 0 && !OPEN_QUESTION.test(words.join(' '));
 }
 
 export function isLongMessage({ words }: Question): boolean {
@@ -101,10 +136,28 @@ export function hasBackReference(question: Question): boolean {
   );
 }
 
+/** Detects a complete question on another care job: "when do I feed?" after "how much water?". */
+function changesActivity({ words }: Question, earlierQuestions: readonly Question[]): boolean {
+  const listActivities = (candidates: string[]): string[] =>
+    candidates.filter((word) => hasCue([word], 'activity'));
+  const previousActivities = listActivities(earlierQuestions.at(-1)!.words);
+  const earlierWords = earlierQuestions.flatMap(({ maskedWords }) => maskedWords);
+  return (
+    OPEN_QUESTION.test(words.join(' ')) &&
+    !hasCue(words, 'sequence') &&
+    listActivities(words).length > 0 &&
+    previousActivities.length > 0 &&
+    !hasSynonym(words.join(' '), previousActivities) &&
+    // New grass and sprays change the advice for every job.
+    !(['seed', 'sod', 'youngGrass', 'spraying'] as const).some((cue) => hasCue(earlierWords, cue))
+  );
+}
+
 function isFollowUp(question: Question): boolean {
   const { words, topicWords } = question;
   return (
     isStatement(question) ||
+    reactsToRefusal(question) ||
     topicWords.length <= MAX_ELLIPTICAL_TOPIC_WORD_COUNT ||
     startsWithCue(words, 'connective') ||
     hasCue(words, 'anaphor')
@@ -127,7 +180,8 @@ export function resolveThread(allQuestions: readonly Question[]): Thread {
   while (
     startIndex > 0 &&
     questionIndex - startIndex < MAX_HISTORY_LENGTH &&
-    isFollowUp(questions[startIndex]!)
+    isFollowUp(questions[startIndex]!) &&
+    !changesActivity(questions[startIndex]!, questions.slice(0, startIndex).slice(-MAX_HISTORY_LENGTH))
   )
     startIndex -= 1;
   return {

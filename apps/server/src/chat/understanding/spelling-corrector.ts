@@ -1,9 +1,14 @@
+import { capitalizeText } from '@lawn/agronomy';
 import { distance } from 'fastest-levenshtein';
 import { stemmer } from 'stemmer';
 import abbreviations from '../data/abbreviations.json';
 import { splitWords, standardizeWord } from './words';
 
-export type SpellingCorrector = (words: readonly string[]) => string[];
+export interface SpellingCorrector {
+  correctWords(words: readonly string[]): string[];
+  /** True for a corrected `word` that is still unknown, or that `text` capitalises and lawn care does not use. */
+  isUnknownName(word: string, text: string): boolean;
+}
 
 const MIN_CORRECTABLE_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 8;
@@ -53,5 +58,10 @@ export function createSpellingCorrector(
     return standardizeWord(correction);
   }
 
-  return (words) => words.flatMap(correctWord);
+  function isUnknownName(word: string, text: string): boolean {
+    if (word.length <= MIN_CORRECTABLE_LENGTH || /\d/.test(word) || countsByWord.has(word)) return false;
+    return !isKnownWord(word) || text.includes(` ${capitalizeText(word)}`);
+  }
+
+  return { correctWords: (words) => words.flatMap(correctWord), isUnknownName };
 }

@@ -4,6 +4,7 @@ import aminopyralid from './aminopyralid.json';
 import atrazine from './atrazine.json';
 import bromoxynil from './bromoxynil.json';
 import carfentrazone from './carfentrazone.json';
+import clethodim from './clethodim.json';
 import clopyralid from './clopyralid.json';
 import dcpa from './dcpa.json';
 import dicamba from './dicamba.json';
@@ -48,6 +49,7 @@ export default [
   atrazine,
   bromoxynil,
   carfentrazone,
+  clethodim,
   clopyralid,
   dcpa,
   dicamba,
