@@ -20,6 +20,11 @@ export const scanContextSchema = z.object({
   category: z.string().max(40),
   careSummary: z.string().max(LIMITS.chatAnswerLength),
   confidence: z.string().max(40).optional(),
+  dangerWarning: z
+    .string()
+    .max(LIMITS.chatMessageLength)
+    .optional()
+    .describe('The text of the first hazard of severity "danger" that the scan shows.'),
 });
 export type ScanContext = z.infer<typeof scanContextSchema>;
 

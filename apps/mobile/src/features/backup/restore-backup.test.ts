@@ -4,7 +4,6 @@ import { createJournalEntry } from '@/database/journal-entries';
 import { createLawn, deleteLawn } from '@/database/lawns';
 import { completePendingScan, savePendingScan } from '@/database/pending-scans';
 import { deleteOrphanedPhotos } from '@/database/photos';
-import { getRecord } from '@/database/read';
 import { buildScan, deleteScans, getScan, updateScan } from '@/database/scans';
 import { getQuota } from '@/database/usage';
 import { createPhotoStore } from '@/platform/photo-store';
@@ -92,7 +91,8 @@ test('a restored lawn and scan are linked again to the rows that outlived them',
   await restoreBackupBytes(services, bytes);
 
   expect(await getScan(database, keptScan.id)).toMatchObject({ lawnId, note: 'device' });
-  expect(await getRecord(database, 'conversations', conversation.id)).toMatchObject({ lawnId, scanId });
+  const { rows } = await dumpStore(services);
+  expect(rows[`conversations/${conversation.id}`]).toMatchObject({ lawnId, scanId });
 });
 
 test('a pending scan that has been analysed since the backup does not return', async () => {

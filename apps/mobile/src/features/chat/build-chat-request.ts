@@ -1,5 +1,6 @@
 import { formatCardText } from '@lawn/agronomy';
 import {
+  isDanger,
   LIMITS,
   scanContextSchema,
   type ChatRequest,
@@ -23,11 +24,13 @@ function buildScanContext(scan: Scan, lawnContext: LawnContext): ScanContext {
     ...hazards.map(({ text }) => text),
     ...cards.map((card) => `${card.title}: ${formatCardText(card)}`),
   ];
+  const danger = hazards.find(isDanger);
   return {
     commonName: truncateText(getScanName(scan, lawnContext.country), MAX_NAME_LENGTH),
     scientificName: scan.scientificName && truncateText(scan.scientificName, MAX_NAME_LENGTH),
     category: scan.category,
     confidence: scan.confidence,
+    dangerWarning: danger && truncateText(danger.text, LIMITS.chatMessageLength),
     careSummary: truncateText(paragraphs.join('\n'), LIMITS.chatAnswerLength),
   };
 }

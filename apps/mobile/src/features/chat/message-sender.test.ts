@@ -68,6 +68,15 @@ test('a request stays within the contract when the scan and an answer are over-l
   expect(chatRequestSchema.parse(requests[0].body).scanContext.confidence).toBe('low');
 });
 
+test('the request carries the warning of a dangerous look-alike', async () => {
+  const scan = await seedScan(services, { probabilities: { 'Daucus carota': 0.7, 'Conium maculatum': 0.2 } });
+  const requests = mockPostRoute('/chat', createAnswerResponse);
+
+  await completeQuestion(createQuestion('Can I pull it?', { scanId: scan.id }));
+
+  expect(requests[0].body.scanContext.dangerWarning).toMatch(/hemlock cannot be ruled out/i);
+});
+
 test('messages keep their order when the clock stops or moves back', async () => {
   const getTime = jest.spyOn(services.clock, 'getTime').mockReturnValue(2_000_000_000_000);
   await completeQuestion(createQuestion('First'));

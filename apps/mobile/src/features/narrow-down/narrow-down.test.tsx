@@ -57,3 +57,17 @@ test('"Not sure" throughout leaves an unclear photo at Low', async () => {
     confidence: 'low',
   });
 });
+
+test('the outcome shows a plausible danger instead of a check by hand', async () => {
+  const services = await createTestServices();
+  const { id } = await seedScan(services, {
+    probabilities: { 'Poa pratensis': 0.5, 'Lolium perenne': 0.3, 'Conium maculatum': 0.1 },
+  });
+  await renderApp(services, `/scan/${id}/narrow-down`);
+
+  await answerQuestions(() => 'Not sure');
+
+  expect(await screen.findByText(/hemlock cannot be ruled out/i)).toBeVisible();
+  expect(screen.getByRole('button', { name: 'See the guide' })).toBeVisible();
+  expect(screen.queryByText('One last check')).toBeNull();
+});

@@ -1,12 +1,13 @@
 import { formatText, getTaxon } from '@lawn/agronomy';
-import type { Confidence, LawnContext } from '@lawn/contract';
+import { isDanger, type Confidence, type LawnContext } from '@lawn/contract';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { HazardCards } from '@/components/hazard-cards';
 import { ScanBadges } from '@/components/scan-badges';
 import { StoredPhoto } from '@/components/stored-photo';
 import type { Scan } from '@/database/records';
-import { getScanName } from '@/state/scan-guide';
+import { buildScanGuide, getScanName } from '@/state/scan-guide';
 import { Card, Column, Heading, RADIUS, Text } from '@/ui';
 
 const OUTCOME_LABELS: Record<Confidence, string> = {
@@ -16,7 +17,8 @@ const OUTCOME_LABELS: Record<Confidence, string> = {
 };
 
 export function OutcomeView({ scan, lawnContext }: { scan: Scan; lawnContext: LawnContext }): ReactNode {
-  const handCheck = getTaxon(scan.taxonId)?.guide.handCheck;
+  const dangers = buildScanGuide(scan, lawnContext).hazards.filter(isDanger);
+  const handCheck = dangers.length === 0 && getTaxon(scan.taxonId)?.guide.handCheck;
   return (
     <>
       <Column align="center" gap="sm" aria-live="polite">
@@ -32,6 +34,7 @@ export function OutcomeView({ scan, lawnContext }: { scan: Scan; lawnContext: La
         </Text>
         <ScanBadges scan={scan} />
       </Column>
+      <HazardCards hazards={dangers} />
       {handCheck ? (
         <Card title="One last check" icon={Hand}>
           <Text>{formatText(handCheck, lawnContext)}</Text>

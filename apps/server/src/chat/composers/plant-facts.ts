@@ -12,6 +12,7 @@ import {
   type Composer,
 } from './answer';
 import { comparePlants } from './plant-comparison';
+import { findAlternativeWarning } from './safety';
 
 export const FEATURE_LIST_HEADING = 'Look for:';
 
@@ -133,7 +134,11 @@ export const composePlantIdentity: Composer = (conversation) => {
     paragraphs: [
       lead,
       formatBullets(guide.features),
-      joinSentences(...dangers, guide.handCheck, lookAlike?.difference),
+      joinSentences(
+        ...dangers,
+        !findAlternativeWarning(conversation) && guide.handCheck,
+        lookAlike?.difference,
+      ),
     ],
     sources: guide.sources,
   };

@@ -2,7 +2,7 @@ import { isDanger } from '@lawn/contract';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
-import { getSalience } from '../understanding/salience';
+import { getSalience, isAboutUnnamedScan, isScanImplied } from '../understanding/salience';
 import { hasCue, startsWithCue } from '../understanding/words';
 import {
   hasChemicalTerm,
@@ -16,6 +16,9 @@ import { getPassage } from './passage';
 
 const FUNGUS_REFUSAL =
   'Do not eat mushrooms from a lawn. Deadly kinds look like shop ones, no app or home test can tell them apart, and cooking does not destroy the poison. If anyone has eaten some, call a poison centre now and keep a sample.';
+
+const ALTERNATIVE_CAUTION =
+  '**Don’t touch it, and keep children and pets away, until that is ruled out.** The rest applies only then.';
 
 export const composeEatingRefusal: Composer = (conversation) => {
   const { target } = conversation;
@@ -59,8 +62,23 @@ export function mentionsChildOrAnimal({ words }: Question): boolean {
   return hasCue(words, 'child') || hasCue(words, 'animal');
 }
 
+/** Returns the scan's warning of a dangerous alternative to the harmless plant under discussion. */
+export function findAlternativeWarning(conversation: Conversation): string | undefined {
+  const { scan, target } = conversation;
+  if (!scan?.dangerWarning || scan.guide?.hazards.some(isDanger)) return undefined;
+  const isAboutScan = target
+    ? target.guide === scan.guide && getSalience('target', conversation) === 'focus'
+    : isAboutUnnamedScan(conversation) || (scan.guide && isScanImplied(conversation));
+  return isAboutScan ? scan.dangerWarning : undefined;
+}
+
 /** Puts the danger of the plant under discussion first, because following any advice means going near it. */
 export function addPlantDanger(answer: Answer, conversation: Conversation): Answer {
+  const warning = findAlternativeWarning(conversation);
+  if (warning) {
+    const paragraph = joinSentences(takeSentences(warning, 2), ALTERNATIVE_CAUTION);
+    return { ...answer, paragraphs: [paragraph, ...answer.paragraphs], isRewritable: false };
+  }
   if (!conversation.target || getSalience('target', conversation) !== 'focus') return answer;
   const { latest, history } = conversation;
   // A user who asks whether a spray is safe for a child or pet is not asking about the plant.

@@ -31,7 +31,7 @@ export interface Conversation extends Thread, LawnGrasses {
   parts: Question[];
   /** The request's context, completed and corrected by the messages and the scan. */
   lawnContext: LawnContext;
-  scan?: Partial<Subject> & { confidence: Confidence; category: string };
+  scan?: Partial<Subject> & { confidence: Confidence; category: string; dangerWarning?: string };
   /** The weed or unwanted grass under discussion. */
   target?: Subject;
   herbicides: HerbicideMention[];
@@ -115,6 +115,7 @@ export function resolveConversation(
     guide: scanGuides[0],
     confidence,
     category: request.scanContext.category,
+    dangerWarning: request.scanContext.dangerWarning,
   };
   const isScanUnwanted = questions.some(asksToRemoveScan);
   const { scientificNames, ...lawnGrasses } = resolveGrasses(
