@@ -21,11 +21,19 @@ class DurableLokiAdapter extends LokiJSAdapter {
     fromPromise(this.pendingCommit, callback);
   }
 
-  /** Waits for a pending commit: WatermelonDB throws on reading a new row before its `batch` has returned. */
   override query(...parameters: Parameters<LokiJSAdapter['query']>): void {
-    if (!this.pendingCommit) return super.query(...parameters);
-    const retryQuery = (): unknown => setTimeout(() => this.query(...parameters));
-    void this.pendingCommit.then(retryQuery, retryQuery);
+    this.runAfterCommit(() => super.query(...parameters));
+  }
+
+  override find(...parameters: Parameters<LokiJSAdapter['find']>): void {
+    this.runAfterCommit(() => super.find(...parameters));
+  }
+
+  /** WatermelonDB throws on reading a new row before its `batch` has returned. */
+  private runAfterCommit(readRows: () => void): void {
+    if (!this.pendingCommit) return readRows();
+    const retryRead = (): unknown => setTimeout(() => this.runAfterCommit(readRows));
+    void this.pendingCommit.then(retryRead, retryRead);
   }
 
   private async commitOperations(operations: BatchOperation[]): Promise<void> {

@@ -33,7 +33,8 @@ class ScanModel extends BaseModel implements Scan {
   @json('features_json', sanitizeArray) features!: string[];
   @json('care_json', sanitizeObject) care!: Scan['care'];
   @json('hazards_json', sanitizeArray) hazards!: Scan['hazards'];
-  @json('candidates_json', sanitizeArray) candidates!: Scan['candidates'];
+  /** Pairs take half the space of objects, and a browser parses every row at launch. */
+  @json('candidates_json', sanitizeArray) private candidatePairs!: [taxonId: string, probability: number][];
   @json('trait_answers_json', sanitizeObject) traitAnswers!: Scan['traitAnswers'];
   @field('is_user_chosen') isUserChosen!: boolean;
   @json('replaced_identification_json', sanitizeNullable)
@@ -43,6 +44,14 @@ class ScanModel extends BaseModel implements Scan {
   @field('favorite') favorite!: boolean;
   /** Normalised here because SQLite's LIKE folds the case of ASCII letters only. */
   @field('search_text') searchText!: string;
+
+  get candidates(): Scan['candidates'] {
+    return this.candidatePairs.map(([taxonId, probability]) => ({ taxonId, probability }));
+  }
+
+  set candidates(candidates: Scan['candidates']) {
+    this.candidatePairs = candidates.map(({ taxonId, probability }) => [taxonId, probability]);
+  }
 
   override assignFields(fields: object): void {
     super.assignFields(fields);

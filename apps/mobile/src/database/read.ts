@@ -1,4 +1,4 @@
-import { Q, type Database, type Query } from '@nozbe/watermelondb';
+import type { Database, Q, Query } from '@nozbe/watermelondb';
 import { distinctUntilChanged, merge, Subject, switchMap, type Observable } from 'rxjs';
 import type { BaseModel } from './models';
 import { RECORD_SCHEMAS, type RecordOf, type TableName } from './records';
@@ -34,13 +34,25 @@ export async function getRecords<Table extends TableName>(
   return models.map((model) => convertModelToRecord(table, model));
 }
 
+/** A query for the id would scan the whole table in LokiJS. */
+export function findModel(database: Database, table: TableName, id: string): Promise<BaseModel | null> {
+  return database
+    .get<BaseModel>(table)
+    .find(id)
+    .catch((error: Error) => {
+      // WatermelonDB has no error class for an absent row.
+      if (error.message === `Record ${table}#${id} not found`) return null;
+      throw error;
+    });
+}
+
 export async function getRecord<Table extends TableName>(
   database: Database,
   table: Table,
   id: string | null,
 ): Promise<RecordOf<Table> | null> {
-  const [record] = id ? await getRecords(database, table, [Q.where('id', id)]) : [];
-  return record ?? null;
+  const model = id && (await findModel(database, table, id));
+  return model ? convertModelToRecord(table, model) : null;
 }
 
 const rollbacks = new Subject<void>();

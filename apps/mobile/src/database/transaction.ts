@@ -1,7 +1,7 @@
-import { Q, type Database } from '@nozbe/watermelondb';
+import type { Database, Q } from '@nozbe/watermelondb';
 import { createId } from './create-id';
 import type { BaseModel } from './models';
-import { convertModelToRecord, invalidateRecord, notifyRollback, queryTable } from './read';
+import { convertModelToRecord, findModel, invalidateRecord, notifyRollback, queryTable } from './read';
 import type { NewRecord, RecordOf, TableName } from './records';
 
 /** A row id, or the conditions that rows must meet. */
@@ -40,12 +40,10 @@ export class Transaction {
     for (const model of await this.fetchModels(table, selector)) this.deletedModels.add(model);
   }
 
-  private fetchModels(table: TableName, selector: RowSelector): Promise<BaseModel[]> {
-    return queryTable(
-      this.database,
-      table,
-      typeof selector === 'string' ? [Q.where('id', selector)] : selector,
-    ).fetch();
+  private async fetchModels(table: TableName, selector: RowSelector): Promise<BaseModel[]> {
+    if (typeof selector !== 'string') return queryTable(this.database, table, selector).fetch();
+    const model = await findModel(this.database, table, selector);
+    return model ? [model] : [];
   }
 
   async commitChanges(): Promise<void> {
