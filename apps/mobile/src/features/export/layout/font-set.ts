@@ -26,6 +26,12 @@ export async function loadFontSet(parseFont: (bytes: Uint8Array) => Font): Promi
   return Object.fromEntries(await Promise.all(entries));
 }
 
+/** Returns the width of `character`, which is one code point, in em. */
+export function getAdvance(fontSet: FontSet, font: FontName, character: string): number {
+  const { metrics } = fontSet[font];
+  return metrics.glyphForCodePoint(character.codePointAt(0)!).advanceWidth / metrics.unitsPerEm;
+}
+
 export function splitGraphemes(line: string): string[] {
   return line.match(GRAPHEME) ?? [];
 }

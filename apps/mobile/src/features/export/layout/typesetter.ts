@@ -1,6 +1,6 @@
 import type { ColorName } from '@/ui';
 import { stackBoxes, translateShapes, type Box } from './boxes';
-import { splitRuns, type FontSet, type TextRun } from './font-set';
+import { getAdvance, splitRuns, type FontSet, type TextRun } from './font-set';
 import { TEXT_STYLES, type TextStyle, type TextVariant } from './text-styles';
 import { wrapText } from './wrap-text';
 
@@ -13,7 +13,7 @@ type MeasureSystemText = (text: string, style: TextStyle) => number;
 
 /** Turns text into boxes. */
 export class Typesetter {
-  private readonly widthCache = new Map<string, number>();
+  private readonly widthCaches: Partial<Record<TextVariant, Map<string, number>>> = {};
 
   constructor(
     private readonly fontSet: FontSet,
@@ -21,23 +21,22 @@ export class Typesetter {
   ) {}
 
   measureText(text: string, variant: TextVariant): number {
-    const key = `${variant} ${text}`;
-    if (!this.widthCache.has(key)) {
+    const widthCache = (this.widthCaches[variant] ??= new Map<string, number>());
+    let width = widthCache.get(text);
+    if (width === undefined) {
       const style = TEXT_STYLES[variant];
       const runs = splitRuns(this.fontSet, text, style.font);
-      const width = runs.reduce((sum, run) => sum + this.measureRun(run, style), 0);
-      this.widthCache.set(key, width);
+      width = runs.reduce((sum, run) => sum + this.measureRun(run, style), 0);
+      widthCache.set(text, width);
     }
-    return this.widthCache.get(key)!;
+    return width;
   }
 
   private measureRun({ text, font }: TextRun, style: TextStyle): number {
     if (!font) return this.measureSystemText(text, style);
-    const { metrics } = this.fontSet[font];
     let advance = 0;
-    for (const character of text)
-      advance += metrics.glyphForCodePoint(character.codePointAt(0)!).advanceWidth;
-    return (advance * style.size) / metrics.unitsPerEm;
+    for (const character of text) advance += getAdvance(this.fontSet, font, character);
+    return advance * style.size;
   }
 
   /** `text` is not wrapped. */

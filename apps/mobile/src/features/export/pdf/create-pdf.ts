@@ -22,3 +22,6 @@ export async function createPdf(report: Report): Promise<Uint8Array> {
   const pagedDocument = paginateReport(report, new Typesetter(fontSet, estimateTextWidth));
   return printHtml(renderHtml(pagedDocument, fontSet), pagedDocument);
 }
+
+/** Does nothing on a phone, whose bundle holds the renderer and its fonts. */
+export function preloadPdfRenderer(): void {}

@@ -12,3 +12,8 @@ export async function createPdf(report: Report): Promise<Uint8Array> {
   });
   return renderPdf(paginateReport(report, new Typesetter(resources.fontSet, measureCanvasText)), resources);
 }
+
+/** `createPdf` repeats a failed download and reports the error. */
+export function preloadPdfRenderer(): void {
+  loadPdfResources().catch(() => {});
+}

@@ -1,5 +1,5 @@
 import type { PDFDocument, PDFFont, PDFImage, PDFOperator, PDFPage } from 'pdf-lib';
-import { FALLBACK_FONT, splitRuns, type FontName } from '../layout/font-set';
+import { FALLBACK_FONT, getAdvance, splitRuns, type FontName } from '../layout/font-set';
 import type { TextShape } from '../layout/shapes';
 import { rasterizeText, type TextBitmap } from './canvas-text';
 import { getPdfColor } from './pdf-color';
@@ -51,12 +51,12 @@ export class PdfTextWriter {
     { text, x, y, style }: TextShape,
     fontName: FontName,
   ): Promise<number> {
-    const { pdfLib } = this.resources;
+    const { pdfLib, fontSet } = this.resources;
     const { font, glyphByCharacter } = await this.getFont(fontName);
     const glyphs = Array.from(text, (character) => {
       if (!glyphByCharacter.has(character)) {
         const hexCode = font.encodeText(character).asString();
-        glyphByCharacter.set(character, { hexCode, advance: font.widthOfTextAtSize(character, 1) });
+        glyphByCharacter.set(character, { hexCode, advance: getAdvance(fontSet, fontName, character) });
       }
       return glyphByCharacter.get(character)!;
     });
@@ -86,11 +86,10 @@ export class PdfTextWriter {
     }
     const { image, bounds, advance } = this.bitmaps.get(key)!;
     page.drawImage(image, { ...bounds, x: x + bounds.x, y: y + bounds.y });
-    const { metrics } = this.resources.fontSet[style.font];
-    const anchorAdvance = metrics.glyphForCodePoint(ANCHOR_CHARACTER.charCodeAt(0)).advanceWidth;
+    const anchorAdvance = getAdvance(this.resources.fontSet, style.font, ANCHOR_CHARACTER);
     page.pushOperators(
       pdfLib.pushGraphicsState(),
-      pdfLib.setCharacterSqueeze((100 * advance * metrics.unitsPerEm) / (anchorAdvance * style.size)),
+      pdfLib.setCharacterSqueeze((100 * advance) / (anchorAdvance * style.size)),
       pdfLib.setTextRenderingMode(pdfLib.TextRenderingMode.Invisible),
       this.beginActualText(text),
     );

@@ -1,6 +1,6 @@
 import { useEffect } from 'react';
 import { useIsOffline } from '@/platform/network';
-import { loadPdfResources } from './pdf-resources';
+import { preloadPdfRenderer } from './create-pdf';
 
 /** Lets the first screen render first. Safari has no requestIdleCallback. */
 const PRELOAD_DELAY_MS = 500;
@@ -11,8 +11,7 @@ export function usePdfPreload(): void {
   useEffect(() => {
     // A service worker has the files already, and evaluating them would delay the user's first tap.
     if (isOffline || navigator.serviceWorker?.controller) return undefined;
-    // An export repeats a failed download and reports the error.
-    const timer = setTimeout(() => loadPdfResources().catch(() => {}), PRELOAD_DELAY_MS);
+    const timer = setTimeout(preloadPdfRenderer, PRELOAD_DELAY_MS);
     return () => clearTimeout(timer);
   }, [isOffline]);
 }

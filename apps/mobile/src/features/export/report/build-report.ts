@@ -1,4 +1,5 @@
 import { formatArea, selectWeedFindings, type BuiltCareGuide } from '@lawn/agronomy';
+import { from, lastValueFrom, mergeMap, toArray } from 'rxjs';
 import { describeLawnGrasses } from '@/components/describe-lawn-grasses';
 import { getLawn } from '@/database/lawns';
 import type { Lawn, Scan } from '@/database/records';
@@ -12,7 +13,7 @@ import { listFindings, listNextSteps } from './summarize-report';
 
 const LETTER_PAPER_COUNTRIES = ['US', 'CA', 'MX'];
 /** Bounds the number of full-size photos that are decoded at once. */
-const SECTION_BATCH_SIZE = 4;
+const SECTION_CONCURRENCY = 4;
 
 export interface ReportRequest {
   scans: readonly Scan[];
@@ -62,10 +63,10 @@ async function buildSection(
 export async function buildReport(services: Services, request: ReportRequest): Promise<Report> {
   const { scans, lawn, isTruncated, businessName } = request;
   const sections: ReportSection[] = [];
-  while (sections.length < scans.length) {
-    const batch = scans.slice(sections.length, sections.length + SECTION_BATCH_SIZE);
-    sections.push(...(await Promise.all(batch.map((scan) => buildSection(services, scan, request)))));
+  async function addSection(scan: Scan, index: number): Promise<void> {
+    sections[index] = await buildSection(services, scan, request);
   }
+  await lastValueFrom(from(scans).pipe(mergeMap(addSection, SECTION_CONCURRENCY), toArray()));
   const lawnContext = await getLawnContext(services, lawn?.id ?? null);
   const { country = '', units } = lawnContext;
   const report: Report = {
