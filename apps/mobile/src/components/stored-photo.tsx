@@ -11,11 +11,16 @@ function usePhotoUri(path: string): string | null | undefined {
   const [photo, setPhoto] = useState<{ path: string; uri: string | null }>();
   useEffect(() => {
     let isCurrent = true;
-    const pendingHandle = photoStore.openPhoto(path).catch(() => null);
-    void pendingHandle.then((handle) => isCurrent && setPhoto({ path, uri: handle?.uri ?? null }));
+    let pendingHandle: ReturnType<typeof photoStore.openPhoto> | undefined;
+    // A list paints its text before it spends any time on its photos.
+    const frameId = requestAnimationFrame(() => {
+      pendingHandle = photoStore.openPhoto(path).catch(() => null);
+      void pendingHandle.then((handle) => isCurrent && setPhoto({ path, uri: handle?.uri ?? null }));
+    });
     return () => {
       isCurrent = false;
-      void pendingHandle.then((handle) => handle?.release());
+      cancelAnimationFrame(frameId);
+      void pendingHandle?.then((handle) => handle?.release());
     };
   }, [photoStore, path]);
   return photo?.path === path ? photo.uri : undefined;

@@ -93,6 +93,7 @@ interface SearchFieldProps {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
+  onFocus?: () => void;
 }
 
 export function SearchField(props: SearchFieldProps): ReactNode {

@@ -36,6 +36,11 @@ function buildSearchIndex(): { taxon: Taxon; names: string[] }[] {
 
 let searchIndex: ReturnType<typeof buildSearchIndex> | undefined;
 
+/** Builds the index at the first call, which a screen can make before the user types. */
+export function loadSearchIndex(): ReturnType<typeof buildSearchIndex> {
+  return (searchIndex ??= buildSearchIndex());
+}
+
 /** Returns how common a taxon is in the lawns of `country`, from 0 to 4, or in any region without one. */
 export function getPrevalence(
   { guide, species }: Pick<Taxon, 'guide' | 'species'>,
@@ -49,13 +54,13 @@ export function getPrevalence(
 }
 
 /** Users add "grass" to names such as "Buffalo" and "Kikuyu". */
-function isExactMatch(name: string, terms: string[]): boolean {
-  return [name, `${name}grass`].includes(terms.join(''));
+function isExactMatch(name: string, compactQuery: string): boolean {
+  return compactQuery.startsWith(name) && ['', 'grass'].includes(compactQuery.slice(name.length));
 }
 
-function scoreName(name: string, terms: string[]): number {
-  if (isExactMatch(name, terms)) return 3;
-  if (name.startsWith(terms.join(''))) return 2;
+function scoreName(name: string, compactQuery: string, terms: string[]): number {
+  if (isExactMatch(name, compactQuery)) return 3;
+  if (name.startsWith(compactQuery)) return 2;
   return terms.every((term) => name.includes(term)) ? 1 : 0;
 }
 
@@ -65,13 +70,16 @@ function scoreName(name: string, terms: string[]): number {
  */
 export function searchCatalog(query: string, country?: string): Taxon[] {
   const terms = normalizeSearchText(query).split(' ');
-  searchIndex ??= buildSearchIndex();
-  return searchIndex
-    .map(({ taxon, names }) => ({ taxon, score: Math.max(...names.map((name) => scoreName(name, terms))) }))
+  const compactQuery = terms.join('');
+  return loadSearchIndex()
+    .map(({ taxon, names }) => ({
+      taxon,
+      score: Math.max(...names.map((name) => scoreName(name, compactQuery, terms))),
+    }))
     .filter(({ score }) => score > 0)
     .map(({ taxon, score }) => ({
       taxon,
-      score: score + Number(isExactMatch(compactName(getCommonName(taxon, country)), terms)),
+      score: score + Number(isExactMatch(compactName(getCommonName(taxon, country)), compactQuery)),
       prevalence: getPrevalence(taxon, country),
     }))
     .sort((first, second) => second.score - first.score || second.prevalence - first.prevalence)

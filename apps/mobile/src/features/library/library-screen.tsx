@@ -1,4 +1,12 @@
-import { getCommonName, getTaxon, GUIDES, searchCatalog, type Guide, type Taxon } from '@lawn/agronomy';
+import {
+  getCommonName,
+  getTaxon,
+  GUIDES,
+  loadSearchIndex,
+  searchCatalog,
+  type Guide,
+  type Taxon,
+} from '@lawn/agronomy';
 import { isDanger } from '@lawn/contract';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
@@ -33,7 +41,12 @@ export function LibraryScreen(): ReactNode {
     <Screen
       title="Plant library"
       headerContent={
-        <SearchField label="Search by any name" value={searchText} onChangeText={setSearchText} />
+        <SearchField
+          label="Search by any name"
+          value={searchText}
+          onChangeText={setSearchText}
+          onFocus={loadSearchIndex}
+        />
       }
     >
       <FixedContent>
