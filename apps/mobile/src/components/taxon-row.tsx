@@ -3,8 +3,9 @@ import { isDanger } from '@lawn/contract';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
 import SearchX from 'lucide-react-native/icons/search-x';
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { useSettings } from '@/state/use-settings';
-import { EmptyState, Icon, ListRow, Row, Text, type PressHandler } from '@/ui';
+import { EmptyState, Icon, ListRow, Row, SPACING, Text, type PressHandler } from '@/ui';
 import { CategoryBadge } from './scan-badges';
 
 interface TaxonRowProps {
@@ -17,7 +18,7 @@ export function TaxonRow({ taxon, ...props }: TaxonRowProps): ReactNode {
   const { category, hazards } = taxon.guide;
   return (
     <ListRow {...props} title={getCommonName(taxon, useSettings().country ?? undefined)}>
-      <Row wrap>
+      <Row wrap style={styles.badges}>
         <CategoryBadge category={category} />
         <Text variant="italic" color="textMuted">
           {taxon.scientificName}
@@ -44,3 +45,5 @@ export function NoMatchingTaxon(): ReactNode {
     />
   );
 }
+
+const styles = StyleSheet.create({ badges: { marginVertical: SPACING.xs } });

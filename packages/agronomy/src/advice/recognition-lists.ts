@@ -1,26 +1,27 @@
 import { findSpeciesByScientificName, getCommonName } from '../catalog/catalog';
 import type { Guide } from '../catalog/schema';
-import type { GuideList } from './guide-card';
+import { addRegionalName } from '../regions/format-plant-names';
+import type { GuideList, GuideListItem } from './guide-card';
 
-function getLookAlikeName(
-  { commonName, scientificName }: Guide['lookAlikes'][number],
+function describeLookAlike(
+  { commonName, scientificName, difference }: Guide['lookAlikes'][number],
   country?: string,
-): string {
+): GuideListItem {
   const [taxon, ...otherTaxa] = findSpeciesByScientificName(scientificName);
-  const regionalNames = otherTaxa.length === 0 ? taxon?.regionalNames : undefined;
-  return getCommonName({ commonName, regionalNames }, country);
+  const lookAlike = { commonName, regionalNames: otherTaxa.length === 0 ? taxon?.regionalNames : undefined };
+  return {
+    title: getCommonName(lookAlike, country),
+    text: addRegionalName(difference, lookAlike, country),
+  };
 }
 
-export function buildRecognitionLists({ handCheck, lookAlikes }: Guide, country?: string): GuideList[] {
+export function buildRecognitionLists(guide: Guide, country?: string): GuideList[] {
   return [
-    { title: 'Check it yourself', tone: 'neutral', items: [{ text: handCheck }] },
+    { title: 'Check it yourself', tone: 'neutral', items: [{ text: guide.handCheck }] },
     {
       title: 'Look-alikes',
       tone: 'neutral',
-      items: lookAlikes.map((lookAlike) => ({
-        title: getLookAlikeName(lookAlike, country),
-        text: lookAlike.difference,
-      })),
+      items: guide.lookAlikes.map((lookAlike) => describeLookAlike(lookAlike, country)),
     },
   ];
 }

@@ -3,7 +3,7 @@ import { getCommonName, getTaxon, GUIDES, SPECIES_TAXA, type Taxon } from './cat
 import { normalizeSearchText } from './normalize-search-text';
 
 /** Spaces are dropped because users write both "crab grass" and "crabgrass". */
-function compactName(name: string): string {
+export function compactName(name: string): string {
   return normalizeSearchText(name).replaceAll(' ', '');
 }
 

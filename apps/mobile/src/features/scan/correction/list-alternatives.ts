@@ -2,6 +2,7 @@ import {
   findSpeciesByScientificName,
   formatText,
   getTaxon,
+  addRegionalName,
   sumProbabilitiesBy,
   collectHazards,
   type Guide,
@@ -41,8 +42,9 @@ export function listAlternatives(scan: Scan, lawnContext: LawnContext): Alternat
   const mayBeDangerous = [...scan.hazards, ...collectHazards(scan.taxonId, scan.candidates)].some(isDanger);
   return sumProbabilitiesBy(listScanCandidates(scan), ({ guide }) => guide)
     .filter(([guide, probability]) => guide !== namedGuide && probability >= MIN_PROBABILITY)
-    .map(([guide]) => ({
-      taxon: getTaxon(guide.species.length === 1 ? guide.species[0]!.id : guide.id)!,
-      check: formatText(selectCheck(guide, namedGuide, mayBeDangerous), lawnContext),
-    }));
+    .map(([guide]) => {
+      const taxon = getTaxon(guide.species.length === 1 ? guide.species[0]!.id : guide.id)!;
+      const check = formatText(selectCheck(guide, namedGuide, mayBeDangerous), lawnContext);
+      return { taxon, check: addRegionalName(check, taxon, lawnContext.country) };
+    });
 }
