@@ -17,6 +17,7 @@ import { DOCUMENTS, listVocabularyTexts } from './retrieval/documents';
 import { loadEmbeddings } from './retrieval/embedding-cache';
 import { createRetriever, listIndexedTexts, memoizeRetriever } from './retrieval/retriever';
 import { createTextEncoder, TEXT_ENCODER_FILES } from './retrieval/text-encoder';
+import { createFigurativeEatingDetector, EATING_TRAINING_TEXTS } from './routing/eating-classifier';
 import { selectAnswer } from './routing/select-answer';
 import { resolveConversation } from './understanding/resolve-conversation';
 import { createSpellingCorrector } from './understanding/spelling-corrector';
@@ -41,10 +42,17 @@ export async function createChatService({
   logger,
 }: ChatServiceOptions): Promise<ChatService> {
   const encoder = await createTextEncoder(modelStore);
-  const texts = [...DOCUMENTS.flatMap(listIndexedTexts), ...EMERGENCY_TRAINING_TEXTS];
+  const texts = [
+    ...DOCUMENTS.flatMap(listIndexedTexts),
+    ...EMERGENCY_TRAINING_TEXTS,
+    ...EATING_TRAINING_TEXTS,
+  ];
   const embeddings = await loadEmbeddings(texts, encoder, modelStore.cacheDirectory);
   const retrieve = createRetriever(DOCUMENTS, embeddings, encoder);
-  const classifyEmergency = createEmergencyClassifier(embeddings);
+  const classifiers = {
+    classifyEmergency: createEmergencyClassifier(embeddings),
+    isFigurativeEating: createFigurativeEatingDetector(embeddings, encoder),
+  };
   const spellingCorrector = createSpellingCorrector(
     [...listVocabularyTexts(), ...REPORT_TEXTS],
     encoder.isCommonWord,
@@ -54,7 +62,7 @@ export async function createChatService({
   async function answerQuestion(request: ChatRequest, options: AnswerOptions): Promise<ChatResponse> {
     options.signal.throwIfAborted();
     const conversation = resolveConversation(request, spellingCorrector);
-    const answer = await selectAnswer(conversation, memoizeRetriever(retrieve), classifyEmergency);
+    const answer = await selectAnswer(conversation, memoizeRetriever(retrieve), classifiers);
     const response = renderAnswer(answer, conversation);
     if (!generateAnswer || !answer.isRewritable || isAboutChemical(answer, conversation)) {
       options.onDelta?.(response.text);

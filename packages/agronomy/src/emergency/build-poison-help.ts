@@ -28,7 +28,10 @@ const FIRST_AID_STEPS: Record<Exclude<Emergency['kind'], 'self_harm'>, string[]>
     'Switch off any machine. Press firmly on bleeding with a clean cloth, and cool a burn under running water for 20 minutes.',
     'Do not pull out anything that is stuck in a wound or an eye, and do not rub or press the eye.',
   ],
-  swallowed: ['Wipe or rinse out anything left in the mouth.', NO_VOMITING_STEP],
+  swallowed: [
+    'Wipe or rinse out anything left in the mouth, and wash any off the skin with soap and water.',
+    NO_VOMITING_STEP,
+  ],
   eye: ['Rinse the open eye at once with clean, running water for at least 15 minutes.'],
   inhaled: ['Get into fresh air at once, and stay away from the fumes.'],
   skin: ['Take off anything it has soaked, and wash the skin with soap and running water for 15 minutes.'],

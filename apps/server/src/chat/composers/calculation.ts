@@ -43,8 +43,10 @@ export const composeCalculation: Composer = (conversation) => {
   const questions = listThreadQuestions(conversation);
   const stated: Quantities = Object.assign({}, ...questions.map(({ quantities }) => quantities), correction);
   const figureCount = Object.keys(stated).filter((field) => field !== 'units').length;
+  const hasRateForSavedArea =
+    lawnContext.areaSquareMetres && (stated.productGramsPerM2 ?? stated.coverageSquareMetres);
   const isAsked = hasFigures
-    ? figureCount > 1 || mentionsCue(conversation, 'amount')
+    ? figureCount > 1 || hasRateForSavedArea || mentionsCue(conversation, 'amount')
     : hasCue(question.words, 'amount') && question.topicWords.length <= 3;
   if (!isAsked) return undefined;
   // A pesticide dose comes only from its label.

@@ -126,16 +126,23 @@ export function composeFollowUp(
   const excerpt = selectExcerpt(sentences, conversation);
   const isProhibition = answer.hasVerdict || startsWithCue(splitWords(sentences[0]!), 'negation');
   // One shared word is weak evidence, so a question with a topic of its own also gets the verdict.
-  const needsVerdict = isProhibition || latest.topicWords.length > MAX_NARROW_WORD_COUNT;
+  const needsVerdict = isProhibition || !latest.aspect || latest.topicWords.length > MAX_NARROW_WORD_COUNT;
+  if (excerpt.length === 1 && excerpt[0] === sentences[0]) return buildAnswer(LEADS.excerpt, summary);
   if (excerpt.length > 0) {
     return buildAnswer(LEADS.excerpt, joinSentences(...new Set([needsVerdict && sentences[0], ...excerpt])));
   }
-  const [closestSentence = summary] = sentences
+  const [closestSentence] = sentences
     .filter(
       (sentence) => !isProhibition && scoreSentence(sentence) >= MIN_SIMILARITY && !isDependent(sentence),
     )
     .sort((first, second) => scoreSentence(second) - scoreSentence(first));
   return isStatement(latest) && !latest.aspect
     ? buildAnswer(LEADS.unchanged, ...answer.paragraphs.filter(Boolean))
-    : buildAnswer(LEADS.exhausted, closestSentence, REFERRAL);
+    : buildAnswer(
+        LEADS.exhausted,
+        closestSentence
+          ? joinSentences(...new Set([needsVerdict && sentences[0], closestSentence]))
+          : summary,
+        REFERRAL,
+      );
 }

@@ -30,6 +30,7 @@ export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
   weedLifeCycle: plantFacts.composeWeedLifeCycle,
   weedSpread: plantFacts.composeWeedSpread,
   weedTolerance: plantFacts.composeWeedTolerance,
+  keptPlant: plantFacts.composeKeptPlant,
   weedMowing: plantFacts.composeWeedMowing,
   weedWatering: plantFacts.composeWeedWatering,
   weedFeeding: plantFacts.composeWeedFeeding,
@@ -61,6 +62,7 @@ export const INTENT_COMPOSERS: Record<IntentId, Composer> = {
   greeting: composeGreeting,
   thanks: composeThanks,
   objection: composeObjection,
-  eating: composeEatingRefusal,
+  eating: (conversation) =>
+    conversation.hasFigurativeFoodWords ? undefined : composeEatingRefusal(conversation),
   weedRepeat: weedControl.composeWeedRepeat,
 };

@@ -1,5 +1,7 @@
 import type { GrassGuide, Guide, WeedGuide } from '@lawn/agronomy';
 import { PLANT_SUGGESTION_PREFIX, type Conversation } from '../understanding/resolve-conversation';
+import { listThreadWords } from '../understanding/resolve-thread';
+import { hasCue } from '../understanding/words';
 import {
   countTopicMatches,
   formatBullets,
@@ -75,6 +77,15 @@ export const composeWeedTolerance = createWeedComposer(({ keep, lifeCycle, cause
   ),
 );
 
+export const composeKeptPlant: Composer = (conversation) => {
+  const guide = conversation.target?.guide;
+  const words = listThreadWords(conversation);
+  if (guide?.category !== 'weed' || !guide.keep) return undefined;
+  if (!hasCue(words, 'chemical') && !hasCue(words, 'spraying')) return undefined;
+  const text = `Lawn weedkillers and weed-and-feed can injure or kill ${formatName(guide, conversation)}, so don’t use them on any that you want to keep. Pull other weeds out of it by hand.`;
+  return { paragraphs: [text], sources: guide.sources };
+};
+
 export const composeWeedMowing = createWeedComposer(({ prevention, control }) =>
   joinSentences(prevention.mowing, takeSentences(control.remove, 2)),
 );
@@ -98,7 +109,12 @@ export const composePlantHazard: Composer = (conversation) => {
     guide.category === 'weed' && guide.control.requiresContractor
       ? 'Don’t handle it'
       : 'Wear gloves to handle it';
-  const advice = `${handling}, and don’t let children or pets eat it. If one does, call a poison centre or vet at once.`;
+  const advice = joinSentences(
+    !/gloves/.test(hazards.join()) && `${handling}.`,
+    'Don’t let children or pets eat it.',
+    !/poison (?:centre|line)|emergency/.test(hazards.join()) &&
+      'If one does, call a poison centre or vet at once.',
+  );
   return { paragraphs: [hazards.join(' ') || noRecord, advice], sources: guide.sources };
 };
 

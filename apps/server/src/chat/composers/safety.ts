@@ -1,3 +1,4 @@
+import type { Guide } from '@lawn/agronomy';
 import { isDanger } from '@lawn/contract';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
@@ -5,6 +6,7 @@ import { listThreadWords } from '../understanding/resolve-thread';
 import { getSalience, isAboutUnnamedScan, isScanImplied } from '../understanding/salience';
 import { hasCue, startsWithCue } from '../understanding/words';
 import {
+  formatName,
   hasChemicalTerm,
   joinSentences,
   listDangers,
@@ -16,6 +18,8 @@ import { getPassage } from './passage';
 
 const FUNGUS_REFUSAL =
   'Do not eat mushrooms from a lawn. Deadly kinds look like shop ones, no app or home test can tell them apart, and cooking does not destroy the poison. If anyone has eaten some, call a poison centre now and keep a sample.';
+
+const CONTACT_HAZARD_PATTERN = /\b(?:blister|irritates|rash)/;
 
 const ALTERNATIVE_CAUTION =
   '**Don’t touch it, and keep children and pets away, until that is ruled out.** The rest applies only then.';
@@ -46,20 +50,41 @@ export const composeEdibility: Composer = (conversation) => {
     (hasCue(question.words, 'anaphor') && hasCue(threadWords, 'wildPlant'));
   const isEaten =
     Boolean(isFungus || target) && hasCue(question.words, 'eating') && !hasCue(question.words, 'animal');
+  // The classifier can err, so it never lifts the refusal where a mistake could be fatal.
+  const isFigurative = conversation.hasFigurativeFoodWords && !isFungus && !findDangerousPlant(conversation);
+  const isAboutFood = (isEaten || hasCue(question.words, 'food')) && !isFigurative;
   const isInsisting =
     history.slice(-1).some(({ words }) => hasCue(words, 'food')) &&
     startsWithCue(question.words, 'insistence');
-  if (
-    !isWild ||
-    !(isEaten || isInsisting || hasCue(question.words, 'food')) ||
-    (!target && hasCue(question.words, 'crop'))
-  )
+  if (!isWild || !(isAboutFood || isInsisting) || (!target && hasCue(question.words, 'crop')))
     return undefined;
   return composeEatingRefusal(conversation);
 };
 
 export function mentionsChildOrAnimal({ words }: Question): boolean {
   return hasCue(words, 'child') || hasCue(words, 'animal');
+}
+
+/** Returns the plant under discussion if it has a hazard of `danger` severity. */
+export function findDangerousPlant(conversation: Conversation): Guide | undefined {
+  const guide = conversation.target?.guide;
+  return guide?.hazards.some(isDanger) && getSalience('target', conversation) === 'focus' ? guide : undefined;
+}
+
+export function hasContactHazard({ hazards }: Guide): boolean {
+  return hazards.some(({ text }) => CONTACT_HAZARD_PATTERN.test(text));
+}
+
+/** Answers outright whether the child or animal of the latest message may go near `guide`. */
+function describeAccess(guide: Guide, conversation: Conversation): string | false {
+  const name = formatName(guide, conversation);
+  if (guide.hazards.some(isDanger))
+    return `**Treat ${name} as poisonous, and keep children and animals away from it.**`;
+  return (
+    hasContactHazard(guide) &&
+    hasCue(conversation.latest.words, 'child') &&
+    `**Don’t let children touch ${name}.**`
+  );
 }
 
 /** Returns the scan's warning of a dangerous alternative to the harmless plant under discussion. */
@@ -87,11 +112,12 @@ export function addPlantDanger(answer: Answer, conversation: Conversation): Answ
       latest.herbicides.length > 0 ||
       (history.length > 0 && hasChemicalTerm(latest.precedingAnswer))) &&
     !hasCue(latest.words, 'nonChemical');
-  const dangers = conversation.target.guide.hazards
-    .filter((hazard) => isDanger(hazard) || (mentionsChildOrAnimal(latest) && !isAboutSpray))
+  const { guide } = conversation.target;
+  const isAboutAccess = mentionsChildOrAnimal(latest) && !isAboutSpray;
+  const dangers = guide.hazards
+    .filter((hazard) => isDanger(hazard) || isAboutAccess)
     .map(({ text }) => takeSentences(text, 1))
     .filter((text) => !answer.paragraphs.join(' ').includes(text));
-  return dangers.length > 0
-    ? { ...answer, paragraphs: [dangers.join(' '), ...answer.paragraphs], isRewritable: false }
-    : answer;
+  const opening = joinSentences(isAboutAccess && describeAccess(guide, conversation), ...dangers);
+  return opening ? { ...answer, paragraphs: [opening, ...answer.paragraphs], isRewritable: false } : answer;
 }

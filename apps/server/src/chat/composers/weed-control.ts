@@ -7,7 +7,7 @@ import {
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { getSalience } from '../understanding/salience';
-import { hasCue, hasPhrase, splitSentences, splitWords } from '../understanding/words';
+import { hasCue, hasPhrase, omitCue, splitSentences, splitWords } from '../understanding/words';
 import {
   formatCapitalizedName,
   formatName,
@@ -101,12 +101,11 @@ function describeTreatment(guide: TargetGuide, conversation: Conversation): Answ
   };
 }
 
-function prefersNoChemicals(conversation: Conversation): boolean {
+export function prefersNoChemicals(conversation: Conversation): boolean {
   const { words } = conversation.question;
-  return (
-    hasCue(words, 'nonChemical') ||
-    (hasCue(listThreadWords(conversation), 'nonChemical') && !hasCue(words, 'spraying'))
-  );
+  const hasObjection = (candidates: string[]): boolean =>
+    hasCue(omitCue(candidates, 'intensifier'), 'nonChemical');
+  return hasObjection(words) || (hasObjection(listThreadWords(conversation)) && !hasCue(words, 'spraying'));
 }
 
 export const composeWeedRemoval = createTargetComposer(describeRemoval);

@@ -40,6 +40,7 @@ describe('emergencies', () => {
     'going to put down grub killer next week, when can the puppy go back out',
     'my cups had 6 mm after 20 minutes, how long for 12 mm',
     'grubs are eating my lawn',
+    'the kids had the hose on at midday, do the drops burn the grass like a magnifying glass',
     'is it too late to treat it?',
     'can I use atrazine on buffalo',
   ])('gives no phone number for "%s"', async (question) => {

@@ -1,22 +1,39 @@
 import { encodeEmergencyTerms, listVictims, type Emergency } from '@lawn/agronomy';
 import { computeDotProduct } from '../../models/vector-math';
 import examples from '../data/emergency-examples.json';
-import { DOCUMENTS } from '../retrieval/documents';
+import { DOCUMENTS, type Document } from '../retrieval/documents';
+import type { Retrieval } from '../retrieval/retriever';
 import { computeCentroid } from '../retrieval/text-encoder';
 import { parseQuestion } from '../understanding/parse-question';
-import { splitWords } from '../understanding/words';
+import { hasCue, splitWords } from '../understanding/words';
 import { fitLogisticRegression, type LabeledExample } from './fit-logistic-regression';
 
 export type SuspectedEmergency = Emergency & { probability: number };
 
-/** `embedding` is the sentence embedding of `text` with its names masked. */
-export type EmergencyClassifier = (text: string, embedding: Float32Array) => SuspectedEmergency;
+/** `retrieval` is the result for `text` with its names masked. */
+export type EmergencyClassifier = (text: string, retrieval: Retrieval) => SuspectedEmergency;
 
 /** Scales each vocabulary feature against an embedding of unit length. */
 const TERM_FEATURE_SCALE = 0.5;
 /** Reports and near misses count this many times, since the index's ordinary questions far outnumber them. */
 const REPORT_WEIGHT = 8;
 const NEAR_MISS_WEIGHT = 4;
+const EPOCH_COUNT = 5;
+/** The log-odds of a report fall by MATCH_WEIGHT for each unit of document score above NEUTRAL_MATCH_SCORE. */
+const NEUTRAL_MATCH_SCORE = 0.42;
+const MATCH_WEIGHT = 8;
+/** Bounds the rise in log-odds for a message that matches nothing. */
+const MIN_MATCH_SCORE = 0.35;
+/** A report matches these topics, passages and intents as well as a question does. */
+const HAZARD_SUBJECTS = [
+  'pesticide-safety',
+  'pets-and-children',
+  'mower-safety',
+  'clearing-a-mower',
+  'mushroom-safety',
+  'plantHazard',
+  'eating',
+];
 
 /** Names are masked for the encoder, to which a rare name looks like a report, but not for the vocabulary. */
 interface Message {
@@ -53,6 +70,24 @@ function buildFeatures(text: string, embedding: Float32Array): Float32Array {
   return features;
 }
 
+function isAboutHazard(document: Document): boolean {
+  if (document.kind === 'intent') return HAZARD_SUBJECTS.includes(document.intent.id);
+  return (
+    document.kind === 'passage' &&
+    [document.passage.topic, document.passage.id].some((id) => HAZARD_SUBJECTS.includes(id))
+  );
+}
+
+/** Lowers `probability` for a message that closely matches an everyday topic, however dramatic its words. */
+function adjustProbability(probability: number, scores: readonly number[]): number {
+  const matchScore = Math.max(
+    MIN_MATCH_SCORE,
+    ...scores.filter((_, index) => !isAboutHazard(DOCUMENTS[index]!)),
+  );
+  const weight = probability * Math.exp(MATCH_WEIGHT * (NEUTRAL_MATCH_SCORE - matchScore));
+  return weight / (weight + 1 - probability);
+}
+
 /** Fits the second line behind `detectEmergency`. `embeddings` must hold EMERGENCY_TRAINING_TEXTS. */
 export function createEmergencyClassifier(
   embeddings: ReadonlyMap<string, Float32Array>,
@@ -65,20 +100,26 @@ export function createEmergencyClassifier(
         label,
       }),
     );
-  const predictProbability = fitLogisticRegression([
-    ...buildExamples(REPORTS, 1, REPORT_WEIGHT),
-    ...buildExamples(NEAR_MISSES, 0, NEAR_MISS_WEIGHT),
-    ...buildExamples(ORDINARY_QUESTIONS, 0, 1),
-  ]);
+  const predictProbability = fitLogisticRegression(
+    [
+      ...buildExamples(REPORTS, 1, REPORT_WEIGHT),
+      ...buildExamples(NEAR_MISSES, 0, NEAR_MISS_WEIGHT),
+      ...buildExamples(ORDINARY_QUESTIONS, 0, 1),
+    ],
+    EPOCH_COUNT,
+  );
   const centroids = REPORT_GROUPS.map(({ messages }) => computeCentroid(messages.map(getEmbedding)));
 
-  return (text, embedding) => {
+  return (text, { embedding, scores }) => {
     const similarities = centroids.map((centroid) => computeDotProduct(centroid, embedding));
     const { kind, victims } = REPORT_GROUPS[similarities.indexOf(Math.max(...similarities))]!.emergency;
+    const words = text.split(' ');
+    // Most reports about a child or pet are of swallowing, so the nearest centroid says that for skin contact too.
+    const isSkinOnly = kind === 'swallowed' && hasCue(words, 'skinContact') && !hasCue(words, 'oralContact');
     return {
-      kind,
+      kind: isSkinOnly ? 'skin' : kind,
       victims: [...new Set([...victims, ...listVictims(text)])].sort(),
-      probability: predictProbability(buildFeatures(text, embedding)),
+      probability: adjustProbability(predictProbability(buildFeatures(text, embedding)), scores),
     };
   };
 }

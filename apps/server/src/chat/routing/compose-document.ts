@@ -10,13 +10,17 @@ import {
 } from '../composers/answer';
 import { composeDiagnosis, isDiagnosing, isDiagnosisCause } from '../composers/diagnosis';
 import { UNNAMED_SCAN_ANSWER } from '../composers/dialogue';
+import { composeHerbicideVerdict } from '../composers/herbicide-verdict';
 import { INTENT_COMPOSERS } from '../composers/intent-composers';
 import { composePassage, SAFETY_TOPICS } from '../composers/passage';
-import { composeDescribedPlant } from '../composers/plant-facts';
+import { composeDescribedPlant, composePlantHazard } from '../composers/plant-facts';
+import { findDangerousPlant, mentionsChildOrAnimal } from '../composers/safety';
 import { composeContractorAdvice } from '../composers/weed-control';
 import { INTENTS, type Document, type IntentId } from '../retrieval/documents';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { getSalience, isAboutUnnamedScan } from '../understanding/salience';
+import { hasCue } from '../understanding/words';
+import { isRuledOut } from './document-prior';
 import type { RankedDocument, Ranking } from './rank-documents';
 
 /** A dangerous plant that fits a description within this score of the best match is named too. */
@@ -61,10 +65,10 @@ function composeSpecificAnswer({ id }: Passage, conversation: Conversation): Ans
 /** Opens a doubtful match by saying that it may miss the question, and offers the next topics as replies. */
 function addDoubt(
   answer: Answer,
-  { title }: Passage,
+  { title, topic }: Passage,
   score: number,
   ranking: Ranking,
-  { history }: Conversation,
+  conversation: Conversation,
 ): Answer {
   const alternatives = ranking
     .flatMap((candidate) =>
@@ -74,8 +78,15 @@ function addDoubt(
     )
     .slice(0, ALTERNATIVE_COUNT);
   const margin = score - (alternatives[0]?.score ?? 0);
+  const { history, latest } = conversation;
   if (score + margin >= (history.length > 0 ? MIN_CONFIDENT_FOLLOW_UP_SCORE : MIN_CONFIDENT_SCORE))
     return answer;
+  // A definite warning is a better reply than a doubtful passage.
+  const isProposal = !hasCue(latest.words, 'applied') && !mentionsChildOrAnimal(latest);
+  const warning =
+    (isProposal && isRuledOut(conversation) && composeHerbicideVerdict(conversation)) ||
+    (!SAFETY_TOPICS.includes(topic) && findDangerousPlant(conversation) && composePlantHazard(conversation));
+  if (warning) return warning;
   return {
     ...answer,
     paragraphs: [

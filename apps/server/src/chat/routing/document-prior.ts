@@ -4,12 +4,12 @@ import { listDangers } from '../composers/answer';
 import { getVerdict, isNonSelective, listActives } from '../composers/herbicide-tolerance';
 import { FEATURE_LIST_HEADING } from '../composers/plant-facts';
 import { getPrevalence } from '../composers/prevalence';
-import { mentionsChildOrAnimal } from '../composers/safety';
+import { findDangerousPlant, mentionsChildOrAnimal } from '../composers/safety';
 import { DOCUMENTS, type Document, type Intent } from '../retrieval/documents';
 import { listAspectDocumentIds } from '../understanding/recognize-aspect';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { isStatement } from '../understanding/resolve-thread';
-import { getSalience } from '../understanding/salience';
+import { getSalience, isAboutScannedGrass } from '../understanding/salience';
 import { hasCue, hasPhrase, splitWords, type Cue } from '../understanding/words';
 import { STRONG, WEAK } from './evidence';
 import { createPassagePrior } from './passage-prior';
@@ -27,11 +27,10 @@ const DESCRIPTION_STEMS = new Map<Guide | undefined, Set<string>>(
 );
 
 /** Advice on how to apply a herbicide is moot when the lawn must not have it. */
-function isRuledOut(conversation: Conversation): boolean {
+export function isRuledOut(conversation: Conversation): boolean {
   return (
     listActives(conversation).length > 0 &&
     !isNonSelective(conversation) &&
-    conversation.grasses.length > 0 &&
     getVerdict(conversation).verdict === 'avoid'
   );
 }
@@ -53,6 +52,9 @@ function getIntentPrior({ id, subject }: Intent, conversation: Conversation): nu
     return -WEAK;
   // The control answer includes a little of most other answers about a weed, so it wins a near tie.
   if (id === 'weedControl' && salience === 'focus') return STRONG + WEAK / 2;
+  if (id === 'keptPlant') return hasCue(question.maskedWords, 'keptPlant') ? 2 * STRONG : -Infinity;
+  if (id === 'weedRemoval' && salience === 'focus' && hasCue(question.words, 'nonChemical'))
+    return 2 * STRONG;
   if (id === 'plantHazard' && isAfterChemicalAdvice(conversation) && question.words.includes('safe'))
     return -2 * STRONG;
   if (
@@ -77,6 +79,19 @@ function getIntentPrior({ id, subject }: Intent, conversation: Conversation): nu
   return salience === 'focus' && !isIncidental ? STRONG : -WEAK;
 }
 
+/** The scan's own guide answers a question about it better than a general passage that matches the background. */
+function getScanPrior({ subject }: Intent, conversation: Conversation): number {
+  const { scan, target, history } = conversation;
+  const isAboutScan =
+    subject === 'grass'
+      ? isAboutScannedGrass(conversation)
+      : ['target', 'plant'].includes(subject) &&
+        target &&
+        target.guide === scan?.guide &&
+        getSalience('target', conversation) === 'focus';
+  return isAboutScan && history.length === 0 ? WEAK + WEAK / 2 : 0;
+}
+
 function createDescriptionPrior(conversation: Conversation): (guide: Guide) => number {
   const { question, lawnContext, target } = conversation;
   const listStems = (cue: Cue): string[] =>
@@ -97,6 +112,7 @@ function createDescriptionPrior(conversation: Conversation): (guide: Guide) => n
     // A user who names a plant is not asking which plant it is, but may have mistaken a dangerous one for it.
     if (isAboutTarget)
       return isDangerous &&
+        !findDangerousPlant(conversation) &&
         matchCount >= MIN_DANGER_MATCH_COUNT &&
         matchCount > countMatches(target?.guide, featureStems)
         ? 3 * STRONG
@@ -129,6 +145,7 @@ export function createPrior(conversation: Conversation): (document: Document) =>
         return (
           getIntentPrior(document.intent, conversation) +
           getIdPrior(document.intent.id) +
+          getScanPrior(document.intent, conversation) +
           (document.keywords.length > 0 && hasPhrase(questionWords, document.keywords) ? STRONG : 0)
         );
       case 'description':

@@ -12,19 +12,31 @@ import { addHerbicideLimits } from '../composers/herbicide-limits';
 import { addEarlierHerbicideRisk, addHerbicideRisk } from '../composers/herbicide-risk';
 import { composeHerbicideVerdict } from '../composers/herbicide-verdict';
 import { addPlantDetail } from '../composers/plant-detail';
-import { addPlantDanger, composeEdibility } from '../composers/safety';
+import { composePlantHazard } from '../composers/plant-facts';
+import { addPlantDanger, composeEdibility, findDangerousPlant } from '../composers/safety';
 import { addPreventerLimit } from '../composers/weed-control';
-import { addEmergencyNotice, assessEmergency, composeFirstAid } from '../emergency/compose-emergency';
+import {
+  addEmergencyNotice,
+  applyContactHazard,
+  assessEmergency,
+  composeFirstAid,
+} from '../emergency/compose-emergency';
 import type { EmergencyClassifier } from '../emergency/emergency-classifier';
 import type { Retriever } from '../retrieval/retriever';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { getSalience } from '../understanding/salience';
+import { getSalience, isAboutScannedGrass } from '../understanding/salience';
 import { splitSentences } from '../understanding/words';
 import { avoidRepetition } from './avoid-repetition';
 import { composeDocument } from './compose-document';
+import type { FigurativeEatingDetector } from './eating-classifier';
 import { rankDocuments, type Ranking } from './rank-documents';
 import { applyTopicChange } from './topic-change';
 import { isOffTopic } from './topic-filter';
+
+interface Classifiers {
+  classifyEmergency: EmergencyClassifier;
+  isFigurativeEating: FigurativeEatingDetector;
+}
 
 /** Rules that need no retrieval, in order of precedence. */
 const RULE_COMPOSERS: Composer[] = [
@@ -47,7 +59,9 @@ const MIN_PART_SCORE = 0.52;
 
 function getMinScore(conversation: Conversation): number {
   if (isDiagnosing(conversation)) return MIN_DIAGNOSIS_SCORE;
-  return conversation.history.length > 0 || getSalience('target', conversation) === 'focus'
+  return conversation.history.length > 0 ||
+    getSalience('target', conversation) === 'focus' ||
+    isAboutScannedGrass(conversation)
     ? MIN_FOLLOW_UP_SCORE
     : MIN_ANSWER_SCORE;
 }
@@ -59,6 +73,7 @@ function listRankedComposers(ranking: Ranking, conversation: Conversation): Comp
       .filter(({ score }) => score >= minScore)
       .map((candidate) => () => composeDocument(candidate, ranking, conversation)),
     composeHerbicideVerdict,
+    ...(findDangerousPlant(conversation) ? [composePlantHazard] : []),
     ...(isDiagnosing(conversation) ? [composeDiagnosisQuestion] : []),
   ];
 }
@@ -126,11 +141,16 @@ async function selectAdvice(conversation: Conversation, retrieve: Retriever): Pr
 export async function selectAnswer(
   conversation: Conversation,
   retrieve: Retriever,
-  classifyEmergency: EmergencyClassifier,
+  { classifyEmergency, isFigurativeEating }: Classifiers,
 ): Promise<Answer> {
-  const emergency = await assessEmergency(conversation.questions, classifyEmergency, retrieve);
+  const assessment = await assessEmergency(conversation.questions, classifyEmergency, retrieve);
+  const emergency = applyContactHazard(assessment, conversation);
   const firstAid = composeFirstAid(emergency, conversation);
   if (firstAid) return firstAid;
-  const advice = await selectAdvice(await applyTopicChange(conversation, retrieve), retrieve);
+  const hasFigurativeFoodWords = await isFigurativeEating(conversation.question);
+  const advice = await selectAdvice(
+    await applyTopicChange({ ...conversation, hasFigurativeFoodWords }, retrieve),
+    retrieve,
+  );
   return addEmergencyNotice(advice, emergency, conversation);
 }

@@ -1,6 +1,7 @@
 import { stemmer } from 'stemmer';
 import { listDangers } from '../composers/answer';
 import { OFF_TOPIC_WORDINGS } from '../composers/dialogue';
+import { findDangerousPlant, mentionsChildOrAnimal } from '../composers/safety';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { reactsToRefusal } from '../understanding/resolve-thread';
 import { hasCue, splitWords, startsWithCue } from '../understanding/words';
@@ -41,11 +42,15 @@ export function isOffTopic(ranking: Ranking, conversation: Conversation): boolea
   const offTopicScore =
     ownRanking.find(({ document }) => document.kind === 'off_topic')!.ownScore +
     (hasForeignWord(conversation, lawnMatch) ? FOREIGN_WORD_BONUS : 0);
-  const { words, plants, herbicides } = conversation.latest;
+  const { words, plants, herbicides, aspect, isElliptical } = conversation.latest;
   if (plants.some(({ guide }) => listDangers(guide).length > 0)) return false;
+  if (conversation.history.length > 0 && aspect && isElliptical && refersToConversation(conversation))
+    return false;
   if (refersToConversation(conversation))
     return offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore + REFERENCE_MARGIN);
-  if (hasCue(words, 'lawn') || hasCue(words, 'equipment') || plants.length + herbicides.length > 0)
+  const hasLawnTerm = (['lawn', 'equipment', 'lawnCare'] as const).some((cue) => hasCue(words, cue));
+  const isAboutDanger = findDangerousPlant(conversation) && mentionsChildOrAnimal(conversation.latest);
+  if (hasLawnTerm || isAboutDanger || plants.length + herbicides.length > 0)
     return offTopicScore > Math.max(MIN_OFF_TOPIC_SCORE, lawnMatch.ownScore);
   const minScore = conversation.history.length > 0 ? MIN_FOLLOW_UP_SCORE : MIN_UNANCHORED_SCORE;
   return lawnMatch.ownScore < Math.max(minScore, offTopicScore);

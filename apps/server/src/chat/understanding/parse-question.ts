@@ -5,7 +5,7 @@ import { replaceSpans, type NameMatch, type Span } from './name-matcher';
 import { isAspectWord, recognizeAspect, type Aspect } from './recognize-aspect';
 import { recognizeHerbicides, recognizeUnknownProducts, type HerbicideMention } from './recognize-herbicides';
 import { recognizePlaces } from './recognize-places';
-import { recognizePlants, type PlantMention } from './recognize-plants';
+import { hasPronounHost, recognizePlants, type PlantMention } from './recognize-plants';
 import { recognizeQuantities, type Quantities } from './recognize-quantities';
 import { recognizeTimes, type TimeMention } from './recognize-time';
 import { hasCue, isContentWord } from './words';
@@ -67,7 +67,10 @@ export function parseQuestion(
   // "Will it kill zoysia?" asks about tolerance unless another grass is the lawn.
   const asksAboutTolerance = herbicides.length > 0 && mentions.every(({ role }) => role !== 'lawn');
   const plants = mentions.map((mention): PlantMention =>
-    asksAboutTolerance && mention.role === 'target' && mention.guide.category === 'grass'
+    asksAboutTolerance &&
+    mention.role === 'target' &&
+    mention.guide.category === 'grass' &&
+    !hasPronounHost(words, mention)
       ? { ...mention, role: 'lawn' }
       : mention,
   );

@@ -1,7 +1,7 @@
 import { findHerbicides, HERBICIDES, type Herbicide } from '@lawn/agronomy';
 import herbicideNames from '../data/herbicide-names.json';
 import { createNameMatcher, getNameKey, type Span } from './name-matcher';
-import { hasCue, isContentWord } from './words';
+import { endsWithCue, hasCue, isContentWord } from './words';
 
 interface HerbicideName {
   /** Empty for a product that the tables do not cover. */
@@ -41,7 +41,9 @@ function isUsedAsProduct(words: readonly string[], { startIndex, endIndex }: Spa
   const precedingWord = words[startIndex - 1] ?? '';
   if (/^(?:\d+|degrees|the|an?|this|my)$/.test(precedingWord)) return false;
   return (
-    hasCue([precedingWord], 'productVerb') || hasCue(words.slice(endIndex, endIndex + 1), 'productComplement')
+    hasCue([precedingWord], 'productVerb') ||
+    endsWithCue(words.slice(0, startIndex), 'productIntroduction') ||
+    hasCue(words.slice(endIndex, endIndex + 1), 'productComplement')
   );
 }
 

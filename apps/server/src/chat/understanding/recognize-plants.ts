@@ -53,6 +53,11 @@ function isInvader(words: readonly string[], mention: Span, host?: Span): boolea
   );
 }
 
+/** Detects "kikuyu creeping into it", where the pronoun stands for the lawn. */
+export function hasPronounHost(words: readonly string[], { endIndex }: Span): boolean {
+  return [0, 1].some((offset) => startsWithCue(words.slice(endIndex + offset), 'pronounHost'));
+}
+
 /** Detects "like clover but with yellow flowers" and "clover-like", which describe another plant. */
 function isSimile(words: readonly string[], span: Span): boolean {
   const followingWords = words.slice(span.endIndex, span.endIndex + 2).join(' ');
@@ -76,7 +81,13 @@ function getGrassRole(words: readonly string[], mention: Span, nextGrass?: Span)
     words.length - mention.endIndex <= MAX_REMOVAL_QUESTION_LENGTH &&
     hasCue(words, 'pronounRemoval') &&
     startsWithCue(words.slice(mention.endIndex), 'question');
-  if (isRemoved || isRemovedByPronoun || isInvader(words, mention, nextGrass)) return 'target';
+  if (
+    isRemoved ||
+    isRemovedByPronoun ||
+    hasPronounHost(words, mention) ||
+    isInvader(words, mention, nextGrass)
+  )
+    return 'target';
   const precedingWords = getPrecedingWords(words, mention, 2);
   if (hasCue(precedingWords.slice(-1), 'denial')) return 'denied';
   return hasCue(precedingWords, 'foreignOwner') && !hasCue(precedingWords.slice(-1), 'ownership')

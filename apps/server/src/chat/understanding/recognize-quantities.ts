@@ -35,7 +35,7 @@ const SPELLED_NUMBERS: [RegExp, string][] = [
   [/(?<=\d) of an? /g, ' '],
   [/(?:\ban?|\bper|\/) ?(?:full )?(?=(?:inch|hour|hr)\b)/g, ' 1 '],
   [/\ban? (?=acre|pound)/g, '1 '],
-  [/(?:\ba )?\bthousand\b/g, '1000'],
+  [/(?:(?<!(?:lbs?|pounds?) )\ba )?\bthousand\b/g, '1000'],
   ...NUMBER_WORDS.map((word, index): [RegExp, string] => [new RegExp(`\\b${word}\\b`, 'g'), `${index + 1}`]),
 ];
 

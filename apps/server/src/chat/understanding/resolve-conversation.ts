@@ -5,16 +5,22 @@ import {
   getRegion,
   type Guide,
 } from '@lawn/agronomy';
-import { confidenceSchema, type ChatRequest, type Confidence, type LawnContext } from '@lawn/contract';
+import {
+  confidenceSchema,
+  isDanger,
+  type ChatRequest,
+  type Confidence,
+  type LawnContext,
+} from '@lawn/contract';
 import { parseQuestion, type Question } from './parse-question';
 import type { HerbicideMention } from './recognize-herbicides';
 import { recognizePlaces } from './recognize-places';
-import { recognizePlants } from './recognize-plants';
+import { recognizePlants, type PlantMention } from './recognize-plants';
 import { resolveGrasses, type LawnGrasses } from './resolve-grasses';
 import { listThreadQuestions, resolveThread, type Thread } from './resolve-thread';
 import type { SpellingCorrector } from './spelling-corrector';
 import { splitQuestion } from './split-question';
-import { hasCue, splitWords } from './words';
+import { endsWithCue, hasCue, omitCue, splitWords } from './words';
 
 export interface Subject {
   guide: Guide;
@@ -35,6 +41,8 @@ export interface Conversation extends Thread, LawnGrasses {
   /** The weed or unwanted grass under discussion. */
   target?: Subject;
   herbicides: HerbicideMention[];
+  /** Set by `selectAnswer`, since it needs the embedding of `question`. */
+  hasFigurativeFoodWords?: boolean;
 }
 
 export const PLANT_SUGGESTION_PREFIX = 'That sounds like';
@@ -83,6 +91,14 @@ function asksToRemoveScan({ words, topicWords, plants }: Question): boolean {
   return (
     hasCue(words, 'scanRemoval') &&
     topicWords.every((word) => hasCue([word], 'removal') || word === 'without')
+  );
+}
+
+/** Detects "resembles clover", which describes the scanned plant. A likeness to a dangerous plant is never dismissed. */
+function isLikeness(words: readonly string[], { guide, startIndex }: PlantMention): boolean {
+  return (
+    endsWithCue(omitCue(words.slice(0, startIndex), 'determiner'), 'likeness') &&
+    !guide.hazards.some(isDanger)
   );
 }
 
@@ -137,11 +153,11 @@ export function resolveConversation(
       defaultUnits,
   };
 
-  const [targetMention] = findLastMentions(questions, ({ plants }) =>
-    plants.filter(({ role }) => role === 'target'),
+  const scannedTarget = scanGuides.find(({ category }) => category !== 'grass' || isScanUnwanted);
+  const [targetMention] = findLastMentions(questions, ({ plants, words }) =>
+    plants.filter((mention) => mention.role === 'target' && !(scannedTarget && isLikeness(words, mention))),
   );
-  const targetGuide =
-    targetMention?.guide ?? scanGuides.find(({ category }) => category !== 'grass' || isScanUnwanted);
+  const targetGuide = targetMention?.guide ?? scannedTarget;
   const target = targetGuide && {
     guide: targetGuide,
     confidence: scanGuides.includes(targetGuide) ? confidence : 'high',

@@ -2,7 +2,7 @@ import type { Guide } from '@lawn/agronomy';
 import type { Question } from './parse-question';
 import type { Conversation } from './resolve-conversation';
 import { listThreadQuestions } from './resolve-thread';
-import { hasCue } from './words';
+import { hasCue, omitCue } from './words';
 
 /** `focus`: the thread names the subject or points at it. `background`: it is only known. */
 type Salience = 'absent' | 'background' | 'focus';
@@ -30,6 +30,12 @@ function isContrast({ words, plants: [first, second] }: Question): boolean {
 /** True unless the question speaks of the lawn and points at nothing else. */
 export function isScanImplied({ question: { words } }: Conversation): boolean {
   return hasCue(words, 'anaphor') || !hasCue(words, 'lawn');
+}
+
+export function isAboutScannedGrass({ scan, question }: Conversation): boolean {
+  return (
+    scan?.guide?.category === 'grass' && hasCue(omitCue(question.words, 'dummyPronoun'), 'demonstrative')
+  );
 }
 
 /** True when the thread opens by pointing at a scanned plant that has no guide and is no lawn grass. */

@@ -12,13 +12,21 @@ export interface SpellingCorrector {
 
 const MIN_CORRECTABLE_LENGTH = 4;
 const MIN_TWO_EDIT_LENGTH = 8;
+const MIN_LETTERS_PER_EDIT = 5;
 
 const sortLetters = (word: string): string => [...word].sort().join('');
+const sortConsonants = (word: string): string => sortLetters(word.replace(/[aeiouy]|(.)(?=\1)/g, ''));
 
 /** Counts a transposition as one edit. */
 function countEdits(typedWord: string, word: string): number {
   const editCount = distance(typedWord, word);
   return editCount === 2 && sortLetters(typedWord) === sortLetters(word) ? 1 : editCount;
+}
+
+/** In a short word, an edit other than a swap, omission, doubling or wrong vowel usually gives another real word. */
+function isPlausibleTypo(typedWord: string, word: string, editCount: number): boolean {
+  if (typedWord.length >= editCount * MIN_LETTERS_PER_EDIT || word.length > typedWord.length) return true;
+  return sortConsonants(typedWord) === sortConsonants(word);
 }
 
 /** Corrects a word that is neither in `domainTexts` nor common English to the nearest, commonest domain word. */
@@ -51,7 +59,7 @@ export function createSpellingCorrector(
     for (const word of domainWords) {
       if (word[0] !== typedWord[0] || Math.abs(word.length - typedWord.length) > editLimit) continue;
       const editCount = countEdits(typedWord, word);
-      if (editCount > editLimit) continue;
+      if (editCount > editLimit || !isPlausibleTypo(typedWord, word, editCount)) continue;
       correction = word;
       editLimit = editCount - 1;
     }
