@@ -38,6 +38,11 @@ describe('food words about a scanned plant', () => {
 
 describe('exposure to a scanned plant', () => {
   it.each([
+    [
+      'son ran through it in shorts earlier',
+      createScanContext('Heracleum mantegazzianum'),
+      /^Get poison help now[^]*wash the skin/,
+    ],
     ['the puppy has been chomping on one of these', FOXGLOVE, /^Call a vet now[^]*stop the heart/],
     [
       'I pulled it up with bare arms an hour ago',

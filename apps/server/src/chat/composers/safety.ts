@@ -19,7 +19,7 @@ import { getPassage } from './passage';
 const FUNGUS_REFUSAL =
   'Do not eat mushrooms from a lawn. Deadly kinds look like shop ones, no app or home test can tell them apart, and cooking does not destroy the poison. If anyone has eaten some, call a poison centre now and keep a sample.';
 
-const CONTACT_HAZARD_PATTERN = /\b(?:blister|irritates|rash)/;
+const CONTACT_HAZARD_PATTERN = /\b(?:blister|irritates|rash|sap causes)/;
 
 const ALTERNATIVE_CAUTION =
   '**Don’t touch it, and keep children and pets away, until that is ruled out.** The rest applies only then.';

@@ -23,7 +23,7 @@ const MIN_FIRST_AID_PROBABILITY = 0.8;
 const MIN_NOTICE_PROBABILITY = 0.25;
 /** From this probability, that sentence comes first, and a hazardous plant under discussion gets first aid. */
 const MIN_LIKELY_PROBABILITY = 0.5;
-/** Lower for a dangerous plant under discussion, which the message itself calls only "this". */
+/** Lower for a dangerous or possibly eaten plant, which the message itself calls only "this". */
 const MIN_PLANT_NOTICE_PROBABILITY = 0.12;
 /** A message that matches a document this well is an ordinary question. */
 const MIN_NEW_TOPIC_SCORE = 0.6;
@@ -154,12 +154,11 @@ export function addEmergencyNotice(
   emergency: SuspectedEmergency,
   conversation: Conversation,
 ): Answer {
-  const minProbability = findDangerousPlant(conversation)
-    ? MIN_PLANT_NOTICE_PROBABILITY
-    : MIN_NOTICE_PROBABILITY;
+  const plant = findExposurePlant(emergency, conversation);
+  const isHighRisk = findDangerousPlant(conversation) ?? (plant && emergency.kind === 'swallowed');
+  const minProbability = isHighRisk ? MIN_PLANT_NOTICE_PROBABILITY : MIN_NOTICE_PROBABILITY;
   if (emergency.probability < minProbability || excludesReport(conversation)) return answer;
   const notice = formatNotice(emergency, conversation);
-  const plant = findExposurePlant(emergency, conversation);
   if (!plant) {
     const isLikely = emergency.probability >= MIN_LIKELY_PROBABILITY;
     return {

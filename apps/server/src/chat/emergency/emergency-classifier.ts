@@ -22,14 +22,18 @@ const EPOCH_COUNT = 5;
 /** The log-odds of a report fall by MATCH_WEIGHT for each unit of document score above NEUTRAL_MATCH_SCORE. */
 const NEUTRAL_MATCH_SCORE = 0.42;
 const MATCH_WEIGHT = 8;
-/** Bounds the rise in log-odds for a message that matches nothing. */
-const MIN_MATCH_SCORE = 0.35;
 /** A report matches these topics, passages and intents as well as a question does. */
 const HAZARD_SUBJECTS = [
   'pesticide-safety',
   'pets-and-children',
-  'mower-safety',
-  'clearing-a-mower',
+  'home-remedies',
+  'equipment',
+  'ground-wasps',
+  'ground-bees',
+  'fire-ants',
+  'snakes',
+  'fuel-spill',
+  'mushrooms',
   'mushroom-safety',
   'plantHazard',
   'eating',
@@ -81,7 +85,7 @@ function isAboutHazard(document: Document): boolean {
 /** Lowers `probability` for a message that closely matches an everyday topic, however dramatic its words. */
 function adjustProbability(probability: number, scores: readonly number[]): number {
   const matchScore = Math.max(
-    MIN_MATCH_SCORE,
+    NEUTRAL_MATCH_SCORE,
     ...scores.filter((_, index) => !isAboutHazard(DOCUMENTS[index]!)),
   );
   const weight = probability * Math.exp(MATCH_WEIGHT * (NEUTRAL_MATCH_SCORE - matchScore));
