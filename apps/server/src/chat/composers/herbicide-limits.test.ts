@@ -59,3 +59,16 @@ describe('herbicide advice under a general ban', () => {
     }
   });
 });
+
+describe('herbicide advice in unsuitable weather', () => {
+  it.each([
+    ['can I use triclopyr, it is 95F', /^Don't apply lawn weedkiller when it will be above/],
+    ['is dicamba safe on my lawn in a heatwave', /^Don't apply lawn weedkiller when it will be above/],
+    ['is 2,4-D ok on my grass at 34 degrees C', /^Don't apply lawn weedkiller when it will be above/],
+    ['is quinclorac safe for my lawn on a windy day', /^Spray only in near-calm air/],
+    ['is triclopyr safe on my 95 sq ft lawn', /^Yes/],
+    ['can I use atrazine, it is 95F', /^(No, d|D)o not use atrazine/],
+  ])('opens the reply to "%s"', async (question, expected) => {
+    expect(await askExpert(question, { lawnContext: LAWN })).toMatch(expected);
+  });
+});

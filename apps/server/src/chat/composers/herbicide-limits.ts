@@ -1,8 +1,11 @@
 import { findGeneralBan, findHerbicides, formatWeeks, getDaysSinceSeeding } from '@lawn/agronomy';
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
 import type { Conversation } from '../understanding/resolve-conversation';
+import { listThreadWords } from '../understanding/resolve-thread';
 import { hasCue, omitCue, splitWords, type Cue } from '../understanding/words';
 import { listChemicalAdvice, needsLabelAdvice, takeSentences, type Answer } from './answer';
+import { getVerdict, listActives } from './herbicide-tolerance';
+import { findWeatherLimit } from './spray-weather';
 
 /** Advice that names no active gets the sowing intervals of the commonest one of its kind. */
 const PRE_EMERGENT_INTERVALS = findHerbicides('prodiamine')[0]!.seeding!;
@@ -69,5 +72,24 @@ export function addHerbicideLimits(answer: Answer, conversation: Conversation): 
       describeSowingRisk(answer, words, conversation),
       ...answer.paragraphs,
     ],
+  };
+}
+
+/** Opens advice on spraying with the limit that the user's weather exceeds, unless the herbicide is refused anyway. */
+export function addWeatherLimit(answer: Answer, conversation: Conversation): Answer {
+  const passage = findWeatherLimit(conversation);
+  if (!passage || !answer.sources) return answer;
+  const actives = listActives(conversation);
+  const isAboutSpraying =
+    actives.length > 0
+      ? actives.some(({ kind }) => kind !== 'pre_emergent') && getVerdict(conversation).verdict !== 'avoid'
+      : listHerbicideWords(answer, conversation).length > 0 &&
+        hasCue(listThreadWords(conversation), 'spraying');
+  if (!isAboutSpraying) return answer;
+  const limit = takeSentences(passage.answer, 1);
+  return {
+    ...answer,
+    paragraphs: [limit, ...answer.paragraphs.map((paragraph) => paragraph.replace(limit, '').trim())],
+    sources: [...passage.sources, ...answer.sources],
   };
 }

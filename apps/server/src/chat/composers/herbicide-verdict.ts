@@ -25,6 +25,7 @@ import {
   listHarmedGrasses,
 } from './herbicide-tolerance';
 import { composePassage, getPassage } from './passage';
+import { findWeatherLimit } from './spray-weather';
 import { composeContractorAdvice } from './weed-control';
 
 const MAX_PRECAUTION_COUNT = 3;
@@ -81,9 +82,11 @@ function describeTolerance(
   const namedGrasses = alternativeGrasses.filter((grass) =>
     latest.plants.some(({ guide, role }) => guide === grass && role !== 'target'),
   );
-  const isMixed = verdict.verdict !== 'avoid' && listHarmedGrasses(namedGrasses, conversation).length > 0;
+  const isConditional =
+    verdict.verdict !== 'avoid' &&
+    (listHarmedGrasses(namedGrasses, conversation).length > 0 || findWeatherLimit(conversation));
   // "Will it hurt my lawn?" reverses the meaning of yes and no, so such a question gets neither word.
-  const hasYesOrNo = allowsYesOrNo && !isMixed && !hasCue(question.maskedWords, 'harm');
+  const hasYesOrNo = allowsYesOrNo && !isConditional && !hasCue(question.maskedWords, 'harm');
   const tolerantGrasses = isTolerated(verdict)
     ? []
     : grasses.filter((grass) => isTolerated(getVerdict(conversation, grass)));

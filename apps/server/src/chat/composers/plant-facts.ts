@@ -18,6 +18,9 @@ import { findAlternativeWarning } from './safety';
 
 export const FEATURE_LIST_HEADING = 'Look for:';
 
+const GRAZING_CAUTION =
+  'Ask a vet before you let livestock graze a lawn. Lawn varieties of fescue and ryegrass often carry a fungus that is toxic to them, kikuyu can poison cattle after drought, and any lawn may hold treatments or poisonous weeds. Never feed them clippings.';
+
 const LIFE_CYCLES: Record<WeedGuide['lifeCycle'], string> = {
   summer_annual:
     'a summer annual: it sprouts in spring and dies with the first frosts, roots and all, then returns from seed',
@@ -102,7 +105,8 @@ export const composePlantHazard: Composer = (conversation) => {
   const hazards = guide.hazards.map(({ text }) => text);
   if (guide.category === 'grass' && hazards.length === 0) {
     const text = `${formatCapitalizedName(guide, conversation)} is an ordinary lawn grass, with no hazard on record. The usual risks on a lawn are recent treatments, mushrooms and poisonous weeds.`;
-    return { paragraphs: [text], sources: guide.sources };
+    const isGrazed = hasCue(conversation.question.words, 'livestock');
+    return { paragraphs: [isGrazed ? GRAZING_CAUTION : text], sources: guide.sources };
   }
   const noRecord = `I have no hazard on record for ${formatName(guide, conversation)}, but that does not prove it harmless, and a look-alike may be poisonous.`;
   const handling =

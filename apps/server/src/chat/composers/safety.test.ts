@@ -157,3 +157,11 @@ describe('a scan with a dangerous look-alike', () => {
     },
   );
 });
+
+it('gives first aid for a dangerous plant with any statement about it', async () => {
+  expect(await askExpert('there are oleander leaves all over the patio')).toMatch(/poison centre|emergency/);
+});
+
+it('does not call a lawn grass harmless to livestock', async () => {
+  expect(await askExpert('is tall fescue poisonous to horses')).toMatch(/^Ask a vet/);
+});

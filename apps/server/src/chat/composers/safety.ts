@@ -2,9 +2,9 @@ import type { Guide } from '@lawn/agronomy';
 import { isDanger } from '@lawn/contract';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { listThreadWords } from '../understanding/resolve-thread';
+import { isStatement, listThreadWords } from '../understanding/resolve-thread';
 import { getSalience, isAboutUnnamedScan, isScanImplied } from '../understanding/salience';
-import { hasCue, startsWithCue } from '../understanding/words';
+import { hasCue, startsWithCue, splitSentences } from '../understanding/words';
 import {
   formatName,
   hasChemicalTerm,
@@ -116,7 +116,8 @@ export function addPlantDanger(answer: Answer, conversation: Conversation): Answ
   const isAboutAccess = mentionsChildOrAnimal(latest) && !isAboutSpray;
   const dangers = guide.hazards
     .filter((hazard) => isDanger(hazard) || isAboutAccess)
-    .map(({ text }) => takeSentences(text, 1))
+    // A statement may hint at an exposure that the triage has missed, so it also gets the plant's first aid.
+    .flatMap(({ text }) => splitSentences(text).slice(0, isStatement(latest) ? undefined : 1))
     .filter((text) => !answer.paragraphs.join(' ').includes(text));
   const opening = joinSentences(isAboutAccess && describeAccess(guide, conversation), ...dangers);
   return opening ? { ...answer, paragraphs: [opening, ...answer.paragraphs], isRewritable: false } : answer;

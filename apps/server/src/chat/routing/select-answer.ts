@@ -8,7 +8,7 @@ import {
   composeUnknown,
   composeUnknownGrass,
 } from '../composers/dialogue';
-import { addHerbicideLimits } from '../composers/herbicide-limits';
+import { addHerbicideLimits, addWeatherLimit } from '../composers/herbicide-limits';
 import { addEarlierHerbicideRisk, addHerbicideRisk } from '../composers/herbicide-risk';
 import { composeHerbicideVerdict } from '../composers/herbicide-verdict';
 import { addPlantDetail } from '../composers/plant-detail';
@@ -133,6 +133,7 @@ async function selectAdvice(conversation: Conversation, retrieve: Retriever): Pr
     addPreventerLimit,
     addHerbicideRisk,
     addHerbicideLimits,
+    addWeatherLimit,
     addEarlierHerbicideRisk,
     addPlantDanger,
   ].reduce((result, extend) => extend(result, conversation), answer);
