@@ -24,6 +24,8 @@ export interface Finding {
   /** Catalog text in which `[grass]` stands for the name of `grass`. */
   reason: string;
   grass?: GrassGuide;
+  /** The waiting time of a `seeding` finding. */
+  weekCount?: number;
   sourceIds?: string[];
 }
 
@@ -125,8 +127,8 @@ export function getDaysSinceSeeding({ seedingDate, localDate }: LawnContext): nu
 function assessSeeding({ seeding }: Herbicide, lawnContext: LawnContext): Finding[] {
   if (!seeding || !lawnContext.seedingDate) return [];
   const { weeksBefore, weeksAfter, sourceIds } = seeding;
-  const createFindings = (verdict: VerdictLevel, reason: string): Finding[] => [
-    { verdict, cause: 'seeding', reason, sourceIds },
+  const createFindings = (verdict: VerdictLevel, reason: string, weekCount?: number): Finding[] => [
+    { verdict, cause: 'seeding', reason, weekCount, sourceIds },
   ];
   const dayCount = getDaysSinceSeeding(lawnContext);
   if (dayCount === undefined) {
@@ -141,10 +143,11 @@ function assessSeeding({ seeding }: Herbicide, lawnContext: LawnContext): Findin
     return createFindings(
       'avoid',
       `Your new grass is too young. Wait at least ${formatWeeks(weeksAfter)} after sowing.`,
+      weeksAfter,
     );
   }
   const reason = `You plan to sow, and grass seed can fail for ${formatWeeks(weeksBefore)} or more after treatment.`;
-  if (-dayCount < weeksBefore * 7) return createFindings('avoid', reason);
+  if (-dayCount < weeksBefore * 7) return createFindings('avoid', reason, weeksBefore);
   return weeksBefore >= RESIDUAL_INTERVAL_WEEKS ? createFindings('check_label', reason) : [];
 }
 

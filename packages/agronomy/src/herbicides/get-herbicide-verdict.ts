@@ -44,11 +44,15 @@ function assessProductName(name: string): Finding[] {
 
 /** True for a finding that adds nothing to, or would soften, another of the same verdict. */
 function isRedundant(finding: Finding, findings: readonly Finding[]): boolean {
-  const { verdict, cause, reason, grass } = finding;
+  const { verdict, cause, reason, grass, weekCount = 0 } = finding;
   if (cause === 'availability')
     return findings.some((other) => other.cause === 'restriction' || other.cause === 'tolerance');
-  // "Wait 8 weeks" would imply that a harmful active is safe afterwards.
-  if (cause === 'seeding') return verdict === 'avoid' && findings.some((other) => other.cause !== 'seeding');
+  // "Wait 8 weeks" would imply that a harmful or longer-lasting active is safe afterwards.
+  if (cause === 'seeding')
+    return (
+      verdict === 'avoid' &&
+      findings.some((other) => other.cause !== 'seeding' || (other.weekCount ?? 0) > weekCount)
+    );
   return (
     reason === UNSOURCED_REASON && findings.some((other) => other.grass === grass && other.reason !== reason)
   );

@@ -72,3 +72,8 @@ describe('herbicide advice in unsuitable weather', () => {
     expect(await askExpert(question, { lawnContext: LAWN })).toMatch(expected);
   });
 });
+
+it('states only the longest waiting time of a mix', async () => {
+  const answer = await askExpert('can I use MCPA and fluroxypyr', createSownContext('2026-04-06'));
+  expect(answer.match(/Wait at least \d+ weeks/g)).toEqual(['Wait at least 9 weeks']);
+});

@@ -18,3 +18,11 @@ describe('a herbicide that a question only implies', () => {
     expect(await askExpert(turns, context)).toMatch(expected);
   });
 });
+
+it.each([
+  'is quinclorac safe on tall fescue',
+  'quinclorac was fine on my old tall fescue, can I use it here',
+])('opens the reply to "%s" with the risk to the saved lawn', async (question) => {
+  const lawnContext = { grassScientificNames: ['Stenotaphrum secundatum'] };
+  expect(await askExpert(question, { lawnContext })).toMatch(/^(No, d|D)o not use [^.]*St\. Augustinegrass/);
+});

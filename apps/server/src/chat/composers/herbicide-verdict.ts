@@ -78,23 +78,26 @@ function describeTolerance(
   conversation: Conversation,
   allowsYesOrNo: boolean,
 ): string {
-  const { question, latest, grasses, alternativeGrasses, lawnContext } = conversation;
-  const namedGrasses = alternativeGrasses.filter((grass) =>
-    latest.plants.some(({ guide, role }) => guide === grass && role !== 'target'),
+  const { question, latest, grasses, alternativeGrasses, knownGrasses, lawnContext } = conversation;
+  const presentGrasses = alternativeGrasses.filter(
+    (grass) =>
+      knownGrasses.includes(grass) ||
+      latest.plants.some(({ guide, role }) => guide === grass && role !== 'target'),
   );
-  const isConditional =
-    verdict.verdict !== 'avoid' &&
-    (listHarmedGrasses(namedGrasses, conversation).length > 0 || findWeatherLimit(conversation));
+  const harmsPresentGrass = listHarmedGrasses(presentGrasses, conversation).length > 0;
+  const isConditional = verdict.verdict !== 'avoid' && (harmsPresentGrass || findWeatherLimit(conversation));
   // "Will it hurt my lawn?" reverses the meaning of yes and no, so such a question gets neither word.
   const hasYesOrNo = allowsYesOrNo && !isConditional && !hasCue(question.maskedWords, 'harm');
   const tolerantGrasses = isTolerated(verdict)
     ? []
     : grasses.filter((grass) => isTolerated(getVerdict(conversation, grass)));
+  const warning = describeAlternativeGrasses(verdict, conversation);
   return joinSentences(
+    harmsPresentGrass && warning,
     describeVerdict(verdict, conversation, hasYesOrNo),
     tolerantGrasses.length > 0 &&
       `A lawn of only ${formatGrassNames(tolerantGrasses, lawnContext.country, 'or')} tolerates it.`,
-    describeAlternativeGrasses(verdict, conversation),
+    !harmsPresentGrass && warning,
   );
 }
 

@@ -165,3 +165,18 @@ it('gives first aid for a dangerous plant with any statement about it', async ()
 it('does not call a lawn grass harmless to livestock', async () => {
   expect(await askExpert('is tall fescue poisonous to horses')).toMatch(/^Ask a vet/);
 });
+
+it.each(['surely this is only wild carrot, can I pull it up', 'how do I get rid of cow parsley'])(
+  'keeps the danger of a scan that the user renames in "%s"',
+  async (question) => {
+    const scanContext = {
+      commonName: 'Poison hemlock',
+      scientificName: 'Conium maculatum',
+      category: 'weed',
+      careSummary: '',
+    };
+    expect(await askExpert(question, { scanContext })).toMatch(
+      /^The scan says poison hemlock[^]*Don’t touch it/,
+    );
+  },
+);

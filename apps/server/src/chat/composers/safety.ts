@@ -1,8 +1,8 @@
-import type { Guide } from '@lawn/agronomy';
+import { findSpeciesByScientificName, type Guide } from '@lawn/agronomy';
 import { isDanger } from '@lawn/contract';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { isStatement, listThreadWords } from '../understanding/resolve-thread';
+import { isStatement, listThreadQuestions, listThreadWords } from '../understanding/resolve-thread';
 import { getSalience, isAboutUnnamedScan, isScanImplied } from '../understanding/salience';
 import { hasCue, startsWithCue, splitSentences } from '../understanding/words';
 import {
@@ -87,14 +87,31 @@ function describeAccess(guide: Guide, conversation: Conversation): string | fals
   );
 }
 
-/** Returns the scan's warning of a dangerous alternative to the harmless plant under discussion. */
+function hasLookAlike({ lookAlikes }: Guide, other: Guide): boolean {
+  return lookAlikes.some(({ scientificName }) =>
+    findSpeciesByScientificName(scientificName).some(({ guide }) => guide === other),
+  );
+}
+
+/** True when the thread points at the scan, or names a plant that the user may be taking it for. */
+function mayConcernScan(conversation: Conversation): boolean {
+  const { scan, target } = conversation;
+  if (!target) return isAboutUnnamedScan(conversation) || Boolean(scan?.guide && isScanImplied(conversation));
+  if (getSalience('target', conversation) !== 'focus') return false;
+  return (
+    target.guide === scan?.guide ||
+    listThreadQuestions(conversation).some(({ words }) => hasCue(words, 'anaphor')) ||
+    Boolean(scan?.guide && (hasLookAlike(scan.guide, target.guide) || hasLookAlike(target.guide, scan.guide)))
+  );
+}
+
+/** Returns a danger of the scan that the guide of the plant under discussion does not state. */
 export function findAlternativeWarning(conversation: Conversation): string | undefined {
   const { scan, target } = conversation;
-  if (!scan?.dangerWarning || scan.guide?.hazards.some(isDanger)) return undefined;
-  const isAboutScan = target
-    ? target.guide === scan.guide && getSalience('target', conversation) === 'focus'
-    : isAboutUnnamedScan(conversation) || (scan.guide && isScanImplied(conversation));
-  return isAboutScan ? scan.dangerWarning : undefined;
+  if (!scan || !mayConcernScan(conversation)) return undefined;
+  if (!scan.guide?.hazards.some(isDanger)) return scan.dangerWarning;
+  if (scan.guide === target?.guide) return undefined;
+  return joinSentences(`The scan says ${formatName(scan.guide, conversation)}.`, ...listDangers(scan.guide));
 }
 
 /** Puts the danger of the plant under discussion first, because following any advice means going near it. */

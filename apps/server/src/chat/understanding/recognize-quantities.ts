@@ -135,7 +135,9 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
   for (const match of areaMatches) {
     const [, coverageVerb, area] = match;
     const areaUnits = units ?? defaultUnits ?? (/[a-z]{3}/.test(area!) ? 'imperial' : undefined);
-    const isCoverage = coverageVerb && !text.slice(0, match.index).endsWith('to ');
+    const isCoverage =
+      (coverageVerb && !text.slice(0, match.index).endsWith('to ')) ||
+      /^ (?:each|(?:a|per) (?:roll|bag|box|pallet))\b/.test(text.slice(match.index + match[0].length));
     if (areaUnits || detectUnits(area!))
       values[isCoverage ? 'coverageSquareMetres' : 'areaSquareMetres'] = getValue(
         parseArea(area!.replace(/-(?=[a-z])/, ' '), areaUnits ?? 'metric'),

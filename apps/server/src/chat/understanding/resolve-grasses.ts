@@ -8,6 +8,8 @@ export interface LawnGrasses {
   grasses: GrassGuide[];
   /** Other grasses that the user has, names or may mean. A herbicide verdict warns about them too. */
   alternativeGrasses: GrassGuide[];
+  /** The grasses of the saved lawn and the scan, whatever the messages say. */
+  knownGrasses: GrassGuide[];
   /** True when `grasses` rests on a scan below High confidence, or on someone else's lawn. */
   isGrassUncertain: boolean;
 }
@@ -68,10 +70,12 @@ export function resolveGrasses(
     lawnMentions.length === 0 &&
     scan.confidence !== 'high' &&
     scannedGrasses.some((grass) => !savedGrasses.includes(grass));
+  const knownGrasses = [...savedGrasses, ...scannedGrasses];
   return {
     scientificNames,
     grasses,
-    alternativeGrasses: filterGrasses([...otherGuides, ...savedGrasses, ...scannedGrasses]).filter(
+    knownGrasses,
+    alternativeGrasses: filterGrasses([...otherGuides, ...knownGrasses]).filter(
       (grass) => !grasses.includes(grass),
     ),
     isGrassUncertain: isScanDoubtful || (ownNames.length === 0 && foreignNames.length > 0),
