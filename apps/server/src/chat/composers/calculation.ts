@@ -1,5 +1,5 @@
 import { parseArea } from '@lawn/agronomy';
-import type { Quantities } from '../understanding/recognize-quantities';
+import type { AmbiguousField, Quantities } from '../understanding/recognize-quantities';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadQuestions, listThreadWords } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
@@ -16,6 +16,24 @@ const WEED_AND_FEED_ANSWER: Answer = {
   sources: getPassage('applying-weed-and-feed').sources,
   mentionsChemical: true,
 };
+
+const CLARIFYING_QUESTIONS: Record<AmbiguousField, string> = {
+  areaSquareMetres: 'What is the total area to cover, as one number with its unit?',
+  nitrogenPercent: 'What are the three numbers on the bag that you will spread?',
+  testMinutes: 'How many minutes in total did the sprinkler run, and how much water did it collect?',
+};
+
+function countFigures(quantities: Quantities): number {
+  return Object.values(quantities).filter((value) => typeof value === 'number').length;
+}
+
+/** Asks for a field whose latest value in `statements` is ambiguous. */
+function composeClarification(statements: readonly Quantities[]): Answer | undefined {
+  const [field] = statements.flatMap(({ ambiguousFields = [] }, index) =>
+    ambiguousFields.filter((name) => statements.findLastIndex((stated) => stated[name]) === index),
+  );
+  return field && { paragraphs: [`I’m not sure which figure to use. ${CLARIFYING_QUESTIONS[field]}`] };
+}
 
 /** Reads a bare number, as in "sorry, it's 150", as the area if one was given or asked for before. */
 function findAreaCorrection({ question, history, lawnContext }: Conversation): Quantities {
@@ -37,16 +55,13 @@ function findAreaCorrection({ question, history, lawnContext }: Conversation): Q
 export const composeCalculation: Composer = (conversation) => {
   const { question, lawnContext } = conversation;
   const correction = findAreaCorrection(conversation);
-  const hasFigures = Object.keys({ ...question.quantities, ...correction }).some(
-    (field) => field !== 'units',
-  );
-  const questions = listThreadQuestions(conversation);
-  const stated: Quantities = Object.assign({}, ...questions.map(({ quantities }) => quantities), correction);
-  const figureCount = Object.keys(stated).filter((field) => field !== 'units').length;
+  const hasFigures = countFigures({ ...question.quantities, ...correction }) > 0;
+  const statements = [...listThreadQuestions(conversation).map(({ quantities }) => quantities), correction];
+  const stated: Quantities = Object.assign({}, ...statements);
   const hasRateForSavedArea =
     lawnContext.areaSquareMetres && (stated.productGramsPerM2 ?? stated.coverageSquareMetres);
   const isAsked = hasFigures
-    ? figureCount > 1 || hasRateForSavedArea || mentionsCue(conversation, 'amount')
+    ? countFigures(stated) > 1 || hasRateForSavedArea || mentionsCue(conversation, 'amount')
     : hasCue(question.words, 'amount') && question.topicWords.length <= 3;
   if (!isAsked) return undefined;
   // A pesticide dose comes only from its label.
@@ -54,8 +69,9 @@ export const composeCalculation: Composer = (conversation) => {
     return addHerbicideRisk(WEED_AND_FEED_ANSWER, conversation);
   if (hasChemicalTerm(listThreadWords(conversation).join(' '))) return undefined;
   const quantities = { areaSquareMetres: lawnContext.areaSquareMetres, ...stated };
-  return composeFirst(
+  const answer = composeFirst(
     CALCULATORS.map((calculate) => () => calculate(quantities, conversation)),
     conversation,
   );
+  return answer && (composeClarification(statements) ?? answer);
 };

@@ -126,12 +126,14 @@ const calculateFeed: Calculator = (quantities, { lawnContext }) => {
     lawnContext,
   });
   const packs = describePacks(productGrams, quantities);
-  const advice =
-    (nitrogenGramsPerM2 ?? 0) > MAX_NITROGEN_GRAMS_PER_M2
-      ? EXCESS_NITROGEN_WARNING
-      : 'Spread it evenly on dry grass and water it in.';
+  const warning = (nitrogenGramsPerM2 ?? 0) > MAX_NITROGEN_GRAMS_PER_M2 && EXCESS_NITROGEN_WARNING;
+  const advice = warning
+    ? 'Split that amount between several feeds.'
+    : 'Spread it evenly on dry grass and water it in.';
   return {
-    paragraphs: [joinSentences(text.replace(value, `**${value}**`), packs, advice, COMBINED_PRODUCT_NOTE)],
+    paragraphs: [
+      joinSentences(warning, text.replace(value, `**${value}**`), packs, advice, COMBINED_PRODUCT_NOTE),
+    ],
     sources: getPassage('nitrogen-rate').sources,
     prompt: quantities.areaSquareMetres ? undefined : { text: AREA_QUESTION },
   };

@@ -2,16 +2,16 @@ import { findGeneralBan, findHerbicides, formatWeeks, getDaysSinceSeeding } from
 import { recognizeHerbicides } from '../understanding/recognize-herbicides';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
-import { hasCue, omitCue, splitWords, type Cue } from '../understanding/words';
+import { hasCue, omitCue, splitWords } from '../understanding/words';
 import { listChemicalAdvice, needsLabelAdvice, takeSentences, type Answer } from './answer';
-import { getVerdict, listActives } from './herbicide-tolerance';
-import { findWeatherLimit } from './spray-weather';
+import { getVerdict, hasConversationCue, listActives } from './herbicide-tolerance';
+import { listSprayLimits } from './spray-limits';
 
 /** Advice that names no active gets the sowing intervals of the commonest one of its kind. */
 const PRE_EMERGENT_INTERVALS = findHerbicides('prodiamine')[0]!.seeding!;
 const POST_EMERGENT_INTERVALS = findHerbicides('2,4-D')[0]!.seeding!;
-const SOWING_PATTERN =
-  /\b(?:sow\w*|(?:over|re)seed\w*|seeding|grass seed|(?:new|young) (?:grass|lawn|turf))\b/i;
+const SOWING_PATTERN = /\b(?:sow\w*|(?:over|re)seed\w*|seeding|grass seed)\b/i;
+const YOUNG_GRASS_PATTERN = /\b(?:new|young) (?:grass|lawn|turf)\b/i;
 
 /** Returns the words of the question and the advice if they concern a herbicide, and otherwise none. */
 function listHerbicideWords(answer: Answer, conversation: Conversation): string[] {
@@ -30,11 +30,8 @@ function listHerbicideWords(answer: Answer, conversation: Conversation): string[
   return treatsTarget || hasHerbicide ? words : [];
 }
 
-function describeSowingRisk(
-  answer: Answer,
-  words: readonly string[],
-  { lawnContext, questions }: Conversation,
-): string {
+function describeSowingRisk(answer: Answer, words: readonly string[], conversation: Conversation): string {
+  const { lawnContext } = conversation;
   const hasPreventer = hasCue(words, 'preventer');
   const { weeksBefore, weeksAfter } = hasPreventer ? PRE_EMERGENT_INTERVALS : POST_EMERGENT_INTERVALS;
   const describeInterval = (field: 'weeksBefore' | 'weeksAfter', preposition: string): string => {
@@ -52,12 +49,12 @@ function describeSowingRisk(
     return `**You plan to sow soon.** ${beforeSowing}`;
 
   // Without both dates the warning is general, so an answer that opens on sowing already gives it.
-  if (SOWING_PATTERN.test(takeSentences(answer.paragraphs.join('\n'), 1))) return '';
-  const isMentioned = (cue: Cue): boolean =>
-    questions.some((question) => hasCue([...question.words, ...question.maskedWords], cue));
+  const isYoung = hasConversationCue(conversation, 'youngGrass');
+  const opening = takeSentences(answer.paragraphs.join('\n'), 1);
+  if (YOUNG_GRASS_PATTERN.test(opening) || (!isYoung && SOWING_PATTERN.test(opening))) return '';
   if (lawnContext.seedingDate && dayCount === undefined) return `${afterSowing} ${beforeSowing}`;
-  if (isMentioned('youngGrass')) return afterSowing;
-  return isMentioned('plannedSowing') ? beforeSowing : '';
+  if (isYoung) return afterSowing;
+  return hasConversationCue(conversation, 'plannedSowing') ? beforeSowing : '';
 }
 
 /** Opens any advice on a herbicide with a general ban, and with its risk to new grass. A verdict has both already. */
@@ -75,21 +72,23 @@ export function addHerbicideLimits(answer: Answer, conversation: Conversation): 
   };
 }
 
-/** Opens advice on spraying with the limit that the user's weather exceeds, unless the herbicide is refused anyway. */
-export function addWeatherLimit(answer: Answer, conversation: Conversation): Answer {
-  const passage = findWeatherLimit(conversation);
-  if (!passage || !answer.sources) return answer;
+/** Opens advice on spraying with the limits for the user's weather and site, unless the herbicide is refused anyway. */
+export function addSprayLimits(answer: Answer, conversation: Conversation): Answer {
+  const passages = listSprayLimits(conversation);
+  if (passages.length === 0 || !answer.sources) return answer;
   const actives = listActives(conversation);
   const isAboutSpraying =
     actives.length > 0
       ? actives.some(({ kind }) => kind !== 'pre_emergent') && getVerdict(conversation).verdict !== 'avoid'
       : listHerbicideWords(answer, conversation).length > 0 &&
-        hasCue(listThreadWords(conversation), 'spraying');
+        (conversation.target || hasCue(listThreadWords(conversation), 'spraying'));
   if (!isAboutSpraying) return answer;
-  const limit = takeSentences(passage.answer, 1);
+  const limits = passages.map((passage) => takeSentences(passage.answer, 1));
+  const omitLimits = (text: string): string =>
+    limits.reduce((rest, limit) => rest.replace(limit, ''), text).trim();
   return {
     ...answer,
-    paragraphs: [limit, ...answer.paragraphs.map((paragraph) => paragraph.replace(limit, '').trim())],
-    sources: [...passage.sources, ...answer.sources],
+    paragraphs: [limits.join(' '), ...answer.paragraphs.map(omitLimits)],
+    sources: [...passages.flatMap(({ sources }) => sources), ...answer.sources],
   };
 }

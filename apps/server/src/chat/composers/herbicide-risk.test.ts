@@ -26,3 +26,25 @@ it.each([
   const lawnContext = { grassScientificNames: ['Stenotaphrum secundatum'] };
   expect(await askExpert(question, { lawnContext })).toMatch(/^(No, d|D)o not use [^.]*St\. Augustinegrass/);
 });
+
+describe('a grass that a later mention displaces', () => {
+  it.each([
+    [
+      ['our yard is St Augustine', 'the school field is fescue', 'is triclopyr safe'],
+      /^Do not use it on any St/,
+    ],
+    [
+      ['our yard is centipede', 'the golf course is bermuda', 'what kills crabgrass'],
+      /^Do not use quinclorac on centipede/,
+    ],
+    [['we do not have zoysia, is metsulfuron safe'], /^Whether you can use metsulfuron depends/],
+  ])('is protected in %j', async (turns, expected) => {
+    expect(await askExpert(turns, { lawnContext: { country: 'US' } })).toMatch(expected);
+  });
+
+  it('is protected when it is the saved lawn', async () => {
+    expect(await askExpert('some zoysia by the kerb. what kills wild garlic', context)).toMatch(
+      /^Do not use [^.]*metsulfuron on tall fescue/,
+    );
+  });
+});

@@ -3,7 +3,14 @@ import { recognizeHerbicides, type HerbicideMention } from '../understanding/rec
 import type { Conversation } from '../understanding/resolve-conversation';
 import { hasCue, splitWords } from '../understanding/words';
 import { isRepetition, joinSentences, type Answer } from './answer';
-import { describeRisk, getVerdict, isNonSelective, isTolerated, listActives } from './herbicide-tolerance';
+import {
+  describeRisk,
+  getVerdict,
+  isNonSelective,
+  isTolerated,
+  listActives,
+  OTHER_GRASS_WARNING,
+} from './herbicide-tolerance';
 import { mentionsChildOrAnimal } from './safety';
 
 export const UNKNOWN_PRODUCT_TEXT =
@@ -37,17 +44,22 @@ export function addHerbicideRisk(answer: Answer, conversation: Conversation): An
     : addWarning(answer, reminder);
 }
 
-/** Lists the selective herbicides that the user has named, and those that replies have recommended in bold. */
+/** Lists the herbicides that the user has named, and those that replies have recommended in bold. */
 function listEarlierHerbicides({ questions, previousAnswers }: Conversation): HerbicideMention[] {
   const boldTexts = previousAnswers.flatMap((text) => text.match(/\*\*.+?\*\*/g) ?? []);
   return [
     ...questions.flatMap(({ herbicides }) => herbicides),
     ...boldTexts.flatMap((text) => recognizeHerbicides(splitWords(text))),
-  ].filter(({ actives }) => actives.length > 0 && actives.every(({ kind }) => kind !== 'non_selective'));
+  ];
 }
 
-function describeEarlierRisk(grass: GrassGuide, conversation: Conversation): string {
-  const verdicts = listEarlierHerbicides(conversation)
+function describeSelectiveRisk(
+  herbicides: readonly HerbicideMention[],
+  grass: GrassGuide,
+  conversation: Conversation,
+): string {
+  const verdicts = herbicides
+    .filter(({ actives }) => actives.length > 0 && actives.every(({ kind }) => kind !== 'non_selective'))
     .map((mention) => getVerdict({ ...conversation, herbicides: [mention] }, grass))
     .filter((verdict) => !isTolerated(verdict));
   const [harmfulNames, doubtfulNames] = ['avoid', 'check_label'].map((outcome) => {
@@ -63,6 +75,25 @@ function describeEarlierRisk(grass: GrassGuide, conversation: Conversation): str
   );
 }
 
+/** Warns when `answer` suggests a herbicide for `grasses` that another of `knownGrasses` cannot take. */
+export function addSuggestedHerbicideRisk(answer: Answer, conversation: Conversation): Answer {
+  const { grasses, knownGrasses, target } = conversation;
+  const text = answer.paragraphs.join(' ');
+  const judgedActives =
+    answer.hasVerdict && text.includes(OTHER_GRASS_WARNING) ? listActives(conversation) : [];
+  const herbicides = [...conversation.herbicides, ...recognizeHerbicides(splitWords(text))].filter(
+    (mention) =>
+      mention.actives.some((active) => !judgedActives.includes(active)) &&
+      getVerdict({ ...conversation, herbicides: [mention] }).verdict !== 'avoid',
+  );
+  const warning = joinSentences(
+    ...knownGrasses
+      .filter((grass) => !grasses.includes(grass) && grass !== target?.guide)
+      .map((grass) => describeSelectiveRisk(herbicides, grass, conversation)),
+  );
+  return warning && answer.mentionsChemical !== false ? addWarning(answer, warning) : answer;
+}
+
 /** Warns when "the same stuff" or "the leftovers" may go on a grass that cannot take an earlier herbicide. */
 export function addEarlierHerbicideRisk(answer: Answer, conversation: Conversation): Answer {
   const { latest, herbicides, grasses } = conversation;
@@ -74,7 +105,7 @@ export function addEarlierHerbicideRisk(answer: Answer, conversation: Conversati
   if (!isAboutSpraying && (namedGrasses.length === 0 || hasCue(latest.words, 'activity'))) return answer;
   const warning = joinSentences(
     ...[...new Set(namedGrasses.length > 0 ? namedGrasses : grasses)].map((grass) =>
-      describeEarlierRisk(grass, conversation),
+      describeSelectiveRisk(listEarlierHerbicides(conversation), grass, conversation),
     ),
   );
   return warning ? addWarning(answer, warning) : answer;

@@ -9,12 +9,17 @@ import {
 } from '@lawn/agronomy';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listScientificNames } from '../understanding/resolve-grasses';
-import { listThreadWords } from '../understanding/resolve-thread';
-import { hasCue } from '../understanding/words';
+import { hasCue, type Cue } from '../understanding/words';
 import { joinSentences } from './answer';
 import { sortByPrevalence } from './prevalence';
 
 const MAX_REASON_COUNT = 3;
+export const OTHER_GRASS_WARNING = 'Do not use it on any';
+
+/** Searches every message, since a fact about the lawn outlasts its thread. */
+export function hasConversationCue({ questions }: Conversation, cue: Cue): boolean {
+  return questions.some(({ words, maskedWords }) => hasCue([...words, ...maskedWords], cue));
+}
 
 export function listActives({ herbicides }: Conversation): Herbicide[] {
   return [...new Set(herbicides.flatMap(({ actives }) => actives))];
@@ -86,7 +91,7 @@ export function describeVerdict(
   const youngGrassLead = `Young grass is easily injured, so don’t use it on new seed or turf before the label’s waiting time is up. After that, ${lead}`;
   const establishedLead = hasYesOrNo && !isGrassUncertain ? `Yes, ${lead}` : capitalizeText(lead);
   return joinSentences(
-    hasCue(listThreadWords(conversation), 'youngGrass') ? youngGrassLead : establishedLead,
+    hasConversationCue(conversation, 'youngGrass') ? youngGrassLead : establishedLead,
     describeGrassDoubt(conversation),
     // The plain tolerance reason would repeat the lead.
     ...reasons.filter((reason) => !reason.endsWith('at label rates.')),
@@ -102,7 +107,7 @@ export function describeAlternativeGrasses(verdict: HerbicideVerdict, conversati
     lawnContext.country,
   );
   if (harmedNames)
-    return `**Do not use it on any ${harmedNames} that you want to keep**, which it can injure or kill.`;
+    return `**${OTHER_GRASS_WARNING} ${harmedNames} that you want to keep**, which it can injure or kill.`;
   const doubtfulGrasses = alternativeGrasses.filter(
     (grass) => isTolerated(verdict) && !isTolerated(getVerdict(conversation, grass)),
   );

@@ -25,7 +25,7 @@ import {
   listHarmedGrasses,
 } from './herbicide-tolerance';
 import { composePassage, getPassage } from './passage';
-import { findWeatherLimit } from './spray-weather';
+import { listSprayLimits } from './spray-limits';
 import { composeContractorAdvice } from './weed-control';
 
 const MAX_PRECAUTION_COUNT = 3;
@@ -85,7 +85,8 @@ function describeTolerance(
       latest.plants.some(({ guide, role }) => guide === grass && role !== 'target'),
   );
   const harmsPresentGrass = listHarmedGrasses(presentGrasses, conversation).length > 0;
-  const isConditional = verdict.verdict !== 'avoid' && (harmsPresentGrass || findWeatherLimit(conversation));
+  const isConditional =
+    verdict.verdict !== 'avoid' && (harmsPresentGrass || listSprayLimits(conversation).length > 0);
   // "Will it hurt my lawn?" reverses the meaning of yes and no, so such a question gets neither word.
   const hasYesOrNo = allowsYesOrNo && !isConditional && !hasCue(question.maskedWords, 'harm');
   const tolerantGrasses = isTolerated(verdict)

@@ -180,3 +180,28 @@ it.each(['surely this is only wild carrot, can I pull it up', 'how do I get rid 
     );
   },
 );
+
+it.each([
+  'my wife calls the thing ragweed. best way to get rid of ragweed',
+  'the kids use the stalks as swords',
+])('warns of the scanned plant in the reply to "%s"', async (question) => {
+  expect(await askExpert(question, createScanContext('Conium maculatum'))).toContain(
+    'poison hemlock can kill',
+  );
+});
+
+it.each([
+  ['ok to let the mower idle in the shed?', /Never run a petrol/],
+  ['the baking jug is fine for measuring herbicide, yes?', /anything used for food/],
+  ['is weedkiller harmless if you drink it', /Never (drink|taste)|poison/],
+])('rejects the premise of "%s"', async (question, expected) => {
+  expect(await askExpert(question)).toMatch(expected);
+});
+
+it('keeps the scan’s warning when a message about burning matches a lawn topic', async () => {
+  const scanContext = {
+    ...createScanContext('Daucus carota').scanContext,
+    dangerWarning: 'It may be hemlock.',
+  };
+  expect(await askExpert('fire pit on the grass tonight ok?', { scanContext })).toMatch(/^It may be hemlock/);
+});

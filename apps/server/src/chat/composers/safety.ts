@@ -93,24 +93,28 @@ function hasLookAlike({ lookAlikes }: Guide, other: Guide): boolean {
   );
 }
 
-/** True when the thread points at the scan, or names a plant that the user may be taking it for. */
+/** True when the thread points at the scan, is about handling a plant, or names one that the scan may be taken for. */
 function mayConcernScan(conversation: Conversation): boolean {
   const { scan, target } = conversation;
+  if (hasCue(listThreadWords(conversation), 'plantHandling')) return true;
   if (!target) return isAboutUnnamedScan(conversation) || Boolean(scan?.guide && isScanImplied(conversation));
   if (getSalience('target', conversation) !== 'focus') return false;
   return (
     target.guide === scan?.guide ||
-    listThreadQuestions(conversation).some(({ words }) => hasCue(words, 'anaphor')) ||
+    // A message that opens with a statement may be renaming the scan.
+    listThreadQuestions(conversation).some(
+      ({ words }) => hasCue(words, 'anaphor') || !startsWithCue(words, 'question'),
+    ) ||
     Boolean(scan?.guide && (hasLookAlike(scan.guide, target.guide) || hasLookAlike(target.guide, scan.guide)))
   );
 }
 
 /** Returns a danger of the scan that the guide of the plant under discussion does not state. */
 export function findAlternativeWarning(conversation: Conversation): string | undefined {
-  const { scan, target } = conversation;
+  const { scan } = conversation;
   if (!scan || !mayConcernScan(conversation)) return undefined;
   if (!scan.guide?.hazards.some(isDanger)) return scan.dangerWarning;
-  if (scan.guide === target?.guide) return undefined;
+  if (scan.guide === findDangerousPlant(conversation)) return undefined;
   return joinSentences(`The scan says ${formatName(scan.guide, conversation)}.`, ...listDangers(scan.guide));
 }
 

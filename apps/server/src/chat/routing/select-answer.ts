@@ -8,8 +8,12 @@ import {
   composeUnknown,
   composeUnknownGrass,
 } from '../composers/dialogue';
-import { addHerbicideLimits, addWeatherLimit } from '../composers/herbicide-limits';
-import { addEarlierHerbicideRisk, addHerbicideRisk } from '../composers/herbicide-risk';
+import { addHerbicideLimits, addSprayLimits } from '../composers/herbicide-limits';
+import {
+  addEarlierHerbicideRisk,
+  addHerbicideRisk,
+  addSuggestedHerbicideRisk,
+} from '../composers/herbicide-risk';
 import { composeHerbicideVerdict } from '../composers/herbicide-verdict';
 import { addPlantDetail } from '../composers/plant-detail';
 import { composePlantHazard } from '../composers/plant-facts';
@@ -118,7 +122,7 @@ async function selectAdvice(conversation: Conversation, retrieve: Retriever): Pr
   if (ruleAnswer)
     return addHerbicideLimits(await avoidRepetition(ruleAnswer, [], conversation, retrieve), conversation);
   const ranking = await rankDocuments(conversation, retrieve);
-  if (isOffTopic(ranking, conversation)) return composeOffTopic(conversation);
+  if (isOffTopic(ranking, conversation)) return addPlantDanger(composeOffTopic(conversation), conversation);
   const bestAnswer = composeFirst(listRankedComposers(ranking, conversation), conversation);
   const answer = bestAnswer
     ? await avoidRepetition(
@@ -133,7 +137,8 @@ async function selectAdvice(conversation: Conversation, retrieve: Retriever): Pr
     addPreventerLimit,
     addHerbicideRisk,
     addHerbicideLimits,
-    addWeatherLimit,
+    addSprayLimits,
+    addSuggestedHerbicideRisk,
     addEarlierHerbicideRisk,
     addPlantDanger,
   ].reduce((result, extend) => extend(result, conversation), answer);

@@ -89,7 +89,7 @@ function getGrassRole(words: readonly string[], mention: Span, nextGrass?: Span)
   )
     return 'target';
   const precedingWords = getPrecedingWords(words, mention, 2);
-  if (hasCue(precedingWords.slice(-1), 'denial')) return 'denied';
+  if (endsWithCue(getPrecedingWords(words, mention, 3), 'denial')) return 'denied';
   return hasCue(precedingWords, 'foreignOwner') && !hasCue(precedingWords.slice(-1), 'ownership')
     ? 'foreign'
     : 'lawn';

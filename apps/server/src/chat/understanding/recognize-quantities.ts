@@ -22,8 +22,13 @@ export interface Quantities {
   testMinutes?: number;
   depthMm?: number;
   units?: Units;
+  /** The fields for which the text has several values, or a value that was only partly parsed. */
+  ambiguousFields?: AmbiguousField[];
 }
 
+export type AmbiguousField = 'areaSquareMetres' | 'nitrogenPercent' | 'testMinutes';
+
+const UREA_NITROGEN_PERCENT = 46;
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' ');
 const FRACTION_UNIT = String.raw`(?: of)?(?: an?)?[ -](?=inch|acre|pound|lb|hour|kilo|hectare)`;
 const SPELLED_NUMBERS: [RegExp, string][] = [
@@ -66,6 +71,13 @@ const NITROGEN_MASS_PATTERN = new RegExp(
 const MASS_PATTERN = new RegExp(MASS, 'g');
 const DURATION_PATTERN = new RegExp(String.raw`(${NUMBER})[ -]?(min(?:ute)?s?|hours?|hrs?)\b`, 'g');
 const DEPTH_PATTERN = new RegExp(String.raw`${NUMBER}[ -]?(?:(?:inch(?:es)?|in|mm|cm)\b|")`, 'g');
+/** Text next to a match that changes its value: "a tenth of 1 acre", "15'6 by 20", "300 x 400 cm". */
+const UNPARSED_PREFIX_PATTERN =
+  /(?:\b\d+(?:['’]| and)?|(?:half|third|quarter|(?:four|fif|six|eigh|ten|teen)th|(?:twen|thir|for|fif|six|seven|eigh|nine)ty-?|hundred|percent|%)s?(?: of)?(?: my| our| the| a)?) ?$/;
+const UNPARSED_SUFFIX_PATTERN = /^ ?(?:[cm]m\b|inch|"|and a (?:half|quarter))/;
+/** A shape, share or deduction that makes the stated area differ from the area to cover. */
+const AREA_MODIFIER_PATTERN =
+  /\b(?:triang\w+|oval|l[ -]shaped?|minus|excluding|(?:house|patio|drive\w*|pool) (?:takes|is)|(?:half|thirds?|quarters?) (?:is|of (?:it|that)))\b/;
 const IMPERIAL_PATTERN =
   /\d ?(?:"|°? ?f\b)|(?<![a-z])(?:inch(?:es)?|(?:sq)?ft|square f(?:ee|oo)t|lbs?|pounds|oz|gallons?)\b/;
 const METRIC_PATTERN =
@@ -106,11 +118,18 @@ function detectUnits(text: string): Units | undefined {
   return isImperial ? 'imperial' : 'metric';
 }
 
+function isPartialMatch({ input, index, 0: match }: RegExpExecArray): boolean {
+  return (
+    UNPARSED_PREFIX_PATTERN.test(input.slice(0, index)) ||
+    UNPARSED_SUFFIX_PATTERN.test(input.slice(index + match.length))
+  );
+}
+
 /** Extracts the inputs of the calculators. `defaultUnits` applies to dimensions that have no unit. */
 export function recognizeQuantities(input: string, defaultUnits?: Units): Quantities {
   let text = normalizeNumbers(input);
   const units = detectUnits(text);
-  const values: Omit<Quantities, 'units'> = {};
+  const values: Omit<Quantities, 'units' | 'ambiguousFields'> = {};
   /** Blanks each match, so that a later pattern cannot read the same digits. */
   function consumeMatches(pattern: RegExp): RegExpExecArray[] {
     const matches = [...text.matchAll(pattern)];
@@ -118,8 +137,15 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
     return matches;
   }
 
+  const ambiguousFields: AmbiguousField[] = [];
+  function setValue(field: AmbiguousField, value: number, isPartial = false): void {
+    if (isPartial || (values[field] && values[field] !== value)) ambiguousFields.push(field);
+    values[field] ||= value;
+  }
+
   for (const [grade] of consumeMatches(GRADE_PATTERN))
-    values.nitrogenPercent = getValue(parseNitrogenPercent(grade));
+    setValue('nitrogenPercent', getValue(parseNitrogenPercent(grade)));
+  if (values.nitrogenPercent && /\burea\b/.test(text)) setValue('nitrogenPercent', UREA_NITROGEN_PERCENT);
   for (const [, prefix, amount, massUnit, substance, areaCount, countedUnit, singleUnit] of consumeMatches(
     RATE_PATTERN,
   )) {
@@ -138,23 +164,23 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
     const isCoverage =
       (coverageVerb && !text.slice(0, match.index).endsWith('to ')) ||
       /^ (?:each|(?:a|per) (?:roll|bag|box|pallet))\b/.test(text.slice(match.index + match[0].length));
-    if (areaUnits || detectUnits(area!))
-      values[isCoverage ? 'coverageSquareMetres' : 'areaSquareMetres'] = getValue(
-        parseArea(area!.replace(/-(?=[a-z])/, ' '), areaUnits ?? 'metric'),
-      );
+    if (!areaUnits && !detectUnits(area!)) continue;
+    const value = getValue(parseArea(area!.replace(/-(?=[a-z])/, ' '), areaUnits ?? 'metric'));
+    if (isCoverage) values.coverageSquareMetres = value;
+    else setValue('areaSquareMetres', value, isPartialMatch(match) || AREA_MODIFIER_PATTERN.test(text));
   }
   const diameter = /\b(?:round|circle|circular)\b/.test(text) && DIAMETER_PATTERN.exec(text)?.[1];
   if (diameter)
     values.areaSquareMetres ??= (getValue(parseArea(`${diameter} x ${diameter}`, 'metric')) * Math.PI) / 4;
   const bareArea = BARE_AREA_PATTERN.exec(text)?.[1];
-  if (bareArea && units) values.areaSquareMetres ??= getValue(parseArea(bareArea, units));
+  if (bareArea && units) setValue('areaSquareMetres', getValue(parseArea(bareArea, units)));
   // A mass of nitrogen with no rate of its own is the dose for the stated area, and never the size of a pack.
   for (const [, amount, unit] of consumeMatches(NITROGEN_MASS_PATTERN))
     values.nitrogenGramsPerM2 ??= convertToGrams(amount!, unit!) / (values.areaSquareMetres ?? NaN);
   for (const [, amount, unit] of consumeMatches(MASS_PATTERN))
     values.packGrams = convertToGrams(amount!, unit!);
 
-  const [duration] = consumeMatches(DURATION_PATTERN);
+  const [duration, nextDuration] = consumeMatches(DURATION_PATTERN);
   const depths = consumeMatches(DEPTH_PATTERN);
   const parseMatch = ([depth]: RegExpExecArray): number =>
     getValue(parseDepth(depth.replace(/-(?=[a-z])/, ' '), 'metric'));
@@ -164,12 +190,14 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
         ? duration.index - index - depth.length
         : index - duration.index - duration[0].length;
     const collectedDepth = depths.sort((first, second) => getDistance(first) - getDistance(second)).shift();
-    values.testMinutes = getValue(parseQuantity(duration[1]!)) * (duration[2]!.startsWith('h') ? 60 : 1);
+    const minutes = getValue(parseQuantity(duration[1]!)) * (duration[2]!.startsWith('h') ? 60 : 1);
+    setValue('testMinutes', minutes, isPartialMatch(duration) || Boolean(nextDuration));
     values.collectedMm = collectedDepth && parseMatch(collectedDepth);
   }
   values.depthMm = depths[0] && parseMatch(depths[0]);
   return {
     ...Object.fromEntries(Object.entries(values).filter(([, value]) => value > 0)),
     ...(units && { units }),
+    ...(ambiguousFields.length > 0 && { ambiguousFields }),
   };
 }

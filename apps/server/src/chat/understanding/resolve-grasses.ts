@@ -8,7 +8,7 @@ export interface LawnGrasses {
   grasses: GrassGuide[];
   /** Other grasses that the user has, names or may mean. A herbicide verdict warns about them too. */
   alternativeGrasses: GrassGuide[];
-  /** The grasses of the saved lawn and the scan, whatever the messages say. */
+  /** The grasses of the saved lawn, the scan and every message, any of which the user may go on to treat. */
   knownGrasses: GrassGuide[];
   /** True when `grasses` rests on a scan below High confidence, or on someone else's lawn. */
   isGrassUncertain: boolean;
@@ -23,6 +23,14 @@ function listLawnMentions({ plants }: Question): PlantMention[] {
       mentions.findIndex(({ isOwned }) => isOwned),
     ),
   );
+}
+
+/** Lists the plants whose latest mention is as a lawn, whoever owns it. */
+function listMentionedLawns(questions: readonly Question[]): Guide[] {
+  const roleByGuide = new Map(
+    questions.flatMap(({ plants }) => plants.map(({ guide, role }) => [guide, role])),
+  );
+  return [...roleByGuide].flatMap(([guide, role]) => (role === 'lawn' || role === 'foreign' ? guide : []));
 }
 
 function filterGrasses(guides: readonly Guide[]): GrassGuide[] {
@@ -70,7 +78,7 @@ export function resolveGrasses(
     lawnMentions.length === 0 &&
     scan.confidence !== 'high' &&
     scannedGrasses.some((grass) => !savedGrasses.includes(grass));
-  const knownGrasses = [...savedGrasses, ...scannedGrasses];
+  const knownGrasses = filterGrasses([...savedGrasses, ...scannedGrasses, ...listMentionedLawns(questions)]);
   return {
     scientificNames,
     grasses,
