@@ -4,6 +4,7 @@ import {
   buildCareGuide,
   collectHazards,
   getCommonName,
+  getLowestConfidence,
   getTaxon,
   interpretCandidates,
   type BuiltCareGuide,
@@ -32,8 +33,14 @@ export function listScanCandidates({
 /** Returns the name and band that the photos and the answers give together. */
 export function interpretScan(scan: Scan, lawnContext: LawnContext): Interpretation {
   const interpretation = interpretCandidates(listScanCandidates(scan), lawnContext);
-  const hasEvidence = !scan.unclearPhoto || Object.values(scan.traitAnswers).some(Boolean);
-  return hasEvidence ? interpretation : { ...interpretation, confidence: 'low' };
+  if (Object.values(scan.traitAnswers).some(Boolean)) return interpretation;
+  // The server may have given a lower band than the candidates imply, and the key is offered only below High.
+  const maxConfidence = scan.unclearPhoto ? 'low' : 'medium';
+  const { confidence } = scan.replacedIdentification ?? scan;
+  return {
+    ...interpretation,
+    confidence: getLowestConfidence(interpretation.confidence, confidence, maxConfidence),
+  };
 }
 
 /** True for an unclear photo or a Low result, until the user names the plant. */

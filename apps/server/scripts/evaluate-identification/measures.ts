@@ -3,7 +3,12 @@ import { isDanger, confidenceSchema, type Category, type Hazard } from '@lawn/co
 import { ARTIFICIAL_TURF, NO_PLANT, OTHER_PLANT } from '../../src/identification/classifier';
 import type { Photo } from '../train/manifest';
 import type { Trial } from './cross-validate';
-import { simulateMissingGenus, simulateThreePhotos, simulateTurfQuestions } from './simulations';
+import {
+  simulateCountry,
+  simulateMissingGenus,
+  simulateThreePhotos,
+  simulateTurfQuestions,
+} from './simulations';
 
 export interface Measure {
   name: string;
@@ -73,6 +78,7 @@ function measureNames(trials: readonly Trial[]): Measure[] {
   const named = trials.filter(({ photo }) => photo.isNamed && photo.kind !== 'other_plant');
   const withSpecies = named.filter(({ photo }) => photo.labels.length === 1);
   const turf = named.filter(({ photo }) => photo.kind === 'turf_grass');
+  const located = named.map(simulateCountry);
   const fused = simulateThreePhotos(withSpecies);
   return [
     createMeasure('Species top-1', withSpecies, (trial) => isSpeciesInTop(trial, 1)),
@@ -85,6 +91,9 @@ function measureNames(trials: readonly Trial[]): Measure[] {
         createMeasure(`Share that is ${band}`, named, isInBand),
       ];
     }),
+    createMeasure('With a country: genus top-1', located, isTopGenusCorrect),
+    createMeasure('With a country: name right when high', located.filter(isHigh), isNameCorrect),
+    createMeasure('With a country: share that is high', located, isHigh),
     createMeasure('Three photos: species top-1', fused, (trial) => isSpeciesInTop(trial, 1)),
     createMeasure('Three photos: name right when high', fused.filter(isHigh), isNameCorrect),
     createMeasure('Three photos: share that is high', fused, isHigh),

@@ -1,6 +1,7 @@
 import {
   applyTraitAnswers,
   getGenus,
+  getPrevalence,
   getTaxon,
   getTraitProbabilities,
   interpretCandidates,
@@ -38,6 +39,19 @@ export function simulateMissingGenus(trial: Trial): Trial {
     }),
   );
   return { ...trial, response: buildResponse({ ...trial.view, distribution }) };
+}
+
+/** Answers for a country that is drawn in proportion to the plant's prevalence there. */
+export function simulateCountry(trial: Trial): Trial {
+  const taxon = getTaxon(trial.photo.labels[0])!;
+  const countries = ['US', 'GB', 'AU'].flatMap((country) =>
+    Array<string>(getPrevalence(taxon, country)).fill(country),
+  );
+  const fraction = hashToUnitInterval(trial.response.candidates[0]!.probability, 0);
+  return {
+    ...trial,
+    response: buildResponse(trial.view, { country: countries[Math.floor(fraction * countries.length)] }),
+  };
 }
 
 function sampleAnswer(

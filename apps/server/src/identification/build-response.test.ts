@@ -87,3 +87,12 @@ test('only turf is reported as patchy', () => {
   expect(buildValidResponse(UNCERTAIN_TURF).lawnCondition).toBeNull();
   expect(buildValidResponse(DANDELION, { patchyProbability: 0.9 }).lawnCondition).toBeNull();
 });
+
+test.each([
+  ['does not raise the band', { 'lolium-perenne': 0.55, 'zoysia-japonica': 0.4 }],
+  ['gives Low to a name that the photo contradicts', { 'lolium-perenne': 0.15, 'zoysia-japonica': 0.84 }],
+])('a location %s', (_, probabilities) => {
+  const response = buildValidResponse(probabilities, { lawnContext: { country: 'GB' } });
+  expect(response.candidates[0].probability).toBeGreaterThan(0.8);
+  expect(response).toMatchObject({ taxonId: 'lolium-perenne', confidence: 'low' });
+});

@@ -2,6 +2,7 @@ import {
   applyRegionalPrior,
   buildCareGuide,
   getCommonName,
+  getLowestConfidence,
   getTaxon,
   interpretCandidates,
   resolveLocation,
@@ -9,7 +10,7 @@ import {
   sumGrassLikeProbability,
   type Interpretation,
 } from '@lawn/agronomy';
-import type { Candidate, IdentifyResponse, LawnContext } from '@lawn/contract';
+import type { Candidate, Confidence, IdentifyResponse, LawnContext } from '@lawn/contract';
 import { ARTIFICIAL_TURF, isPlantAbsent, type Distribution } from './classifier';
 import type { Evidence } from './fuse-views';
 
@@ -50,6 +51,14 @@ function interpretNonPlant(distribution: Distribution): Interpretation | undefin
   return { taxonId: null, commonName, scientificName: null, category: 'other', confidence: 'low' };
 }
 
+/** The regional prior is not calibrated, so it may choose the name and lower the band, but never raise the band. */
+function limitConfidence({ taxonId, confidence }: Interpretation, distribution: Distribution): Confidence {
+  const withoutLocation = interpretCandidates(selectCandidates(distribution));
+  return getTaxon(withoutLocation.taxonId)?.guide === getTaxon(taxonId)?.guide
+    ? getLowestConfidence(confidence, withoutLocation.confidence)
+    : 'low';
+}
+
 export function buildResponse(
   { distribution, patchyProbability, defect }: Evidence,
   lawnContext?: LawnContext,
@@ -58,7 +67,7 @@ export function buildResponse(
   const nonPlant = interpretNonPlant(distribution);
   const interpretation = nonPlant ?? interpretCandidates(candidates, lawnContext);
   // The probabilities are calibrated on clear photos only.
-  const confidence = defect ? 'low' : interpretation.confidence;
+  const confidence = defect ? 'low' : limitConfidence(interpretation, distribution);
   const { features, care, hazards, recommendedActiveIngredients } = buildCareGuide({
     ...interpretation,
     confidence,

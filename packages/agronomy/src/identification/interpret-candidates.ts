@@ -34,6 +34,10 @@ function getConfidence(probability: number, category: Category): Confidence {
   return probability >= MEDIUM_CONFIDENCE_PROBABILITIES[category] ? 'medium' : 'low';
 }
 
+export function getLowestConfidence(...confidences: Confidence[]): Confidence {
+  return (['low', 'medium'] as const).find((confidence) => confidences.includes(confidence)) ?? 'high';
+}
+
 /** An unnamed plant is never High, because it may be a catalog plant in an unfamiliar view. */
 function interpretOtherPlant(probability: number): Interpretation {
   const confidence = getConfidence(probability, 'other') === 'high' ? 'medium' : 'low';

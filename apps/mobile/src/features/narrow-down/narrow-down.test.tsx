@@ -41,12 +41,12 @@ test("true answers overturn the photo's name offline, at no cost", async () => {
   expect(await getQuota(services.database, Date.now())).toMatchObject({ remainingScans: 2 });
 });
 
-test('"Not sure" throughout leaves an unclear photo at Low', async () => {
+test.each([true, false])('"Not sure" throughout stays Low with unclearPhoto %s', async (unclearPhoto) => {
   const services = await createTestServices();
   const { id } = await seedScan(services, {
     probabilities: { 'Poa pratensis': 0.7, 'Lolium perenne': 0.25 },
     confidence: 'low',
-    unclearPhoto: true,
+    unclearPhoto,
   });
   await renderApp(services, `/scan/${id}/narrow-down`);
 
