@@ -9,6 +9,9 @@ it.each([
   'how much 25-0-5 for 900 sq ft of grass on a 7000 sq ft plot',
   'how much 34-0-0 rather than 12-4-8 for 2000 sq ft',
   'how much sod for 250 x 600 cm',
+  '6 cans held 3 inches total after 15 minutes, how long do I water',
+  'how much 25-0-5 for 3 lawns of 900 sq ft',
+  'how much 25-0-5 for 40 paces',
   'how much sod for a triangular corner 12 by 9 ft',
   'the sprinkler gave 8 mm in 1 hour 15 minutes, how long do I run it',
 ])('asks for the ambiguous figure of "%s"', async (question) => {

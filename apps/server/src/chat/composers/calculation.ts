@@ -1,9 +1,19 @@
-import { parseArea } from '@lawn/agronomy';
-import type { AmbiguousField, Quantities } from '../understanding/recognize-quantities';
+import {
+  formatArea,
+  formatList,
+  formatMass,
+  formatMinutes,
+  MILLIMETRES_PER_INCH,
+  parseArea,
+  roundTo,
+  selectUnitText,
+} from '@lawn/agronomy';
+import type { Units } from '@lawn/contract';
+import type { Quantities, QuantityField } from '../understanding/recognize-quantities';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadQuestions, listThreadWords } from '../understanding/resolve-thread';
 import { hasCue } from '../understanding/words';
-import { composeFirst, hasChemicalTerm, type Answer, type Composer } from './answer';
+import { hasChemicalTerm, type Answer, type Composer } from './answer';
 import { AREA_QUESTION, CALCULATORS, mentionsCue } from './calculators';
 import { addHerbicideRisk } from './herbicide-risk';
 import { getPassage } from './passage';
@@ -17,26 +27,67 @@ const WEED_AND_FEED_ANSWER: Answer = {
   mentionsChemical: true,
 };
 
-const CLARIFYING_QUESTIONS: Record<AmbiguousField, string> = {
-  areaSquareMetres: 'What is the total area to cover, as one number with its unit?',
-  nitrogenPercent: 'What are the three numbers on the bag that you will spread?',
-  testMinutes: 'How many minutes in total did the sprinkler run, and how much water did it collect?',
+const AREA_CUES = ['fertilizer', 'seed', 'sod', 'bulkMaterial'] as const;
+
+/** For each field, its name in a question back and its value as read. */
+const FIELD_TEXTS: Record<QuantityField, [string, (value: number, units?: Units) => string]> = {
+  areaSquareMetres: ['the total area', (value, units) => `an area of ${formatArea(value, units)}`],
+  coverageSquareMetres: ['the area one pack covers', (value, units) => `${formatArea(value, units)} a pack`],
+  nitrogenPercent: ['the N-P-K on the bag', (value) => `${value}% nitrogen`],
+  nitrogenGramsPerM2: ['the nitrogen rate', (value) => `{${roundTo(value, 2)} g/m2} of nitrogen`],
+  productGramsPerM2: ['the rate on the label', (value) => `{${roundTo(value, 2)} g/m2} of product`],
+  packGrams: ['the weight of one bag', (value, units) => `a bag of ${formatMass(value, units)}`],
+  collectedMm: ['the average depth in one can', (value, units) => `${formatDepth(value, units)} per can`],
+  testMinutes: ['the sprinkler’s run time', (value) => `a test run of ${formatMinutes(value)}`],
+  depthMm: ['the depth you want', (value, units) => `a depth of ${formatDepth(value, units)} to apply`],
 };
+
+function formatDepth(mm: number, units?: Units): string {
+  return selectUnitText(
+    { metric: `${roundTo(mm, 1)} mm`, imperial: `${roundTo(mm / MILLIMETRES_PER_INCH, 2)} in` },
+    units,
+  );
+}
 
 function countFigures(quantities: Quantities): number {
   return Object.values(quantities).filter((value) => typeof value === 'number').length;
 }
 
-/** Asks for a field whose latest value in `statements` is ambiguous. */
-function composeClarification(statements: readonly Quantities[]): Answer | undefined {
-  const [field] = statements.flatMap(({ ambiguousFields = [] }, index) =>
-    ambiguousFields.filter((name) => statements.findLastIndex((stated) => stated[name]) === index),
+function composeClarification(fields: readonly QuantityField[]): Answer {
+  const names = formatList([...new Set(fields)].map((field) => FIELD_TEXTS[field][0]));
+  return { paragraphs: [`I’m not sure which figure to use. Can you give me just ${names}, with units?`] };
+}
+
+/** Gives a figure, with its inputs as read, only if `statements` hold no number that it leaves unexplained. */
+function calculateAmount(statements: readonly Quantities[], conversation: Conversation): Answer | undefined {
+  const { areaSquareMetres, units } = conversation.lawnContext;
+  const quantities: Quantities = Object.assign({ areaSquareMetres }, ...statements);
+  const unclearFields = statements.flatMap(({ ambiguousFields = [] }, index) =>
+    ambiguousFields.filter((field) => statements.findLastIndex((stated) => stated[field]) <= index),
   );
-  return field && { paragraphs: [`I’m not sure which figure to use. ${CLARIFYING_QUESTIONS[field]}`] };
+  const latest = statements.at(-1)!;
+  for (const { calculate, inputs } of CALCULATORS) {
+    const answer = calculate(quantities, conversation);
+    if (!answer) continue;
+    const fields = inputs.filter((field) => quantities[field]);
+    // Only a run time has no area among its inputs, and it is the same for any area.
+    const usedFields: string[] = [...inputs, 'areaSquareMetres'];
+    if (Object.keys(latest).some((key) => key in FIELD_TEXTS && !usedFields.includes(key)))
+      return composeClarification([inputs[0]!, ...fields]);
+    if (latest.hasUnreadNumber) unclearFields.unshift(inputs[0]!);
+    if (unclearFields.length > 0) return composeClarification(unclearFields);
+    const readings = formatList(fields.map((field) => FIELD_TEXTS[field][1](quantities[field]!, units)));
+    return { ...answer, paragraphs: [...answer.paragraphs, `I worked from ${readings}.`] };
+  }
+  if (!latest.hasUnreadNumber || !mentionsCue(conversation, 'amount')) return undefined;
+  if (latest.testMinutes && mentionsCue(conversation, 'water'))
+    return composeClarification(['collectedMm', 'testMinutes']);
+  const needsArea = AREA_CUES.some((cue) => mentionsCue(conversation, cue));
+  return needsArea ? composeClarification(['areaSquareMetres', ...unclearFields]) : undefined;
 }
 
 /** Reads a bare number, as in "sorry, it's 150", as the area if one was given or asked for before. */
-function findAreaCorrection({ question, history, lawnContext }: Conversation): Quantities {
+function readLatestQuantities({ question, history, lawnContext }: Conversation): Quantities {
   const [number, ...otherNumbers] = question.text.match(/\d(?:[\d,.]*\d)?k?\b/g) ?? [];
   const earlierQuantities = history.findLast(({ quantities }) => quantities.areaSquareMetres)?.quantities;
   const units =
@@ -44,19 +95,22 @@ function findAreaCorrection({ question, history, lawnContext }: Conversation): Q
     (question.precedingAnswer.endsWith(AREA_QUESTION) ? lawnContext.units : undefined);
   const isBare =
     otherNumbers.length === 0 &&
-    Object.keys(question.quantities).length === 0 &&
+    countFigures(question.quantities) === 0 &&
+    !question.quantities.units &&
     question.topicWords.length <= 3;
   const area =
     number && units && isBare && !hasCue(question.words, 'duration') ? parseArea(number, units) : undefined;
-  return area?.success ? { areaSquareMetres: area.value } : {};
+  return area?.success ? { areaSquareMetres: area.value } : question.quantities;
 }
 
 /** Computes an amount from the figures in the thread, of which a later one replaces an earlier one. */
 export const composeCalculation: Composer = (conversation) => {
   const { question, lawnContext } = conversation;
-  const correction = findAreaCorrection(conversation);
-  const hasFigures = countFigures({ ...question.quantities, ...correction }) > 0;
-  const statements = [...listThreadQuestions(conversation).map(({ quantities }) => quantities), correction];
+  const latest = readLatestQuantities(conversation);
+  const hasFigures = countFigures(latest) > 0;
+  const statements = listThreadQuestions(conversation).map((message) =>
+    message === question ? latest : message.quantities,
+  );
   const stated: Quantities = Object.assign({}, ...statements);
   const hasRateForSavedArea =
     lawnContext.areaSquareMetres && (stated.productGramsPerM2 ?? stated.coverageSquareMetres);
@@ -68,10 +122,5 @@ export const composeCalculation: Composer = (conversation) => {
   if (hasFigures && mentionsCue(conversation, 'weedAndFeed') && !mentionsChildOrAnimal(question))
     return addHerbicideRisk(WEED_AND_FEED_ANSWER, conversation);
   if (hasChemicalTerm(listThreadWords(conversation).join(' '))) return undefined;
-  const quantities = { areaSquareMetres: lawnContext.areaSquareMetres, ...stated };
-  const answer = composeFirst(
-    CALCULATORS.map((calculate) => () => calculate(quantities, conversation)),
-    conversation,
-  );
-  return answer && (composeClarification(statements) ?? answer);
+  return calculateAmount(statements, conversation);
 };

@@ -11,7 +11,7 @@ import {
   roundTo,
   selectUnitText,
 } from '@lawn/agronomy';
-import type { Quantities } from '../understanding/recognize-quantities';
+import type { Quantities, QuantityField } from '../understanding/recognize-quantities';
 import type { Conversation } from '../understanding/resolve-conversation';
 import { listThreadWords } from '../understanding/resolve-thread';
 import { hasCue, type Cue } from '../understanding/words';
@@ -23,6 +23,7 @@ type Calculator = (quantities: Quantities, conversation: Conversation) => Answer
 
 const CUBIC_METRES_PER_CUBIC_YARD = (3 * METRES_PER_FOOT) ** 3;
 export const AREA_QUESTION = 'How big is your lawn?';
+const PRODUCT_INPUTS: QuantityField[] = ['areaSquareMetres', 'nitrogenPercent', 'packGrams'];
 const TURF_WASTE_FACTOR = 1.05;
 /** One feed of 1 lb per 1,000 sq ft, with a margin for slow-release products. */
 const MAX_NITROGEN_GRAMS_PER_M2 = 6.2;
@@ -243,11 +244,11 @@ const calculateFromArea: Calculator = (quantities, conversation) => {
 };
 
 /** In order of precedence: figures from the user's own bag come before the catalog's rates. */
-export const CALCULATORS = [
-  calculateFromCoverage,
-  calculateFromRate,
-  calculateFeed,
-  calculateRunTime,
-  calculateVolume,
-  calculateFromArea,
+export const CALCULATORS: { calculate: Calculator; inputs: QuantityField[] }[] = [
+  { calculate: calculateFromCoverage, inputs: [...PRODUCT_INPUTS, 'coverageSquareMetres'] },
+  { calculate: calculateFromRate, inputs: [...PRODUCT_INPUTS, 'productGramsPerM2'] },
+  { calculate: calculateFeed, inputs: [...PRODUCT_INPUTS, 'nitrogenGramsPerM2'] },
+  { calculate: calculateRunTime, inputs: ['collectedMm', 'testMinutes', 'depthMm'] },
+  { calculate: calculateVolume, inputs: ['areaSquareMetres', 'depthMm'] },
+  { calculate: calculateFromArea, inputs: [...PRODUCT_INPUTS, 'nitrogenGramsPerM2'] },
 ];

@@ -15,7 +15,6 @@ import { isDiagnosing } from './diagnosis';
 import { composeGrassOverview } from './grass-care';
 import { createGrassPrompt, GRASS_QUESTION } from './grass-prompt';
 import { composePassage, getPassage } from './passage';
-import { addPlantDanger } from './safety';
 import { getAskedMonth, getCurrentMonth } from './timing';
 import { composeWeedControl } from './weed-control';
 
@@ -151,7 +150,7 @@ export const composePlantIntroduction: Composer = (conversation) => {
     : undefined;
   return (
     answer && {
-      ...addPlantDanger(answer, conversation),
+      ...answer,
       prompt: answer.prompt ?? { text: 'What would you like to know about it?' },
     }
   );

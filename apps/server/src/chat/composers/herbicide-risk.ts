@@ -1,17 +1,16 @@
 import { capitalizeText, formatGrassNames, formatList, type GrassGuide } from '@lawn/agronomy';
 import { recognizeHerbicides, type HerbicideMention } from '../understanding/recognize-herbicides';
 import type { Conversation } from '../understanding/resolve-conversation';
+import { isNewCareQuestion } from '../understanding/salience';
 import { hasCue, splitWords } from '../understanding/words';
-import { isRepetition, joinSentences, type Answer } from './answer';
+import { joinSentences, takeSentences, type Answer } from './answer';
 import {
   describeRisk,
   getVerdict,
   isNonSelective,
-  isTolerated,
   listActives,
   OTHER_GRASS_WARNING,
 } from './herbicide-tolerance';
-import { mentionsChildOrAnimal } from './safety';
 
 export const UNKNOWN_PRODUCT_TEXT =
   'I have no data under that name, so don’t use it unless its label lists home lawns and your grass. One brand often covers several products, and some of them kill grass.';
@@ -25,88 +24,76 @@ export function addHerbicideRisk(answer: Answer, conversation: Conversation): An
   const { herbicides, question } = conversation;
   if (answer.hasVerdict || answer.mentionsChemical === false || herbicides.length === 0) return answer;
   if (listActives(conversation).length === 0)
-    return isRepetition(UNKNOWN_PRODUCT_TEXT, conversation) || hasCue(question.words, 'applied')
-      ? answer
-      : addWarning(answer, UNKNOWN_PRODUCT_TEXT);
+    return hasCue(question.words, 'applied') ? answer : addWarning(answer, UNKNOWN_PRODUCT_TEXT);
   const verdict = getVerdict(conversation);
-  if (!isNonSelective(conversation) || verdict.causes.join() !== 'tolerance')
-    return {
-      ...addWarning(answer, describeRisk(verdict, conversation)),
-      hasVerdict: verdict.verdict === 'avoid',
-    };
-  const reminder = `${capitalizeText(verdict.activeIngredient)} kills grass too, so keep it off any that you want to keep.`;
-  if (isRepetition(reminder, conversation)) return answer;
-  const isIncidental =
-    mentionsChildOrAnimal(question) ||
-    (['applied', 'renovation', 'seed'] as const).some((cue) => hasCue(question.words, cue));
-  return isIncidental
-    ? { ...answer, paragraphs: [...answer.paragraphs, reminder] }
-    : addWarning(answer, reminder);
+  // `addLawnRisk` warns that a non-selective herbicide kills grass.
+  if (isNonSelective(conversation) && verdict.causes.join() === 'tolerance') return answer;
+  const warning = describeRisk(verdict, conversation);
+  return { ...addWarning(answer, warning), hasVerdict: verdict.verdict === 'avoid' };
 }
 
-/** Lists the herbicides that the user has named, and those that replies have recommended in bold. */
-function listEarlierHerbicides({ questions, previousAnswers }: Conversation): HerbicideMention[] {
+/** Lists the herbicides that the user has named, and those that replies have recommended in bold or just named. */
+function listPendingHerbicides(conversation: Conversation): HerbicideMention[] {
+  const { questions, previousAnswers, latest, herbicides } = conversation;
+  if (isNewCareQuestion(conversation)) return herbicides;
   const boldTexts = previousAnswers.flatMap((text) => text.match(/\*\*.+?\*\*/g) ?? []);
+  // The first paragraph holds any warning, which would otherwise renew itself in every reply.
+  const texts = [...boldTexts, ...latest.precedingAnswer.split('\n\n').slice(1)];
   return [
-    ...questions.flatMap(({ herbicides }) => herbicides),
-    ...boldTexts.flatMap((text) => recognizeHerbicides(splitWords(text))),
+    ...questions.flatMap((question) => question.herbicides),
+    ...texts.flatMap((text) => recognizeHerbicides(splitWords(text))),
   ];
 }
 
+/** Refuses each of `herbicides` that `grass` may not tolerate, unless the sentence `opening` already does. */
 function describeSelectiveRisk(
   herbicides: readonly HerbicideMention[],
   grass: GrassGuide,
+  opening: string,
   conversation: Conversation,
 ): string {
+  const lawn = formatGrassNames([grass], conversation.lawnContext.country);
+  const isRefused = (name: string): boolean =>
+    opening.includes(lawn) &&
+    (opening.includes(OTHER_GRASS_WARNING)
+      ? listActives(conversation).some((active) => active.name === name)
+      : /do not use/i.test(opening) && opening.includes(name));
   const verdicts = herbicides
-    .filter(({ actives }) => actives.length > 0 && actives.every(({ kind }) => kind !== 'non_selective'))
+    .filter(({ actives }) => actives.every(({ kind }) => kind !== 'non_selective'))
+    .filter(({ actives }) => !actives.every(({ name }) => isRefused(name)))
     .map((mention) => getVerdict({ ...conversation, herbicides: [mention] }, grass))
-    .filter((verdict) => !isTolerated(verdict));
+    .filter(({ causes }) => causes.includes('tolerance'));
   const [harmfulNames, doubtfulNames] = ['avoid', 'check_label'].map((outcome) => {
     const names = verdicts
       .filter(({ verdict }) => verdict === outcome)
       .map(({ activeIngredient }) => activeIngredient);
     return formatList([...new Set(names)], 'or');
   });
-  const lawn = formatGrassNames([grass], conversation.lawnContext.country);
   return joinSentences(
     harmfulNames && `Do not use ${harmfulNames} on ${lawn}.`,
     doubtfulNames && `Do not use ${doubtfulNames} on ${lawn} unless the label lists that grass.`,
   );
 }
 
-/** Warns when `answer` suggests a herbicide for `grasses` that another of `knownGrasses` cannot take. */
-export function addSuggestedHerbicideRisk(answer: Answer, conversation: Conversation): Answer {
-  const { grasses, knownGrasses, target } = conversation;
-  const text = answer.paragraphs.join(' ');
-  const judgedActives =
-    answer.hasVerdict && text.includes(OTHER_GRASS_WARNING) ? listActives(conversation) : [];
-  const herbicides = [...conversation.herbicides, ...recognizeHerbicides(splitWords(text))].filter(
-    (mention) =>
-      mention.actives.some((active) => !judgedActives.includes(active)) &&
-      getVerdict({ ...conversation, herbicides: [mention] }).verdict !== 'avoid',
-  );
-  const warning = joinSentences(
-    ...knownGrasses
-      .filter((grass) => !grasses.includes(grass) && grass !== target?.guide)
-      .map((grass) => describeSelectiveRisk(herbicides, grass, conversation)),
-  );
-  return warning && answer.mentionsChemical !== false ? addWarning(answer, warning) : answer;
-}
-
-/** Warns when "the same stuff" or "the leftovers" may go on a grass that cannot take an earlier herbicide. */
-export function addEarlierHerbicideRisk(answer: Answer, conversation: Conversation): Answer {
-  const { latest, herbicides, grasses } = conversation;
-  if (herbicides.length > 0) return answer;
-  const namedGrasses = latest.plants.flatMap(({ guide, role }) =>
-    guide.category === 'grass' && (role === 'lawn' || role === 'foreign') ? guide : [],
-  );
-  const isAboutSpraying = hasCue(latest.words, 'spraying') || hasCue(latest.words, 'leftover');
-  if (!isAboutSpraying && (namedGrasses.length === 0 || hasCue(latest.words, 'activity'))) return answer;
-  const warning = joinSentences(
-    ...[...new Set(namedGrasses.length > 0 ? namedGrasses : grasses)].map((grass) =>
-      describeSelectiveRisk(listEarlierHerbicides(conversation), grass, conversation),
-    ),
-  );
+/** Opens `answer` with the harm that any herbicide in it, or earlier in the conversation, does to a known grass. */
+export function addLawnRisk(answer: Answer, conversation: Conversation): Answer {
+  const { grasses, knownGrasses, questions } = conversation;
+  const text = joinSentences(...answer.paragraphs);
+  const opening = takeSentences(text, 1);
+  const pendingHerbicides = listPendingHerbicides(conversation);
+  const herbicides = [...pendingHerbicides, ...recognizeHerbicides(splitWords(text))];
+  const warnings = knownGrasses.map((grass) => {
+    // The composers already qualify their own suggestions for `grasses` with the need to check the label.
+    const isRelevant = (mention: HerbicideMention): boolean =>
+      !grasses.includes(grass) ||
+      (!answer.hasVerdict && questions.some((question) => question.herbicides.includes(mention))) ||
+      getVerdict({ ...conversation, herbicides: [mention] }, grass).verdict === 'avoid';
+    return describeSelectiveRisk(herbicides.filter(isRelevant), grass, opening, conversation);
+  });
+  const reminders = (knownGrasses.length > 0 ? herbicides : pendingHerbicides)
+    .flatMap(({ actives }) => actives)
+    .filter(({ kind, name }) => kind === 'non_selective' && !opening.includes(`not use ${name}`))
+    .map(({ name }) => `${capitalizeText(name)} kills grass too, so keep it off any that you want to keep.`);
+  const warning = joinSentences(...warnings, ...new Set(reminders));
   return warning ? addWarning(answer, warning) : answer;
 }

@@ -14,7 +14,7 @@ import {
   type Composer,
 } from './answer';
 import { comparePlants } from './plant-comparison';
-import { findAlternativeWarning } from './safety';
+import { findScanDanger } from './safety';
 
 export const FEATURE_LIST_HEADING = 'Look for:';
 
@@ -154,11 +154,7 @@ export const composePlantIdentity: Composer = (conversation) => {
     paragraphs: [
       lead,
       formatBullets(guide.features),
-      joinSentences(
-        ...dangers,
-        !findAlternativeWarning(conversation) && guide.handCheck,
-        lookAlike?.difference,
-      ),
+      joinSentences(...dangers, !findScanDanger(conversation) && guide.handCheck, lookAlike?.difference),
     ],
     sources: guide.sources,
   };

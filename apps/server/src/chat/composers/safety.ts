@@ -1,13 +1,14 @@
-import { findSpeciesByScientificName, type Guide } from '@lawn/agronomy';
+import type { Guide } from '@lawn/agronomy';
 import { isDanger } from '@lawn/contract';
 import type { Question } from '../understanding/parse-question';
 import type { Conversation } from '../understanding/resolve-conversation';
-import { isStatement, listThreadQuestions, listThreadWords } from '../understanding/resolve-thread';
-import { getSalience, isAboutUnnamedScan, isScanImplied } from '../understanding/salience';
+import { isAcknowledgement, isStatement, listThreadWords } from '../understanding/resolve-thread';
+import { getSalience, isNewCareQuestion } from '../understanding/salience';
 import { hasCue, startsWithCue, splitSentences } from '../understanding/words';
 import {
   formatName,
   hasChemicalTerm,
+  isRepetition,
   joinSentences,
   listDangers,
   takeSentences,
@@ -21,8 +22,8 @@ const FUNGUS_REFUSAL =
 
 const CONTACT_HAZARD_PATTERN = /\b(?:blister|irritates|rash|sap causes)/;
 
-const ALTERNATIVE_CAUTION =
-  '**Don’t touch it, and keep children and pets away, until that is ruled out.** The rest applies only then.';
+/** The number of replies for which a stated danger of the scan need not be repeated. */
+const DANGER_REPLY_INTERVAL = 2;
 
 export const composeEatingRefusal: Composer = (conversation) => {
   const { target } = conversation;
@@ -87,44 +88,35 @@ function describeAccess(guide: Guide, conversation: Conversation): string | fals
   );
 }
 
-function hasLookAlike({ lookAlikes }: Guide, other: Guide): boolean {
-  return lookAlikes.some(({ scientificName }) =>
-    findSpeciesByScientificName(scientificName).some(({ guide }) => guide === other),
-  );
+export function findScanDanger({ scan }: Conversation): string | undefined {
+  return (scan?.guide && listDangers(scan.guide)[0]) ?? scan?.dangerWarning;
 }
 
-/** True when the thread points at the scan, is about handling a plant, or names one that the scan may be taken for. */
-function mayConcernScan(conversation: Conversation): boolean {
-  const { scan, target } = conversation;
-  if (hasCue(listThreadWords(conversation), 'plantHandling')) return true;
-  if (!target) return isAboutUnnamedScan(conversation) || Boolean(scan?.guide && isScanImplied(conversation));
-  if (getSalience('target', conversation) !== 'focus') return false;
-  return (
-    target.guide === scan?.guide ||
-    // A message that opens with a statement may be renaming the scan.
-    listThreadQuestions(conversation).some(
-      ({ words }) => hasCue(words, 'anaphor') || !startsWithCue(words, 'question'),
-    ) ||
-    Boolean(scan?.guide && (hasLookAlike(scan.guide, target.guide) || hasLookAlike(target.guide, scan.guide)))
+/** Opens `answer` with the scan's danger, whatever was asked, unless it was just stated and the message is unrelated. */
+export function addScanDanger(answer: Answer, conversation: Conversation): Answer {
+  const { scan, latest, previousAnswers } = conversation;
+  const danger = findScanDanger(conversation);
+  if (!danger) return answer;
+  const summary = takeSentences(danger, 1);
+  const isAboutWeed = getSalience('target', conversation) === 'focus';
+  const recentAnswers = previousAnswers.slice(-DANGER_REPLY_INTERVAL);
+  const isRecent = isRepetition(summary, { ...conversation, previousAnswers: recentAnswers });
+  const isUnrelated = isAcknowledgement(latest) || (!isAboutWeed && isNewCareQuestion(conversation));
+  if (answer.paragraphs.join(' ').includes(summary) || (isRecent && isUnrelated)) return answer;
+  const warning = joinSentences(
+    scan?.guide?.hazards.some(isDanger)
+      ? `The scan says ${formatName(scan.guide, conversation)}. ${summary}`
+      : takeSentences(danger, 2),
+    isAboutWeed && !findDangerousPlant(conversation)
+      ? '**Don’t touch it, and keep children and pets away, until that is ruled out.** The rest applies only then.'
+      : '**Don’t touch or mow what you scanned, and keep children and pets away.**',
   );
-}
-
-/** Returns a danger of the scan that the guide of the plant under discussion does not state. */
-export function findAlternativeWarning(conversation: Conversation): string | undefined {
-  const { scan } = conversation;
-  if (!scan || !mayConcernScan(conversation)) return undefined;
-  if (!scan.guide?.hazards.some(isDanger)) return scan.dangerWarning;
-  if (scan.guide === findDangerousPlant(conversation)) return undefined;
-  return joinSentences(`The scan says ${formatName(scan.guide, conversation)}.`, ...listDangers(scan.guide));
+  return { ...answer, paragraphs: [warning, ...answer.paragraphs], isRewritable: false };
 }
 
 /** Puts the danger of the plant under discussion first, because following any advice means going near it. */
 export function addPlantDanger(answer: Answer, conversation: Conversation): Answer {
-  const warning = findAlternativeWarning(conversation);
-  if (warning) {
-    const paragraph = joinSentences(takeSentences(warning, 2), ALTERNATIVE_CAUTION);
-    return { ...answer, paragraphs: [paragraph, ...answer.paragraphs], isRewritable: false };
-  }
+  if (isAcknowledgement(conversation.latest)) return answer;
   if (!conversation.target || getSalience('target', conversation) !== 'focus') return answer;
   const { latest, history } = conversation;
   // A user who asks whether a spray is safe for a child or pet is not asking about the plant.

@@ -15,7 +15,7 @@ describe('a follow-up', () => {
     [['when should I aerate?', 'ok cool'], /^All right/],
     [['when should I aerate?', 'not helpful'], /misread/],
     [['how high should I mow?', 'are you sure?'], /^I stand by it[^]*3–4 in/],
-    [['can I use atrazine?', 'really?'], /^I stand by it[^]*do not use atrazine/],
+    [['can I use atrazine?', 'really?'], /^Do not use atrazine[^]*I stand by it/],
     [['can I use atrazine?', 'what can I use then'], /These active ingredients suit/],
     [['what is red thread', 'how do I treat it?'], /^Apply a nitrogen feed/],
     [['should I use milorganite', 'does it smell?'], /^I have nothing more on that/],

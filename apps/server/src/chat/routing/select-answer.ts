@@ -9,15 +9,11 @@ import {
   composeUnknownGrass,
 } from '../composers/dialogue';
 import { addHerbicideLimits, addSprayLimits } from '../composers/herbicide-limits';
-import {
-  addEarlierHerbicideRisk,
-  addHerbicideRisk,
-  addSuggestedHerbicideRisk,
-} from '../composers/herbicide-risk';
+import { addHerbicideRisk, addLawnRisk } from '../composers/herbicide-risk';
 import { composeHerbicideVerdict } from '../composers/herbicide-verdict';
 import { addPlantDetail } from '../composers/plant-detail';
 import { composePlantHazard } from '../composers/plant-facts';
-import { addPlantDanger, composeEdibility, findDangerousPlant } from '../composers/safety';
+import { addPlantDanger, addScanDanger, composeEdibility, findDangerousPlant } from '../composers/safety';
 import { addPreventerLimit } from '../composers/weed-control';
 import {
   addEmergencyNotice,
@@ -122,7 +118,7 @@ async function selectAdvice(conversation: Conversation, retrieve: Retriever): Pr
   if (ruleAnswer)
     return addHerbicideLimits(await avoidRepetition(ruleAnswer, [], conversation, retrieve), conversation);
   const ranking = await rankDocuments(conversation, retrieve);
-  if (isOffTopic(ranking, conversation)) return addPlantDanger(composeOffTopic(conversation), conversation);
+  if (isOffTopic(ranking, conversation)) return composeOffTopic(conversation);
   const bestAnswer = composeFirst(listRankedComposers(ranking, conversation), conversation);
   const answer = bestAnswer
     ? await avoidRepetition(
@@ -132,16 +128,10 @@ async function selectAdvice(conversation: Conversation, retrieve: Retriever): Pr
         retrieve,
       )
     : composeUnknown(conversation);
-  return [
-    addPlantDetail,
-    addPreventerLimit,
-    addHerbicideRisk,
-    addHerbicideLimits,
-    addSprayLimits,
-    addSuggestedHerbicideRisk,
-    addEarlierHerbicideRisk,
-    addPlantDanger,
-  ].reduce((result, extend) => extend(result, conversation), answer);
+  return [addPlantDetail, addPreventerLimit, addHerbicideRisk, addHerbicideLimits, addSprayLimits].reduce(
+    (result, extend) => extend(result, conversation),
+    answer,
+  );
 }
 
 export async function selectAnswer(
@@ -154,9 +144,12 @@ export async function selectAnswer(
   const firstAid = composeFirstAid(emergency, conversation);
   if (firstAid) return firstAid;
   const hasFigurativeFoodWords = await isFigurativeEating(conversation.question);
-  const advice = await selectAdvice(
-    await applyTopicChange({ ...conversation, hasFigurativeFoodWords }, retrieve),
-    retrieve,
+  const thread = await applyTopicChange({ ...conversation, hasFigurativeFoodWords }, retrieve);
+  const advice = addPlantDanger(addLawnRisk(await selectAdvice(thread, retrieve), thread), thread);
+  // A change of topic can drop the scan from `thread`.
+  return addEmergencyNotice(
+    addScanDanger(advice, { ...thread, scan: conversation.scan }),
+    emergency,
+    conversation,
   );
-  return addEmergencyNotice(advice, emergency, conversation);
 }

@@ -136,16 +136,12 @@ function restartThread(conversation: Conversation, startIndex: number): Conversa
 /** Drops an earlier or scanned weed for a lawn-care question that neither names it nor has a pronoun. */
 function omitTarget(conversation: Conversation): Conversation {
   const { scan } = conversation;
-  // A dangerous scan must still warn a user who is about to handle a plant.
-  const isScanKept =
-    scan?.category === 'grass' ||
-    (scan?.dangerWarning && hasCue(conversation.question.words, 'plantHandling'));
   const refersToTarget = listThreadQuestions(conversation).some(
     (question) => namesTarget(question) || hasCue(omitCue(question.words, 'dummyPronoun'), 'anaphor'),
   );
   return refersToTarget
     ? conversation
-    : { ...conversation, target: undefined, scan: isScanKept ? scan : undefined };
+    : { ...conversation, target: undefined, scan: scan?.category === 'grass' ? scan : undefined };
 }
 
 /**

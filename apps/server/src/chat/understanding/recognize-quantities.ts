@@ -23,12 +23,15 @@ export interface Quantities {
   depthMm?: number;
   units?: Units;
   /** The fields for which the text has several values, or a value that was only partly parsed. */
-  ambiguousFields?: AmbiguousField[];
+  ambiguousFields?: QuantityField[];
+  /** The text has a number that no field holds, which makes every field but the grade ambiguous. */
+  hasUnreadNumber?: boolean;
 }
 
-export type AmbiguousField = 'areaSquareMetres' | 'nitrogenPercent' | 'testMinutes';
+export type QuantityField = Exclude<keyof Quantities, 'units' | 'ambiguousFields' | 'hasUnreadNumber'>;
 
 const UREA_NITROGEN_PERCENT = 46;
+const MAX_SPRINKLER_MM_PER_MINUTE = 2;
 const NUMBER_WORDS = 'one two three four five six seven eight nine ten'.split(' ');
 const FRACTION_UNIT = String.raw`(?: of)?(?: an?)?[ -](?=inch|acre|pound|lb|hour|kilo|hectare)`;
 const SPELLED_NUMBERS: [RegExp, string][] = [
@@ -62,8 +65,9 @@ const AREA_PATTERN = new RegExp(
 /** The unit is often given only once: "covers 5,000 sq ft and my yard is 12,000". */
 const BARE_AREA_PATTERN = new RegExp(
   String.raw`(?:(?:lawn|yard|mine)(?: is|['’]?s)|i have|i['’]?ve got) (?:(?:about|only|just|around) )?(${NUMBER})(?:[,.?]? (?:how|so)|[,.?](?: |$)|$)`,
+  'g',
 );
-const DIAMETER_PATTERN = new RegExp(String.raw`(${NUMBER} ?${LENGTH_UNIT}) (?:across|(?:in )?diameter)`);
+const DIAMETER_PATTERN = new RegExp(String.raw`(${NUMBER} ?${LENGTH_UNIT}) (?:across|(?:in )?diameter)`, 'g');
 const NITROGEN_MASS_PATTERN = new RegExp(
   String.raw`${MASS}(?: of)?(?: actual)? (?:n|nitrogen)\b(?! fe)`,
   'g',
@@ -71,13 +75,17 @@ const NITROGEN_MASS_PATTERN = new RegExp(
 const MASS_PATTERN = new RegExp(MASS, 'g');
 const DURATION_PATTERN = new RegExp(String.raw`(${NUMBER})[ -]?(min(?:ute)?s?|hours?|hrs?)\b`, 'g');
 const DEPTH_PATTERN = new RegExp(String.raw`${NUMBER}[ -]?(?:(?:inch(?:es)?|in|mm|cm)\b|")`, 'g');
-/** Text next to a match that changes its value: "a tenth of 1 acre", "15'6 by 20", "300 x 400 cm". */
-const UNPARSED_PREFIX_PATTERN =
-  /(?:\b\d+(?:['’]| and)?|(?:half|third|quarter|(?:four|fif|six|eigh|ten|teen)th|(?:twen|thir|for|fif|six|seven|eigh|nine)ty-?|hundred|percent|%)s?(?: of)?(?: my| our| the| a)?) ?$/;
-const UNPARSED_SUFFIX_PATTERN = /^ ?(?:[cm]m\b|inch|"|and a (?:half|quarter))/;
+/** A date, age, temperature, price or head count, a factor of one, or the sample size of an average. */
+const IRRELEVANT_NUMBER_PATTERN =
+  /\d{4}-\d\d-\d\d|[$£€][\d.,]+|\d+[ -]?(?:°|(?:degrees|f|[ap]m|st|nd|th|years?|months?|weeks|days ago|dogs?|kids|dollars|bucks)\b(?! of))|\b1 (?!(?:and|to|or)\b)(?=[a-z])|\b1\W*$|\bper 1,?000\b|\d+(?= (?:\w+ )?(?:can|tin|cup)s\b.*\b(?:averag|each\b))/g;
+/** A digit, a number word, or a unit that a match left behind. */
+const ANY_NUMBER_PATTERN =
+  /\d|_ ?(?:[cm]m\b|inch|")|\b(?:half|third|quarter|(?:four|fif|six|eigh|ten)th|eleven|twelve|\w+teen(?:th)?|(?:twen|thir|for|fif|six|seven|eigh|nine)ty|hundred|dozen|couple|double|twice|triple)s?\b/;
+/** A depth summed over several containers. */
+const SUM_PATTERN = /\b(?:total\w*|combined|(?:al)?together|between|add(?:s|ed)? up|poured)\b/;
 /** A shape, share or deduction that makes the stated area differ from the area to cover. */
 const AREA_MODIFIER_PATTERN =
-  /\b(?:triang\w+|oval|l[ -]shaped?|minus|excluding|(?:house|patio|drive\w*|pool) (?:takes|is)|(?:half|thirds?|quarters?) (?:is|of (?:it|that)))\b/;
+  /\b(?:triang\w+|oval|l[ -]shaped?|minus|plus|another|excluding|(?:house|patio|drive\w*|pool) (?:takes|is))\b/;
 const IMPERIAL_PATTERN =
   /\d ?(?:"|°? ?f\b)|(?<![a-z])(?:inch(?:es)?|(?:sq)?ft|square f(?:ee|oo)t|lbs?|pounds|oz|gallons?)\b/;
 const METRIC_PATTERN =
@@ -118,18 +126,11 @@ function detectUnits(text: string): Units | undefined {
   return isImperial ? 'imperial' : 'metric';
 }
 
-function isPartialMatch({ input, index, 0: match }: RegExpExecArray): boolean {
-  return (
-    UNPARSED_PREFIX_PATTERN.test(input.slice(0, index)) ||
-    UNPARSED_SUFFIX_PATTERN.test(input.slice(index + match.length))
-  );
-}
-
 /** Extracts the inputs of the calculators. `defaultUnits` applies to dimensions that have no unit. */
 export function recognizeQuantities(input: string, defaultUnits?: Units): Quantities {
   let text = normalizeNumbers(input);
   const units = detectUnits(text);
-  const values: Omit<Quantities, 'units' | 'ambiguousFields'> = {};
+  const values: Pick<Quantities, QuantityField> = {};
   /** Blanks each match, so that a later pattern cannot read the same digits. */
   function consumeMatches(pattern: RegExp): RegExpExecArray[] {
     const matches = [...text.matchAll(pattern)];
@@ -137,8 +138,8 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
     return matches;
   }
 
-  const ambiguousFields: AmbiguousField[] = [];
-  function setValue(field: AmbiguousField, value: number, isPartial = false): void {
+  const ambiguousFields: QuantityField[] = [];
+  function setValue(field: QuantityField, value: number, isPartial = false): void {
     if (isPartial || (values[field] && values[field] !== value)) ambiguousFields.push(field);
     values[field] ||= value;
   }
@@ -153,32 +154,33 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
     const area = singleUnit ? `1 ${singleUnit}` : `${areaCount ?? 1000} ${countedUnit ?? ''}`;
     const field =
       prefix || /\b(?:n|nitrogen)\b/.test(substance!) ? 'nitrogenGramsPerM2' : 'productGramsPerM2';
-    values[field] =
-      convertToGrams(amount!, massUnit!) /
-      getValue(parseArea(area, /^[kg]/.test(massUnit!) ? 'metric' : 'imperial'));
+    const squareMetres = getValue(parseArea(area, /^[kg]/.test(massUnit!) ? 'metric' : 'imperial'));
+    setValue(field, convertToGrams(amount!, massUnit!) / squareMetres);
   }
   const areaMatches = consumeMatches(AREA_PATTERN);
   for (const match of areaMatches) {
     const [, coverageVerb, area] = match;
     const areaUnits = units ?? defaultUnits ?? (/[a-z]{3}/.test(area!) ? 'imperial' : undefined);
+    const suffix = text.slice(match.index + match[0].length);
     const isCoverage =
       (coverageVerb && !text.slice(0, match.index).endsWith('to ')) ||
-      /^ (?:each|(?:a|per) (?:roll|bag|box|pallet))\b/.test(text.slice(match.index + match[0].length));
-    if (!areaUnits && !detectUnits(area!)) continue;
+      /^ (?:each|(?:a|per) (?:roll|bag|box|pallet))\b/.test(suffix);
+    // A plural after bare dimensions may be an unknown unit: "30 by 40 paces".
+    const lacksUnit = /\d$/.test(area!) && (!areaUnits || /^ [a-z]{3,}s\b/.test(suffix));
     const value = getValue(parseArea(area!.replace(/-(?=[a-z])/, ' '), areaUnits ?? 'metric'));
-    if (isCoverage) values.coverageSquareMetres = value;
-    else setValue('areaSquareMetres', value, isPartialMatch(match) || AREA_MODIFIER_PATTERN.test(text));
+    if (isCoverage) setValue('coverageSquareMetres', value, lacksUnit);
+    else setValue('areaSquareMetres', value, lacksUnit || AREA_MODIFIER_PATTERN.test(text));
   }
-  const diameter = /\b(?:round|circle|circular)\b/.test(text) && DIAMETER_PATTERN.exec(text)?.[1];
+  const diameter = /\b(?:round|circle|circular)\b/.test(text) && consumeMatches(DIAMETER_PATTERN)[0]?.[1];
   if (diameter)
     values.areaSquareMetres ??= (getValue(parseArea(`${diameter} x ${diameter}`, 'metric')) * Math.PI) / 4;
-  const bareArea = BARE_AREA_PATTERN.exec(text)?.[1];
+  const bareArea = units && consumeMatches(BARE_AREA_PATTERN)[0]?.[1];
   if (bareArea && units) setValue('areaSquareMetres', getValue(parseArea(bareArea, units)));
   // A mass of nitrogen with no rate of its own is the dose for the stated area, and never the size of a pack.
   for (const [, amount, unit] of consumeMatches(NITROGEN_MASS_PATTERN))
     values.nitrogenGramsPerM2 ??= convertToGrams(amount!, unit!) / (values.areaSquareMetres ?? NaN);
   for (const [, amount, unit] of consumeMatches(MASS_PATTERN))
-    values.packGrams = convertToGrams(amount!, unit!);
+    setValue('packGrams', convertToGrams(amount!, unit!));
 
   const [duration, nextDuration] = consumeMatches(DURATION_PATTERN);
   const depths = consumeMatches(DEPTH_PATTERN);
@@ -191,13 +193,20 @@ export function recognizeQuantities(input: string, defaultUnits?: Units): Quanti
         : index - duration.index - duration[0].length;
     const collectedDepth = depths.sort((first, second) => getDistance(first) - getDistance(second)).shift();
     const minutes = getValue(parseQuantity(duration[1]!)) * (duration[2]!.startsWith('h') ? 60 : 1);
-    setValue('testMinutes', minutes, isPartialMatch(duration) || Boolean(nextDuration));
-    values.collectedMm = collectedDepth && parseMatch(collectedDepth);
+    setValue('testMinutes', minutes, Boolean(nextDuration));
+    const mm = collectedDepth && parseMatch(collectedDepth);
+    if (mm) setValue('collectedMm', mm, SUM_PATTERN.test(text) || mm / minutes > MAX_SPRINKLER_MM_PER_MINUTE);
   }
-  values.depthMm = depths[0] && parseMatch(depths[0]);
+  for (const depth of depths) setValue('depthMm', parseMatch(depth));
+  const hasUnreadNumber =
+    ANY_NUMBER_PATTERN.test(text.replace(IRRELEVANT_NUMBER_PATTERN, '')) ||
+    Object.values(values).includes(NaN);
+  const fields = Object.keys(values) as QuantityField[];
+  if (hasUnreadNumber) ambiguousFields.push(...fields.filter((field) => field !== 'nitrogenPercent'));
   return {
     ...Object.fromEntries(Object.entries(values).filter(([, value]) => value > 0)),
     ...(units && { units }),
     ...(ambiguousFields.length > 0 && { ambiguousFields }),
+    ...(hasUnreadNumber && { hasUnreadNumber }),
   };
 }

@@ -80,8 +80,8 @@ function findSuggestedPlant(
   previousAnswers: readonly string[],
   { country }: LawnContext,
 ): Subject | undefined {
-  const name =
-    previousAnswers.findLast((text) => text.startsWith(PLANT_SUGGESTION_PREFIX))?.split('**')[1] ?? '';
+  const [, ...suggestions] = previousAnswers.join('\n').split(PLANT_SUGGESTION_PREFIX);
+  const name = suggestions.at(-1)?.split('**')[1] ?? '';
   const [plant] = recognizePlants(splitWords(name), getRegion(country));
   return plant && { guide: plant.guide, confidence: 'low' };
 }

@@ -2,7 +2,7 @@ import type { Guide } from '@lawn/agronomy';
 import type { Question } from './parse-question';
 import type { Conversation } from './resolve-conversation';
 import { listThreadQuestions } from './resolve-thread';
-import { hasCue, omitCue } from './words';
+import { hasCue, omitCue, startsWithCue } from './words';
 
 /** `focus`: the thread names the subject or points at it. `background`: it is only known. */
 type Salience = 'absent' | 'background' | 'focus';
@@ -30,6 +30,12 @@ function isContrast({ words, plants: [first, second] }: Question): boolean {
 /** True unless the question speaks of the lawn and points at nothing else. */
 export function isScanImplied({ question: { words } }: Conversation): boolean {
   return hasCue(words, 'anaphor') || !hasCue(words, 'lawn');
+}
+
+/** True for a question that starts a thread on a care job without a chemical, and so cannot mean going ahead. */
+export function isNewCareQuestion({ history, latest: { words } }: Conversation): boolean {
+  const isCareQuestion = startsWithCue(omitCue(words, 'reply'), 'question') && hasCue(words, 'activity');
+  return history.length === 0 && isCareQuestion && !hasCue(words, 'spraying') && !hasCue(words, 'chemical');
 }
 
 export function isAboutScannedGrass({ scan, question }: Conversation): boolean {
