@@ -41,7 +41,6 @@ function isUsedAsProduct(words: readonly string[], { startIndex, endIndex }: Spa
   const precedingWord = words[startIndex - 1] ?? '';
   if (/^(?:\d+|degrees|the|an?|this|my)$/.test(precedingWord)) return false;
   return (
-    (startIndex === 0 && /^(?:for|work|herbicide)/.test(words[endIndex] ?? '')) ||
     hasCue([precedingWord], 'productVerb') ||
     endsWithCue(words.slice(0, startIndex), 'productIntroduction') ||
     hasCue(words.slice(endIndex, endIndex + 1), 'productComplement')

@@ -34,7 +34,8 @@ export function isScanImplied({ question: { words } }: Conversation): boolean {
 
 /** True for a question that starts a thread on a care job without a chemical, and so cannot mean going ahead. */
 export function isNewCareQuestion({ history, latest: { words } }: Conversation): boolean {
-  const isCareQuestion = startsWithCue(omitCue(words, 'reply'), 'question') && hasCue(words, 'activity');
+  const isCareQuestion =
+    startsWithCue(omitCue(words, 'acknowledgement'), 'question') && hasCue(words, 'activity');
   return history.length === 0 && isCareQuestion && !hasCue(words, 'spraying') && !hasCue(words, 'chemical');
 }
 
