@@ -31,6 +31,7 @@ const MIN_NEW_TOPIC_SCORE = 0.6;
 /** Excludes "weed", "feed" and "seed". */
 const PAST_TENSE_PATTERN = /[^e]ed$/;
 const INSISTENCE = 'I can’t judge from here how serious this is, so please make the call now.';
+const TRAILING_HEADING = /\*\*[^*]+:\*\*\s*$/;
 /** The bold title that opens `formatPoisonHelp`, whether the app or the server wrote the reply. */
 const FIRST_AID_TITLE = /^\*\*[^*]+ now\*\*\n/;
 
@@ -170,7 +171,10 @@ export function addEmergencyNotice(
   // The hazard text holds the plant's own first aid, so it moves to the top in full.
   const hazardSentences = splitSentences(describeHazards(plant));
   const paragraphs = answer.paragraphs.map((paragraph) =>
-    hazardSentences.reduce((text, sentence) => text.replace(sentence, ''), paragraph).trim(),
+    hazardSentences
+      .reduce((text, sentence) => text.replace(sentence, ''), paragraph)
+      .replace(TRAILING_HEADING, '')
+      .trim(),
   );
   return {
     ...answer,
