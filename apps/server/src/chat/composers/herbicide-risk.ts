@@ -93,8 +93,6 @@ export function addLawnRisk(answer: Answer, conversation: Conversation): Answer 
   const reminders = (knownGrasses.length > 0 ? herbicides : pendingHerbicides)
     .flatMap(({ actives }) => actives)
     .filter(({ kind, name }) => kind === 'non_selective' && !opening.includes(`not use ${name}`))
-    // A passage names a withdrawn active only to warn against it.
-    .filter((active) => active.markets.length > 0 || listActives(conversation).includes(active))
     .map(({ name }) => `${capitalizeText(name)} kills grass too, so keep it off any that you want to keep.`);
   const warning = joinSentences(...warnings, ...new Set(reminders));
   return warning ? addWarning(answer, warning) : answer;
