@@ -24,6 +24,7 @@ function NarrowDown({ scan }: { scan: Scan }): ReactNode {
   const { lawnContext } = useLawnContext(scan.lawnId);
   const [answers, setAnswers] = useState<[TraitQuestionId, TraitOptionId | null][]>([]);
   const question = selectNextQuestion(scan.candidates, Object.fromEntries(answers));
+  const dangers = buildScanGuide(scan, lawnContext).hazards.filter(isDanger);
 
   async function recordAnswer(questionId: TraitQuestionId, optionId: TraitOptionId | null): Promise<void> {
     const nextAnswers: typeof answers = [...answers, [questionId, optionId]];
@@ -67,13 +68,11 @@ function NarrowDown({ scan }: { scan: Scan }): ReactNode {
     <Screen title="Narrow it down" kind="modal" headerContent={progress} footer={footer}>
       <ScrollContent key={answers.length}>
         {/* The questions ask the user to handle the plant. */}
-        {answers.length === 0 && (
-          <HazardCards hazards={buildScanGuide(scan, lawnContext).hazards.filter(isDanger)} />
-        )}
+        {answers.length === 0 && <HazardCards hazards={dangers} />}
         {question ? (
           <QuestionView question={question} onAnswer={(optionId) => recordAnswer(question.id, optionId)} />
         ) : (
-          <OutcomeView scan={scan} lawnContext={lawnContext} />
+          <OutcomeView scan={scan} dangers={dangers} lawnContext={lawnContext} />
         )}
       </ScrollContent>
     </Screen>

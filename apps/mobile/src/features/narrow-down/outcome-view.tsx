@@ -1,5 +1,5 @@
 import { formatText, getTaxon } from '@lawn/agronomy';
-import { isDanger, type Confidence, type LawnContext } from '@lawn/contract';
+import type { Confidence, Hazard, LawnContext } from '@lawn/contract';
 import Hand from 'lucide-react-native/icons/hand';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -7,7 +7,7 @@ import { HazardCards } from '@/components/hazard-cards';
 import { ScanBadges } from '@/components/scan-badges';
 import { StoredPhoto } from '@/components/stored-photo';
 import type { Scan } from '@/database/records';
-import { buildScanGuide, getScanName } from '@/state/scan-guide';
+import { getScanName } from '@/state/scan-guide';
 import { Card, Column, Heading, RADIUS, Text } from '@/ui';
 
 const OUTCOME_LABELS: Record<Confidence, string> = {
@@ -16,8 +16,13 @@ const OUTCOME_LABELS: Record<Confidence, string> = {
   low: 'Still unsure. Our best guess is',
 };
 
-export function OutcomeView({ scan, lawnContext }: { scan: Scan; lawnContext: LawnContext }): ReactNode {
-  const dangers = buildScanGuide(scan, lawnContext).hazards.filter(isDanger);
+interface OutcomeViewProps {
+  scan: Scan;
+  dangers: Hazard[];
+  lawnContext: LawnContext;
+}
+
+export function OutcomeView({ scan, dangers, lawnContext }: OutcomeViewProps): ReactNode {
   const handCheck = dangers.length === 0 && getTaxon(scan.taxonId)?.guide.handCheck;
   return (
     <>
